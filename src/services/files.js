@@ -1,0 +1,47 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+/**
+ * Returns a cache file named `name`. The receiving app may read a shared file
+ * after the share sheet closes, so it is deleted only by the next export.
+ */
+function prepareExportFile(name) {
+  const exportDirectory = new Directory(Paths.cache, "exports");
+  if (exportDirectory.exists) exportDirectory.delete();
+  exportDirectory.create();
+  return new File(exportDirectory, name);
+}
+
+export function createFiles() {
+  return {
+    /**
+     * Resolves to `{ name, size, readBytes }`, or to null when the user cancels.
+     * Every MIME type is selectable, because Android providers report CSV and
+     * JSON files under many different types.
+     */
+    async pickFile() {
+      const { canceled, assets } = await getDocumentAsync();
+      if (canceled) return null;
+
+      const [{ name, uri }] = assets;
+      const file = new File(uri);
+      return { name, size: file.size, readBytes: () => file.bytes() };
+    },
+
+    /** Resolves when the share sheet closes. Neither platform reports whether the user chose a target. */
+    async shareTextFile({ name, mimeType, text }) {
+      const file = prepareExportFile(name);
+      file.create();
+      file.write(text);
+      await shareAsync(file.uri, { mimeType });
+    },
+
+    /** Renames the temporary file at `uri` to `name` and shares it. */
+    async shareFile({ name, mimeType, uri }) {
+      const file = prepareExportFile(name);
+      await new File(uri).move(file);
+      await shareAsync(file.uri, { mimeType });
+    },
+  };
+}
