@@ -30,7 +30,7 @@ export function createPrinter({ files }) {
       const { uri } = await printToFileAsync(buildPrintOptions(document));
       await files.shareFile({
         uri,
-        fileName: document.fileName,
+        name: document.fileName,
         mimeType: "application/pdf",
       });
     },
