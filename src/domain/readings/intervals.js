@@ -1,0 +1,77 @@
+import { MILLISECONDS_PER_DAY } from "../dates";
+import { ZERO } from "../decimal";
+import {
+  convertToUsageScale,
+  MAIN_REGISTER,
+  NIGHT_REGISTER,
+} from "./registers";
+import { calculateTransitionOffset } from "./transitions";
+
+/**
+ * The definition of usage on one register between `readings[index - 1]` and
+ * `readings[index]`. It is negative when the two readings contradict each other.
+ */
+export function calculateSignedUsage(meter, readings, index, register) {
+  const { valueKey } = register;
+  return convertToUsageScale(meter, readings[index][valueKey])
+    .minus(convertToUsageScale(meter, readings[index - 1][valueKey]))
+    .plus(calculateTransitionOffset(meter, readings, index, register));
+}
+
+/**
+ * Returns the usage of one register up to `readings[index]`, or null for a merge
+ * anomaly: two readings at one instant, a missing value or a negative usage.
+ */
+export function calculateRegisterUsage(meter, readings, index, register) {
+  const previous = readings[index - 1];
+  const reading = readings[index];
+  if (previous.takenAt === reading.takenAt) return null;
+  if (previous[register.valueKey] == null) return null;
+  if (reading[register.valueKey] == null) return null;
+
+  const usage = calculateSignedUsage(meter, readings, index, register);
+  return usage.lessThan(0) ? null : usage;
+}
+
+/**
+ * Returns the interval that ends at `readings[index]`, or null if `index` is
+ * below 1. `usage` is the total of all registers and `nightUsage` its night
+ * part. A register with a merge anomaly counts no usage and sets `needsReview`.
+ */
+export function calculateInterval(meter, readings, index) {
+  if (index < 1) return null;
+
+  const mainUsage = calculateRegisterUsage(
+    meter,
+    readings,
+    index,
+    MAIN_REGISTER,
+  );
+  const nightUsage = meter.hasNightRegister
+    ? calculateRegisterUsage(meter, readings, index, NIGHT_REGISTER)
+    : ZERO;
+  const usage = (mainUsage ?? ZERO).plus(nightUsage ?? ZERO);
+  const startAt = readings[index - 1].takenAt;
+  const endAt = readings[index].takenAt;
+  const durationMs = Date.parse(endAt) - Date.parse(startAt);
+
+  return {
+    startAt,
+    endAt,
+    durationMs,
+    usage,
+    nightUsage: nightUsage ?? ZERO,
+    dailyUsage:
+      durationMs === 0
+        ? ZERO
+        : usage.times(MILLISECONDS_PER_DAY).dividedBy(durationMs),
+    needsReview: mainUsage === null || nightUsage === null,
+  };
+}
+
+/** Returns one interval for each pair of adjacent `readings`, oldest first. */
+export function calculateIntervals(meter, readings) {
+  return readings
+    .slice(1)
+    .map((_reading, index) => calculateInterval(meter, readings, index + 1));
+}
