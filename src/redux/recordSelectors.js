@@ -1,0 +1,133 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { groupByMeterId } from "./groupByMeterId";
+
+const NO_RECORDS = Object.freeze([]);
+
+/** Sorts in place, ascending by `field`. `id` breaks a tie, so every device agrees. */
+function sortByField(records, field) {
+  return records.sort((left, right) => {
+    if (left[field] !== right[field])
+      return left[field] < right[field] ? -1 : 1;
+    return left.id < right.id ? -1 : 1;
+  });
+}
+
+function groupByMeterInValidityOrder(recordsById) {
+  return groupByMeterId(sortByField(Object.values(recordsById), "validFrom"));
+}
+
+const selectPropertiesById = (state) => state.properties;
+const selectMetersById = (state) => state.meters;
+const selectReadingsByMeterId = (state) => state.readings;
+const selectTariffsById = (state) => state.tariffs;
+const selectAdvancePaymentsById = (state) => state.advancePayments;
+const selectRemindersById = (state) => state.reminders;
+
+const selectTariffsByMeterId = createSelector(
+  [selectTariffsById],
+  groupByMeterInValidityOrder,
+);
+const selectAdvancePaymentsByMeterId = createSelector(
+  [selectAdvancePaymentsById],
+  groupByMeterInValidityOrder,
+);
+
+/** The properties without `deletedAt`, oldest first. */
+export const selectProperties = createSelector(
+  [selectPropertiesById],
+  (properties) =>
+    sortByField(
+      Object.values(properties).filter((property) => !property.deletedAt),
+      "createdAt",
+    ),
+);
+
+export function selectProperty(state, propertyId) {
+  return state.properties[propertyId];
+}
+
+/** The meters outside the bin, by `sortIndex`. */
+export const selectActiveMeters = createSelector([selectMetersById], (meters) =>
+  sortByField(
+    Object.values(meters).filter((meter) => !meter.deletedAt),
+    "sortIndex",
+  ),
+);
+
+/** The meters outside the bin, oldest first. */
+export const selectActiveMetersByAge = createSelector(
+  [selectActiveMeters],
+  (meters) => sortByField([...meters], "createdAt"),
+);
+
+/** The meters in the bin, most recently deleted first. */
+export const selectBinnedMeters = createSelector([selectMetersById], (meters) =>
+  sortByField(
+    Object.values(meters).filter((meter) => meter.deletedAt),
+    "deletedAt",
+  ).reverse(),
+);
+
+export function selectMeter(state, meterId) {
+  return state.meters[meterId];
+}
+
+/** Sorted by `takenAt`. */
+export function selectReadings(state, meterId) {
+  return state.readings[meterId] ?? NO_RECORDS;
+}
+
+/** Sorted by `validFrom`. */
+export function selectTariffs(state, meterId) {
+  return selectTariffsByMeterId(state).get(meterId) ?? NO_RECORDS;
+}
+
+/** Sorted by `validFrom`. */
+export function selectAdvancePayments(state, meterId) {
+  return selectAdvancePaymentsByMeterId(state).get(meterId) ?? NO_RECORDS;
+}
+
+/** Oldest first. */
+export const selectReminders = createSelector(
+  [selectRemindersById],
+  (reminders) => sortByField(Object.values(reminders), "createdAt"),
+);
+
+/** An existing meter and every record that depends on it, shaped like `removals`. */
+export const selectMeterRecords = createSelector(
+  [
+    selectMeter,
+    selectReadings,
+    selectTariffs,
+    selectAdvancePayments,
+    (state) => selectReminders(state),
+  ],
+  (meter, readings, tariffs, advancePayments, reminders) => ({
+    meters: [meter],
+    readings,
+    tariffs,
+    advancePayments,
+    reminders: reminders.filter((reminder) => reminder.meterId === meter.id),
+  }),
+);
+
+/** Every record, those with `deletedAt` included, shaped like `removals`. */
+export const selectAllRecords = createSelector(
+  [
+    selectPropertiesById,
+    selectMetersById,
+    selectReadingsByMeterId,
+    selectTariffsById,
+    selectAdvancePaymentsById,
+    selectRemindersById,
+  ],
+  (properties, meters, readings, tariffs, advancePayments, reminders) => ({
+    properties: Object.values(properties),
+    meters: Object.values(meters),
+    readings: Object.values(readings).flat(),
+    tariffs: Object.values(tariffs),
+    advancePayments: Object.values(advancePayments),
+    reminders: Object.values(reminders),
+  }),
+);

@@ -1,0 +1,39 @@
+import { combineReducers, createAction } from "@reduxjs/toolkit";
+
+import appReducer from "./appSlice";
+import { createRecordReducer } from "./createRecordReducer";
+import entitlementReducer from "./entitlementSlice";
+import loadReducer from "./loadSlice";
+import readingsReducer from "./readingsSlice";
+import { RECORD_TYPES } from "./recordActions";
+import settingsReducer from "./settingsSlice";
+import syncReducer from "./syncSlice";
+
+export const PERSISTED_SLICES = [
+  ...RECORD_TYPES,
+  "settings",
+  "entitlement",
+  "sync",
+];
+
+/** Replaces the whole state with the payload, after a write that failed. */
+export const stateRolledBack = createAction("storage/stateRolledBack");
+
+const reduceSlices = combineReducers({
+  properties: createRecordReducer("properties"),
+  meters: createRecordReducer("meters"),
+  readings: readingsReducer,
+  tariffs: createRecordReducer("tariffs"),
+  advancePayments: createRecordReducer("advancePayments"),
+  reminders: createRecordReducer("reminders"),
+  settings: settingsReducer,
+  entitlement: entitlementReducer,
+  sync: syncReducer,
+  app: appReducer,
+  load: loadReducer,
+});
+
+export function rootReducer(state, action) {
+  if (stateRolledBack.match(action)) return action.payload;
+  return reduceSlices(state, action);
+}

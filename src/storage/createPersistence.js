@@ -1,0 +1,80 @@
+import { persistReducer, persistStore } from "redux-persist";
+
+import { createStorageEngine } from "./createStorageEngine";
+
+/**
+ * Connects redux-persist to the storage engine. On its own, redux-persist
+ * overwrites the stored state after a failed load and resolves `flush()` after
+ * a failed write. So it starts only once the engine has read the state, and
+ * `flushState` reports the engine's error.
+ */
+export function createPersistence({ storage, reducer, sliceNames }) {
+  const engine = createStorageEngine(storage);
+  let persistor;
+  let storedState;
+  let writeError = null;
+
+  function writeState(state) {
+    engine.writeState(
+      Object.fromEntries(sliceNames.map((name) => [name, state[name]])),
+    );
+  }
+
+  const config = {
+    key: "root",
+    whitelist: sliceNames,
+    serialize: false,
+    deserialize: false,
+    timeout: 0,
+    storage: {
+      getItem: async () => storedState,
+      async setItem(key, state) {
+        try {
+          writeState(state);
+        } catch (error) {
+          writeError = error;
+        }
+      },
+    },
+  };
+
+  let resolveRehydration;
+  const rehydration = new Promise((resolve) => {
+    resolveRehydration = resolve;
+  });
+
+  return {
+    reducer: persistReducer(config, reducer),
+
+    attachStore(store) {
+      persistor = persistStore(
+        store,
+        { manualPersist: true },
+        resolveRehydration,
+      );
+    },
+
+    /** Rehydrates the store and enables writes. If it rejects, storage is untouched. */
+    async loadState() {
+      storedState = engine.readState();
+      persistor.persist();
+      await rehydration;
+      storedState = undefined;
+    },
+
+    /** Writes the pending changes synchronously, and throws if the write fails. */
+    flushState() {
+      if (!persistor.getState().bootstrapped) {
+        throw new Error(
+          "Writes are disabled until loadStoredState() has succeeded",
+        );
+      }
+      writeError = null;
+      persistor.flush();
+      if (writeError) throw writeError;
+    },
+
+    /** Replaces a stored state that cannot be loaded. */
+    overwriteState: writeState,
+  };
+}
