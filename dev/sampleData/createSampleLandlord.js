@@ -82,10 +82,12 @@ export function createSampleLandlord(now) {
   const flats = ADDRESSES.flatMap((address) =>
     FLOORS.map((floor) => `${address}, ${floor}`),
   ).map((name, index) => createFlatRecords(name, index + 1, now));
-  return Object.fromEntries(
-    Object.keys(flats[0]).map((collection) => [
-      collection,
-      flats.flatMap((flat) => flat[collection]),
-    ]),
-  );
+  return {
+    properties: flats.flatMap((flat) => flat.properties),
+    meters: flats.flatMap((flat) => flat.meters),
+    readings: flats.flatMap((flat) => flat.readings),
+    tariffs: flats.flatMap((flat) => flat.tariffs),
+    advancePayments: flats.flatMap((flat) => flat.advancePayments),
+    reminders: flats[0].reminders,
+  };
 }

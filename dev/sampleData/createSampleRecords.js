@@ -7,6 +7,7 @@ import { subYears } from "date-fns/subYears";
 import { toLocalDate } from "../../src/domain/dates";
 import { Decimal } from "../../src/domain/decimal";
 import { createMeter } from "../../src/domain/meters/createMeter";
+import { DEFAULT_REMINDER } from "../../src/domain/reminders/defaultReminder";
 
 const INTERVAL_COUNT = 24;
 const MINUTES_PER_DAY = 1_440;
@@ -124,6 +125,6 @@ export function createSampleRecords(property, series, now) {
     advancePayments: series.flatMap(({ meter, advancePayments }) =>
       completeRecords(meter, "advance", advancePayments),
     ),
-    reminders: [],
+    reminders: [{ id: "monthly-reminder", ...DEFAULT_REMINDER, ...timestamps }],
   };
 }
