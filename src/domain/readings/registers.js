@@ -1,8 +1,13 @@
 import { Decimal } from "../decimal";
 
-/** A register names the reading fields that hold its value and its transition. */
-export const MAIN_REGISTER = { valueKey: "value", transitionKey: "transition" };
+// A register names the reading fields that hold its value and its transition.
+export const MAIN_REGISTER = {
+  name: "main",
+  valueKey: "value",
+  transitionKey: "transition",
+};
 export const NIGHT_REGISTER = {
+  name: "night",
   valueKey: "nightValue",
   transitionKey: "nightTransition",
 };
@@ -19,6 +24,11 @@ export function isTank(meter) {
 
 export function isPercentTank(meter) {
   return isTank(meter) && meter.tankLevelUnit === "percent";
+}
+
+/** Returns the unit of a reading's value. Usage is always in `meter.unit`. */
+export function getValueUnit(meter) {
+  return isPercentTank(meter) ? "percent" : meter.unit;
 }
 
 /** Returns the litres in a tank at `level`, which is in the meter's `tankLevelUnit`. */
