@@ -1,0 +1,113 @@
+import { CURRENCY_CODES } from "../currencies";
+import { forEachItem, scaleProgress } from "../tasks";
+import {
+  BACKUP_FORMAT,
+  BACKUP_RECORD_TYPES,
+  BACKUP_SCHEMA_VERSION,
+  pickPortableSettings,
+} from "./backupFormat";
+import { allowObject, allowValues, isInstant } from "./fieldChecks";
+import { isValidRecord } from "./recordValidation";
+
+// `format` is the first field, so it survives truncation within this length.
+const FORMAT_PREFIX_LENGTH = 100;
+
+const hasValidHeader = allowObject({
+  schemaVersion: allowValues([BACKUP_SCHEMA_VERSION]),
+  createdAt: isInstant,
+  settings: allowObject({
+    currency: allowValues(CURRENCY_CODES),
+    language: allowValues(["en", "de"]),
+    theme: allowValues(["system", "light", "dark"]),
+  }),
+});
+
+function parseDocument(text) {
+  try {
+    return { document: JSON.parse(text) };
+  } catch {
+    const isBackup = text
+      .slice(0, FORMAT_PREFIX_LENGTH)
+      .includes(BACKUP_FORMAT);
+    return { error: { code: isBackup ? "truncated" : "foreign" } };
+  }
+}
+
+function findDocumentErrorCode(document) {
+  if (document?.format !== BACKUP_FORMAT) return "foreign";
+  if (
+    Number.isInteger(document.schemaVersion) &&
+    document.schemaVersion > BACKUP_SCHEMA_VERSION
+  ) {
+    return "newerVersion";
+  }
+  const isComplete =
+    hasValidHeader(document) &&
+    BACKUP_RECORD_TYPES.every((recordType) =>
+      Array.isArray(document[recordType]),
+    );
+  return isComplete ? null : "damaged";
+}
+
+function hasKnownParent(recordType, record, recordTypesById) {
+  if (recordType === "meters")
+    return recordTypesById.get(record.propertyId) === "properties";
+  return (
+    record.meterId === undefined ||
+    recordTypesById.get(record.meterId) === "meters"
+  );
+}
+
+/** A task that counts the records that are malformed, repeat an id or lack their parent. */
+function* countInvalidRecords(records) {
+  const totalCount = Object.values(records).reduce(
+    (count, { length }) => count + length,
+    0,
+  );
+  const recordTypesById = new Map();
+  let checkedCount = 0;
+
+  for (const recordType of BACKUP_RECORD_TYPES) {
+    const task = forEachItem(records[recordType], (record) => {
+      if (
+        isValidRecord(recordType, record) &&
+        hasKnownParent(recordType, record, recordTypesById)
+      ) {
+        recordTypesById.set(record.id, recordType);
+      }
+    });
+    const start = checkedCount / totalCount;
+    checkedCount += records[recordType].length;
+    yield* scaleProgress(task, start, checkedCount / totalCount);
+  }
+  return totalCount - recordTypesById.size;
+}
+
+/**
+ * A task that validates the whole of a backup's JSON `text`.
+ *
+ * Returns `{ backup: { createdAt, settings, records } }`, or `{ error }` with
+ * the code "foreign", "truncated", "newerVersion", "damaged" or
+ * "invalidRecords" (with `count`).
+ */
+export function* parseBackup(text) {
+  const { document, error } = parseDocument(text);
+  if (error) return { error };
+
+  const code = findDocumentErrorCode(document);
+  if (code) return { error: { code } };
+
+  const records = Object.fromEntries(
+    BACKUP_RECORD_TYPES.map((recordType) => [recordType, document[recordType]]),
+  );
+  const count = yield* countInvalidRecords(records);
+  if (count > 0) return { error: { code: "invalidRecords", count } };
+
+  return {
+    backup: {
+      createdAt: document.createdAt,
+      settings: pickPortableSettings(document.settings),
+      records,
+    },
+  };
+}

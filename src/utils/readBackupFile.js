@@ -1,0 +1,13 @@
+import { MAX_BACKUP_MEGABYTES } from "../domain/backup/backupFormat";
+import { parseBackup } from "../domain/backup/parseBackup";
+import { readTextFile } from "./readTextFile";
+import { runTaskAsync } from "./runTaskAsync";
+
+/**
+ * Reads and validates a file of the `files` service. Resolves to `{ backup }`,
+ * or to the `{ error }` of `readTextFile` or `parseBackup`.
+ */
+export async function readBackupFile(file, taskOptions) {
+  const { text, error } = await readTextFile(file, MAX_BACKUP_MEGABYTES);
+  return error ? { error } : runTaskAsync(parseBackup(text), taskOptions);
+}

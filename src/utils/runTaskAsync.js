@@ -1,0 +1,26 @@
+const TIME_SLICE_MS = 100;
+
+export class TaskCancelledError extends Error {}
+
+function yieldToEventLoop() {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/**
+ * Runs a task of src/domain/tasks.js in time slices and reports its progress
+ * after each. Rejects with `TaskCancelledError` once `signal` is aborted.
+ */
+export async function runTaskAsync(task, { signal, onProgress } = {}) {
+  let sliceStartMs = performance.now();
+  while (!signal?.aborted) {
+    const { done, value } = task.next();
+    if (done) return value;
+
+    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+      onProgress?.(value);
+      await yieldToEventLoop();
+      sliceStartMs = performance.now();
+    }
+  }
+  throw new TaskCancelledError("signal was aborted");
+}
