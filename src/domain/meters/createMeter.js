@@ -6,6 +6,7 @@ import {
   DEFAULT_GAS_FACTORS,
   isGasVolumeMeter,
 } from "./meterTypes";
+import { omitUndefined } from "./omitUndefined";
 
 const DEFAULT_ANOMALY_THRESHOLD_PCT = 50;
 
@@ -20,7 +21,7 @@ export function createMeter(fields, now) {
     ...DEFAULTS_BY_TYPE[fields.type],
     anomalyThresholdPct: DEFAULT_ANOMALY_THRESHOLD_PCT,
     billingStart: toLocalDate(startOfYear(now)),
-    ...fields,
+    ...omitUndefined(fields),
   };
   return isGasVolumeMeter(meter) ? { ...DEFAULT_GAS_FACTORS, ...meter } : meter;
 }

@@ -1,0 +1,38 @@
+import { buildMeter, buildTariff } from "../../../testing/builders";
+import { getDefaultValidFrom, listValidityPeriods } from "./validity";
+
+const NOW = new Date("2025-04-20T12:00:00Z");
+
+test("starts a meter's first record with the current billing period", () => {
+  expect(
+    getDefaultValidFrom(buildMeter({ billingStart: "2022-09-15" }), [], NOW),
+  ).toBe("2024-09-15");
+});
+
+test("starts a later record today", () => {
+  expect(getDefaultValidFrom(buildMeter(), [buildTariff()], NOW)).toBe(
+    "2025-04-20",
+  );
+});
+
+test("ends each period on the day before the next one", () => {
+  const tariffs = ["2024-01-01", "2024-03-01"].map((validFrom) =>
+    buildTariff({ validFrom }),
+  );
+
+  expect(
+    listValidityPeriods(tariffs, NOW).map(({ lastDate }) => lastDate),
+  ).toEqual([null, "2024-02-29"]);
+});
+
+test("marks the upcoming and the current period", () => {
+  const tariffs = ["2024-01-01", "2025-04-20", "2025-04-21"].map((validFrom) =>
+    buildTariff({ validFrom }),
+  );
+
+  expect(listValidityPeriods(tariffs, NOW)).toMatchObject([
+    { isUpcoming: true, isCurrent: false },
+    { isUpcoming: false, isCurrent: true },
+    { isUpcoming: false, isCurrent: false },
+  ]);
+});

@@ -1,0 +1,87 @@
+import { isDueForPurge } from "../domain/meters/bin";
+import { commitRecords } from "./commitThunks";
+import {
+  selectBinnedMeters,
+  selectMeter,
+  selectMeterRecords,
+  selectProperty,
+} from "./recordSelectors";
+
+function clearDeletedAt({ deletedAt, ...record }) {
+  return record;
+}
+
+function collectMeterRecords(state, meters) {
+  const recordSets = meters.map((meter) => selectMeterRecords(state, meter.id));
+  return {
+    meters,
+    readings: recordSets.flatMap(({ readings }) => readings),
+    tariffs: recordSets.flatMap(({ tariffs }) => tariffs),
+    advancePayments: recordSets.flatMap(
+      ({ advancePayments }) => advancePayments,
+    ),
+    reminders: recordSets.flatMap(({ reminders }) => reminders),
+  };
+}
+
+export function moveMeterToBin(meterId) {
+  return (dispatch, getState, { clock }) => {
+    const meter = {
+      ...selectMeter(getState(), meterId),
+      deletedAt: clock.getNow().toISOString(),
+    };
+    return dispatch(commitRecords({ upserts: { meters: [meter] } }));
+  };
+}
+
+/** Also restores the meter's property, if that was deleted. */
+export function restoreMeter(meterId) {
+  return (dispatch, getState) => {
+    const meter = selectMeter(getState(), meterId);
+    const property = selectProperty(getState(), meter.propertyId);
+    const properties = property?.deletedAt ? [clearDeletedAt(property)] : [];
+    return dispatch(
+      commitRecords({
+        upserts: { properties, meters: [clearDeletedAt(meter)] },
+      }),
+    );
+  };
+}
+
+/** Removes those of `meterIds` that are still in the bin, with all their records. */
+export function purgeMeters(meterIds) {
+  return (dispatch, getState) => {
+    const requestedIds = new Set(meterIds);
+    const meters = selectBinnedMeters(getState()).filter((meter) =>
+      requestedIds.has(meter.id),
+    );
+    return dispatch(
+      commitRecords({ removals: collectMeterRecords(getState(), meters) }),
+    );
+  };
+}
+
+/** Removes the meters whose time in the bin is over, and deleted properties left without a meter. */
+export function purgeExpiredRecords() {
+  return async (dispatch, getState, { clock }) => {
+    const state = getState();
+    const now = clock.getNow();
+    const expiredMeters = selectBinnedMeters(state).filter((meter) =>
+      isDueForPurge(meter, now),
+    );
+    const keptMeters = Object.values(state.meters).filter(
+      (meter) => !isDueForPurge(meter, now),
+    );
+    const referencedIds = new Set(keptMeters.map((meter) => meter.propertyId));
+    const properties = Object.values(state.properties).filter(
+      (property) => property.deletedAt && !referencedIds.has(property.id),
+    );
+    if (expiredMeters.length === 0 && properties.length === 0) return;
+
+    await dispatch(
+      commitRecords({
+        removals: { ...collectMeterRecords(state, expiredMeters), properties },
+      }),
+    );
+  };
+}

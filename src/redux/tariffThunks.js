@@ -1,0 +1,31 @@
+import { commitRecords } from "./commitThunks";
+
+/** Adds a tariff, or replaces the one with `id`. */
+export function saveTariff({ id, ...fields }) {
+  return (dispatch, getState, { random }) =>
+    dispatch(
+      commitRecords({
+        upserts: { tariffs: [{ id: id ?? random.createUuid(), ...fields }] },
+      }),
+    );
+}
+
+export function deleteTariff(tariff) {
+  return commitRecords({ removals: { tariffs: [tariff] } });
+}
+
+/** Adds an advance payment, or replaces the one with `id`. */
+export function saveAdvancePayment({ id, ...fields }) {
+  return (dispatch, getState, { random }) =>
+    dispatch(
+      commitRecords({
+        upserts: {
+          advancePayments: [{ id: id ?? random.createUuid(), ...fields }],
+        },
+      }),
+    );
+}
+
+export function deleteAdvancePayment(advancePayment) {
+  return commitRecords({ removals: { advancePayments: [advancePayment] } });
+}
