@@ -1,0 +1,29 @@
+import { getBillingPeriod } from "../costs/billingPeriod";
+import { summarizeRange } from "../costs/rangeSummary";
+import { listMonthIndexes } from "../usage/months";
+import { toInclusiveDates } from "../usage/timeRange";
+import { summarizeMonth } from "./monthSummary";
+
+/** Returns why a usage model cannot project a year, or null if it can. */
+export function findProjectionError(model) {
+  if (!model) return "needsReading";
+  return model.estimator ? null : "needsFullYear";
+}
+
+/**
+ * Returns the months of the current billing period and their total. A period
+ * that starts within a month has 13 months, of which the outer two are partial.
+ */
+export function projectMonths(model, tariffs, now) {
+  const period = getBillingPeriod(model.meter.billingStart, now);
+  return {
+    method: model.estimator.method,
+    months: listMonthIndexes(period).map((monthIndex) =>
+      summarizeMonth(model, tariffs, monthIndex, period),
+    ),
+    total: {
+      ...summarizeRange(model, tariffs, period),
+      ...toInclusiveDates(period),
+    },
+  };
+}

@@ -1,0 +1,119 @@
+import { sumDecimals, ZERO } from "../decimal";
+import { intersectRanges } from "./timeRange";
+import { createUsageEstimator, FULL_WINDOW_MS } from "./usageEstimator";
+import { createUsageTimeline, findReadingIndexAt } from "./usageTimeline";
+
+// A usage model is `{ meter, timeline, estimator }`. It gives the usage of any
+// time range: measured between the readings, estimated before and after them.
+
+function getTrailingWindow({ startMs, endMs }) {
+  return { startMs: Math.max(startMs, endMs - FULL_WINDOW_MS), endMs };
+}
+
+function getHistoryWindow(meter, readings, measuredRange) {
+  const { startMs, endMs } = measuredRange;
+  if (meter.isUsedForHeating || endMs - startMs >= FULL_WINDOW_MS) {
+    return getTrailingWindow(measuredRange);
+  }
+  const previousReading = readings[findReadingIndexAt(readings, endMs - 1)];
+  return { startMs: Date.parse(previousReading.takenAt), endMs };
+}
+
+/**
+ * Returns the model that estimates from up to 365 days before the latest
+ * reading, or null without two readings at different instants.
+ */
+export function createUsageModel(
+  meter,
+  readings,
+  isSouthernHemisphere = false,
+) {
+  const timeline = createUsageTimeline(meter, readings);
+  if (!timeline) return null;
+
+  const window = getTrailingWindow(timeline.range);
+  const estimator = createUsageEstimator({
+    meter,
+    timeline,
+    window,
+    isSouthernHemisphere,
+  });
+  return { meter, timeline, estimator };
+}
+
+/**
+ * Returns the model of the monthly history. With under 365 days of data, a
+ * meter that is not used for heating continues its latest interval.
+ */
+export function createHistoryModel(
+  meter,
+  readings,
+  isSouthernHemisphere = false,
+) {
+  const timeline = createUsageTimeline(meter, readings);
+  if (!timeline) return null;
+
+  const window = getHistoryWindow(meter, readings, timeline.range);
+  const estimator = createUsageEstimator({
+    meter,
+    timeline,
+    window,
+    isSouthernHemisphere,
+  });
+  return { meter, timeline, estimator };
+}
+
+/** Splits `range` at the first and the latest reading. An empty part is null. */
+export function splitAtReadings({ timeline }, range) {
+  const { startMs, endMs } = timeline.range;
+  return {
+    earlierRange: intersectRanges(range, {
+      startMs: -Infinity,
+      endMs: startMs,
+    }),
+    measuredRange: intersectRanges(range, timeline.range),
+    laterRange: intersectRanges(range, { startMs: endMs, endMs: Infinity }),
+  };
+}
+
+/** Returns the estimated usage of the parts of `range` that readings do not cover. */
+export function estimateUnmeasuredUsage(model, range) {
+  if (!model.estimator) return ZERO;
+  const { earlierRange, laterRange } = splitAtReadings(model, range);
+  return sumDecimals(
+    [earlierRange, laterRange]
+      .filter(Boolean)
+      .map(model.estimator.estimateUsage),
+  );
+}
+
+/** An estimate has the same night share as the window that it rests on. */
+function calculateNightUsage(
+  { meter, timeline, estimator },
+  range,
+  estimatedUsage,
+) {
+  if (!meter.hasNightRegister) return ZERO;
+  const measuredNightUsage = timeline.measureNightUsage(range);
+  if (estimatedUsage.isZero() || estimator.windowUsage.isZero())
+    return measuredNightUsage;
+
+  return estimatedUsage
+    .times(timeline.measureNightUsage(estimator.window))
+    .dividedBy(estimator.windowUsage)
+    .plus(measuredNightUsage);
+}
+
+/** `usage` is measured plus estimated usage, and `nightUsage` is its night part. */
+export function calculateRangeUsage(model, range) {
+  const measuredUsage = model.timeline.measureUsage(range);
+  const estimatedUsage = estimateUnmeasuredUsage(model, range);
+  const { startMs, endMs } = model.timeline.range;
+  return {
+    isEstimated: range.startMs < startMs || range.endMs > endMs,
+    measuredUsage,
+    estimatedUsage,
+    usage: measuredUsage.plus(estimatedUsage),
+    nightUsage: calculateNightUsage(model, range, estimatedUsage),
+  };
+}
