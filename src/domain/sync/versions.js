@@ -1,0 +1,56 @@
+/*
+ * A version is one state of a record: `{ id, type, updatedAt, data }`. `type`
+ * is a key of the records object, such as "readings". `data` is the record, or
+ * null in a tombstone. ISO timestamps are compared as strings.
+ */
+
+/** An edit is stamped at least this long after the version that it replaces. */
+export const EDIT_STEP_MS = 2;
+
+export function addMilliseconds(timestamp, milliseconds) {
+  return new Date(Date.parse(timestamp) + milliseconds).toISOString();
+}
+
+export function getLatestTimestamp(timestamps) {
+  return timestamps.reduce((latest, next) => (next > latest ? next : latest));
+}
+
+export function isTombstone(version) {
+  return version.data === null;
+}
+
+/** Converts `{ [type]: records[] }` to versions. */
+export function toVersions(recordsByType) {
+  return Object.entries(recordsByType).flatMap(([type, records = []]) =>
+    records.map((data) => ({
+      id: data.id,
+      type,
+      updatedAt: data.updatedAt,
+      data,
+    })),
+  );
+}
+
+/** Converts versions that are not tombstones to `{ [type]: records[] }`. */
+export function toRecordsByType(versions) {
+  const recordsByType = {};
+  for (const { type, data } of versions) {
+    recordsByType[type] ??= [];
+    recordsByType[type].push(data);
+  }
+  return recordsByType;
+}
+
+export function indexById(items) {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+/** Returns the id of the meter that the version is or depends on, if any. */
+export function getMeterId(version) {
+  return version.type === "meters" ? version.id : version.data?.meterId;
+}
+
+/** Last write wins, and the remote version wins a tie. `local` may be undefined. */
+export function isRemoteWinner(remote, local) {
+  return !local || remote.updatedAt >= local.updatedAt;
+}

@@ -1,0 +1,119 @@
+import { createAction } from "@reduxjs/toolkit";
+
+import { dequeueChanges, enqueueChanges } from "../domain/sync/pendingChanges";
+import {
+  getLatestTimestamp,
+  indexById,
+  toVersions,
+} from "../domain/sync/versions";
+import { recordsChanged } from "./recordActions";
+
+const INITIAL_STATE = {
+  /** `{ uid, email, provider }` while signed in. */
+  account: null,
+  /** What the user must do before sync runs: "createPhrase", "enterPhrase", "chooseData" or null. */
+  setupStep: null,
+  /**
+   * The `{ uid, keyId }` that `revision` and `pending` refer to. It outlives a
+   * sign-out, so that the same account resumes and another one is recognised.
+   */
+  link: null,
+  revision: 0,
+  pending: [],
+  /** The envelopes that could not be applied. */
+  quarantine: [],
+  /** The meters that a merge kept despite a deletion, until the user dismisses the notice. */
+  keptMeterIds: [],
+  /** A re-created record is stamped after this, so that it wins against its tombstone. */
+  latestTombstoneAt: "",
+  lastSyncAt: null,
+};
+
+export const signedIn = createAction("sync/signedIn");
+export const signedOut = createAction("sync/signedOut");
+export const setupStepChanged = createAction("sync/setupStepChanged");
+export const accountLinked = createAction("sync/accountLinked");
+export const accountUnlinked = createAction("sync/accountUnlinked");
+export const pullApplied = createAction("sync/pullApplied");
+export const pushAcknowledged = createAction("sync/pushAcknowledged");
+export const syncCompleted = createAction("sync/completed");
+export const keptMetersDismissed = createAction("sync/keptMetersDismissed");
+
+function getLatestTombstoneAt(state, tombstones) {
+  return getLatestTimestamp([
+    state.latestTombstoneAt,
+    ...tombstones.map(({ updatedAt }) => updatedAt),
+  ]);
+}
+
+function reduceRecordsChanged(state, { upserts, removals, origin }) {
+  if (origin !== "local" || state.link === null) return state;
+  return {
+    ...state,
+    pending: enqueueChanges(state.pending, { upserts, removals }),
+    latestTombstoneAt: getLatestTombstoneAt(state, toVersions(removals)),
+  };
+}
+
+function reducePullApplied(
+  state,
+  { revision, pending, quarantine, keptMeterIds, tombstones },
+) {
+  return {
+    ...state,
+    revision,
+    pending,
+    quarantine,
+    keptMeterIds: [...new Set([...state.keptMeterIds, ...keptMeterIds])],
+    latestTombstoneAt: getLatestTombstoneAt(state, tombstones),
+  };
+}
+
+function reducePushAcknowledged(state, { keyId, revision, sent }) {
+  if (keyId !== state.link?.keyId) return state;
+  const sentById = indexById(sent);
+  return {
+    ...state,
+    revision: Math.max(state.revision, revision),
+    pending: dequeueChanges(state.pending, sent),
+    quarantine: state.quarantine.filter(({ id }) => !sentById.has(id)),
+  };
+}
+
+/** A plain reducer, because Immer would proxy and freeze every entry of the queue. */
+export default function reduceSync(state = INITIAL_STATE, { type, payload }) {
+  switch (type) {
+    case recordsChanged.type:
+      return reduceRecordsChanged(state, payload);
+    case signedIn.type:
+      return {
+        ...state,
+        account: payload.account,
+        setupStep: payload.setupStep,
+      };
+    case signedOut.type:
+      return { ...state, account: null, setupStep: null, keptMeterIds: [] };
+    case setupStepChanged.type:
+      return { ...state, setupStep: payload };
+    case accountLinked.type:
+      return {
+        ...INITIAL_STATE,
+        account: state.account,
+        latestTombstoneAt: state.latestTombstoneAt,
+        link: payload.link,
+        pending: payload.pending,
+      };
+    case accountUnlinked.type:
+      return INITIAL_STATE;
+    case pullApplied.type:
+      return reducePullApplied(state, payload);
+    case pushAcknowledged.type:
+      return reducePushAcknowledged(state, payload);
+    case syncCompleted.type:
+      return { ...state, lastSyncAt: payload };
+    case keptMetersDismissed.type:
+      return { ...state, keptMeterIds: [] };
+    default:
+      return state;
+  }
+}
