@@ -39,6 +39,7 @@ export function createFakeBilling({
   }
 
   function buildEntitlement() {
+    if (status === "legacyFree") return { status: "none", isLegacyFree: true };
     if (status !== "trial" && status !== "active") return { status };
 
     // An active subscription keeps renewing, however far the clock moves.
@@ -64,6 +65,7 @@ export function createFakeBilling({
   }
 
   return {
+    managementUrl: "https://store.example/subscriptions",
     getEntitlement,
     restore: getEntitlement,
     async getOffers() {

@@ -18,6 +18,11 @@ export function selectIsPro(state) {
   return isProStatus(selectEntitlement(state).status);
 }
 
+/** Whether this device's purchase belongs to an account other than the signed-in one. */
+export function selectIsProofLinkedElsewhere(state) {
+  return state.entitlement.account?.isProofLinkedElsewhere === true;
+}
+
 export function selectIsFirstReadingUsed(state) {
   return state.entitlement.firstReadingUsed;
 }

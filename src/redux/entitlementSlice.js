@@ -1,4 +1,9 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createAction, createSlice } from "@reduxjs/toolkit";
+
+import { signedOut } from "./syncSlice";
+
+/** The cached answers may be out of date; the listeners ask the app store and the server again. */
+export const entitlementInvalidated = createAction("entitlement/invalidated");
 
 /**
  * The latest answers of the app store and of the account, each null or
@@ -15,9 +20,14 @@ const entitlementSlice = createSlice({
   },
   reducers: {
     storeEntitlementReceived(state, action) {
-      state.store = action.payload;
-      // The free tier outlives a later subscription, so the flag is never cleared.
-      if (action.payload.status === "legacyFree") state.isLegacyFree = true;
+      const { isLegacyFree, proof, ...subscription } = action.payload;
+      // Play stops listing a subscription that has ended.
+      const hasEnded =
+        subscription.status === "none" &&
+        (state.store?.status ?? "none") !== "none";
+      state.store = hasEnded ? { status: "expired" } : subscription;
+      // The flag is never cleared: a phone transfer changes the installation date.
+      if (isLegacyFree) state.isLegacyFree = true;
     },
     accountEntitlementReceived(state, action) {
       state.account = action.payload;
@@ -25,6 +35,11 @@ const entitlementSlice = createSlice({
     firstReadingUsed(state) {
       state.firstReadingUsed = true;
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(signedOut, (state) => {
+      state.account = null;
+    });
   },
 });
 

@@ -8,6 +8,7 @@ import readingsReducer from "./readingsSlice";
 import { RECORD_TYPES } from "./recordActions";
 import settingsReducer from "./settingsSlice";
 import syncReducer from "./syncSlice";
+import syncStatusReducer from "./syncStatusSlice";
 
 export const PERSISTED_SLICES = [
   ...RECORD_TYPES,
@@ -29,6 +30,7 @@ const reduceSlices = combineReducers({
   settings: settingsReducer,
   entitlement: entitlementReducer,
   sync: syncReducer,
+  syncStatus: syncStatusReducer,
   app: appReducer,
   load: loadReducer,
 });

@@ -14,6 +14,15 @@ function createStoredRecordLookup(state, recordType, records) {
   return (id) => readingsById.get(id);
 }
 
+/** Returns undefined for a new record. */
+function getPreviousUpdatedAt(record, storedRecord, latestTombstoneAt) {
+  if (storedRecord) return storedRecord.updatedAt;
+  // An undo or a restore re-creates a record, which must win against its tombstone.
+  return record.updatedAt < latestTombstoneAt
+    ? latestTombstoneAt
+    : record.updatedAt;
+}
+
 /**
  * Returns a copy of `recordsByType` in which every record has `createdAt`, and
  * `updatedAt = max(now, previous updatedAt + 2 ms)`.
@@ -23,15 +32,18 @@ export function stampRecords(recordsByType, state, now) {
   // Comparing ISO strings avoids parsing a date for each record.
   const thresholdIso = new Date(now.getTime() - MINIMUM_STEP_MS).toISOString();
 
-  function stampRecord(record, previous = record) {
+  function stampRecord(record, storedRecord) {
+    const previousIso = getPreviousUpdatedAt(
+      record,
+      storedRecord,
+      state.sync.latestTombstoneAt,
+    );
     return {
       ...record,
-      createdAt: record.createdAt ?? previous.createdAt ?? nowIso,
+      createdAt: record.createdAt ?? storedRecord?.createdAt ?? nowIso,
       updatedAt:
-        previous.updatedAt > thresholdIso
-          ? new Date(
-              Date.parse(previous.updatedAt) + MINIMUM_STEP_MS,
-            ).toISOString()
+        previousIso > thresholdIso
+          ? new Date(Date.parse(previousIso) + MINIMUM_STEP_MS).toISOString()
           : nowIso,
     };
   }

@@ -1,7 +1,7 @@
 import { getSchemaVersion, migrateState, MIGRATIONS } from "./migrations";
 import {
+  applyShardChanges,
   findHighestRevision,
-  getShardKeys,
   readJsonObject,
   readShards,
   writeChangedShards,
@@ -9,7 +9,6 @@ import {
 import { StorageLoadError } from "./StorageLoadError";
 
 const MANIFEST_KEY = "manifest";
-const EMPTY_GROUP = { values: {}, revisions: {} };
 
 function readManifest(storage, supportedVersion) {
   const manifest = readJsonObject(storage, MANIFEST_KEY);
@@ -20,7 +19,12 @@ function readManifest(storage, supportedVersion) {
       `Stored schemaVersion ${schemaVersion} exceeds the supported ${supportedVersion}`,
     );
   }
-  if (!(schemaVersion >= 1 && revision >= 1 && slices && readings)) {
+  if (!(
+    schemaVersion >= 1 &&
+    revision >= 1 &&
+    Array.isArray(slices) &&
+    Array.isArray(readings)
+  )) {
     throw new StorageLoadError(
       "corrupt",
       "The manifest lacks a required field",
@@ -32,8 +36,8 @@ function readManifest(storage, supportedVersion) {
 function removeUnreferencedKeys(storage, manifest) {
   const referencedKeys = new Set([
     MANIFEST_KEY,
-    ...getShardKeys("slices", manifest.slices),
-    ...getShardKeys("readings", manifest.readings),
+    ...manifest.slices,
+    ...manifest.readings,
   ]);
   for (const key of storage.getAllKeys()) {
     if (!referencedKeys.has(key)) storage.remove(key);
@@ -41,69 +45,66 @@ function removeUnreferencedKeys(storage, manifest) {
 }
 
 /**
- * Stores the persisted slices as shards and a manifest that lists them. A
+ * Stores the persisted slices as shards and a manifest that lists their keys. A
  * commit writes the changed shards under new keys, then the manifest, and only
  * then removes the old keys, so an interruption leaves one complete state.
  */
 export function createStorageEngine(storage, migrations = MIGRATIONS) {
   const schemaVersion = getSchemaVersion(migrations);
-  // What storage holds. While it is null, a commit rewrites every shard.
-  let committed = null;
-  let mayHaveUnreferencedKeys = true;
+  // What the stored manifest refers to. While these are unset, a commit writes every shard.
+  let committedRevision = null;
+  let sliceShards = new Map();
+  let readingShards = new Map();
+  let isFirstCommit = true;
 
   /** Returns the migrated state, or undefined on a fresh install. Never writes. */
   function readState() {
-    // Only the first commit can leave shards without a manifest.
+    // Only an interrupted revision 1 can leave shards without a manifest.
     if (!storage.contains(MANIFEST_KEY) && findHighestRevision(storage) <= 1)
       return undefined;
 
     const manifest = readManifest(storage, schemaVersion);
-    const slices = readShards(storage, "slices", manifest.slices);
-    const readings = readShards(storage, "readings", manifest.readings);
-    const state = { ...slices, readings };
+    const slices = readShards(storage, manifest.slices);
+    const readings = readShards(storage, manifest.readings);
+    const state = { ...slices.values, readings: readings.values };
     if (manifest.schemaVersion < schemaVersion) {
       return migrateState(state, manifest.schemaVersion, migrations);
     }
 
-    committed = {
-      revision: manifest.revision,
-      slices: { values: slices, revisions: manifest.slices },
-      readings: { values: readings, revisions: manifest.readings },
-    };
+    committedRevision = manifest.revision;
+    sliceShards = slices.shards;
+    readingShards = readings.shards;
     return state;
   }
 
   /** Commits `state` synchronously. If it throws, storage still holds the previous state. */
   function writeState({ readings: readingValues, ...sliceValues }) {
-    committed ??= {
-      revision: findHighestRevision(storage),
-      slices: EMPTY_GROUP,
-      readings: EMPTY_GROUP,
-    };
-    const revision = committed.revision + 1;
-    const writeGroup = (group, values) =>
-      writeChangedShards(storage, {
-        group,
-        values,
-        committed: committed[group],
-        revision,
-      });
+    committedRevision ??= findHighestRevision(storage);
+    const revision = committedRevision + 1;
 
-    const slices = writeGroup("slices", sliceValues);
-    const readings = writeGroup("readings", readingValues);
+    const slices = writeChangedShards(storage, {
+      shards: sliceShards,
+      values: sliceValues,
+      keyPrefix: `${revision}/slices/`,
+    });
+    const readings = writeChangedShards(storage, {
+      shards: readingShards,
+      values: readingValues,
+      keyPrefix: `${revision}/readings/`,
+    });
     const manifest = {
       schemaVersion,
       revision,
-      slices: slices.revisions,
-      readings: readings.revisions,
+      slices: slices.keys,
+      readings: readings.keys,
     };
     storage.set(MANIFEST_KEY, JSON.stringify(manifest));
-    committed = { revision, slices, readings };
 
-    for (const key of [...slices.obsoleteKeys, ...readings.obsoleteKeys])
-      storage.remove(key);
-    if (mayHaveUnreferencedKeys) removeUnreferencedKeys(storage, manifest);
-    mayHaveUnreferencedKeys = false;
+    committedRevision = revision;
+    applyShardChanges(storage, sliceShards, slices.changes);
+    applyShardChanges(storage, readingShards, readings.changes);
+    if (isFirstCommit) removeUnreferencedKeys(storage, manifest);
+    isFirstCommit = false;
   }
 
   return { readState, writeState };

@@ -9,7 +9,7 @@ export function openMmkv(id) {
   const directory = new Directory(Paths.document, "mmkv");
   return createMMKV({
     id,
-    path: decodeURIComponent(new URL(directory.uri).pathname),
+    path: decodeURIComponent(directory.uri.replace("file://", "")),
     recoveryStrategy: "recover-on-error",
   });
 }

@@ -2,17 +2,6 @@ import { StorageLoadError } from "./StorageLoadError";
 
 // A shard is one JSON value under the key `<revision>/<group>/<name>`. The
 // "slices" group has a shard per slice, the "readings" group a shard per meter.
-// `revisions` maps each name of a group to the revision that last wrote it.
-
-function getShardKey(group, name, revision) {
-  return `${revision}/${group}/${name}`;
-}
-
-export function getShardKeys(group, revisions) {
-  return Object.keys(revisions).map((name) =>
-    getShardKey(group, name, revisions[name]),
-  );
-}
 
 /** The highest revision among all shard keys, or 0 if there is no shard. */
 export function findHighestRevision(storage) {
@@ -43,46 +32,50 @@ export function readJsonObject(storage, key) {
   return value;
 }
 
-export function readShards(storage, group, revisions) {
+/** Returns the group's `values` by name, and its `shards`: a `Map` from name to `{ key, value }`. */
+export function readShards(storage, keys) {
   const values = {};
-  for (const name in revisions) {
-    values[name] = readJsonObject(
-      storage,
-      getShardKey(group, name, revisions[name]),
-    );
+  const shards = new Map();
+  for (const key of keys) {
+    const name = key.replace(/^\d+\/\w+\//, "");
+    values[name] = readJsonObject(storage, key);
+    shards.set(name, { key, value: values[name] });
   }
-  return values;
+  return { values, shards };
 }
 
 /**
- * Writes, under `revision`, each of `values` that is not identical to its
- * counterpart in `committed.values`. Returns the group's new `{ values, revisions }`
- * and the `obsoleteKeys` to remove once the manifest is written.
+ * Writes, under `keyPrefix`, each of `values` that is not identical to its entry
+ * in `shards`. Returns the group's `keys` for the manifest, and `changes`: a
+ * `Map` from name to the new shard, or to null for a deleted one.
  */
-export function writeChangedShards(
-  storage,
-  { group, values, committed, revision },
-) {
-  if (values === committed.values) return { ...committed, obsoleteKeys: [] };
-
-  const revisions = {};
-  for (const name in values) {
-    if (values[name] === committed.values[name]) {
-      revisions[name] = committed.revisions[name];
-    } else {
-      storage.set(
-        getShardKey(group, name, revision),
-        JSON.stringify(values[name]),
-      );
-      revisions[name] = revision;
+export function writeChangedShards(storage, { shards, values, keyPrefix }) {
+  const keys = [];
+  const changes = new Map();
+  let retainedCount = 0;
+  for (const name of Object.keys(values)) {
+    let shard = shards.get(name);
+    if (shard) retainedCount += 1;
+    if (shard?.value !== values[name]) {
+      shard = { key: keyPrefix + name, value: values[name] };
+      storage.set(shard.key, JSON.stringify(shard.value));
+      changes.set(name, shard);
     }
+    keys.push(shard.key);
   }
 
-  const obsoleteKeys = [];
-  for (const name in committed.revisions) {
-    if (revisions[name] !== committed.revisions[name]) {
-      obsoleteKeys.push(getShardKey(group, name, committed.revisions[name]));
-    }
+  if (retainedCount < shards.size) {
+    for (const name of shards.keys())
+      if (!(name in values)) changes.set(name, null);
   }
-  return { values, revisions, obsoleteKeys };
+  return { keys, changes };
+}
+
+/** Applies committed `changes` to `shards`, and removes the keys that they replace. */
+export function applyShardChanges(storage, shards, changes) {
+  for (const [name, shard] of changes) {
+    if (shards.has(name)) storage.remove(shards.get(name).key);
+    if (shard) shards.set(name, shard);
+    else shards.delete(name);
+  }
 }
