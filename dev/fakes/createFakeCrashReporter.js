@@ -1,0 +1,13 @@
+export function createFakeCrashReporter() {
+  const errors = [];
+
+  return {
+    captureException(error) {
+      errors.push(error);
+    },
+
+    getCapturedErrors() {
+      return [...errors];
+    },
+  };
+}

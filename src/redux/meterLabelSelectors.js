@@ -1,0 +1,24 @@
+import { getTranslator } from "../i18n/i18n";
+import { selectLanguage } from "./localeSelectors";
+import { selectProperties, selectProperty } from "./recordSelectors";
+
+const MAX_NAMED_METER_COUNT = 3;
+
+/** The meter's name, followed by that of its property when there are several properties. */
+export function selectMeterLabel(state, meter) {
+  const property = selectProperty(state, meter.propertyId);
+  return property && selectProperties(state).length > 1
+    ? `${meter.name} (${property.name})`
+    : meter.name;
+}
+
+/** For example "Electricity, Gas, Water and 2 more". */
+export function selectMeterListLabel(state, meters) {
+  const t = getTranslator(selectLanguage(state));
+  const names = meters
+    .slice(0, MAX_NAMED_METER_COUNT)
+    .map((meter) => selectMeterLabel(state, meter))
+    .join(", ");
+  const count = meters.length - MAX_NAMED_METER_COUNT;
+  return count > 0 ? t("reminders.meterList", { names, count }) : names;
+}

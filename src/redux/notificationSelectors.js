@@ -1,0 +1,43 @@
+import { calculateNotifications } from "../domain/reminders/notifications";
+import { buildNotificationLink } from "../domain/reminders/reminderLinks";
+import { getTranslator } from "../i18n/i18n";
+import { selectEntitlement } from "./entitlementSelectors";
+import { selectFormatters, selectLanguage } from "./localeSelectors";
+import { selectMeterListLabel } from "./meterLabelSelectors";
+import { selectScheduleInput } from "./reminderSelectors";
+import { selectSettings } from "./settingsSlice";
+
+function createRequest(state, notification) {
+  const { id, kind, fireAt, meters, deadline } = notification;
+  const t = getTranslator(selectLanguage(state));
+  const values = {
+    count: meters.length,
+    meters: selectMeterListLabel(state, meters),
+    date: deadline && selectFormatters(state).formatDate(deadline, fireAt),
+    context:
+      kind === "trialEnd" && selectEntitlement(state).willRenew === false
+        ? "cancelled"
+        : undefined,
+  };
+
+  return {
+    id,
+    fireAt,
+    title: t(`reminders.notifications.${kind}.title`, values),
+    body: t(`reminders.notifications.${kind}.body`, values),
+    url: buildNotificationLink(notification),
+  };
+}
+
+/** The translated notifications that should be pending at `now`, as `Notifier.schedule` takes them. */
+export function selectNotificationRequests(state, now) {
+  const notifications = calculateNotifications({
+    ...selectScheduleInput(state),
+    entitlement: selectEntitlement(state),
+    isTrialReminderEnabled: selectSettings(state).trialReminder,
+    now,
+  });
+  return notifications.map((notification) =>
+    createRequest(state, notification),
+  );
+}
