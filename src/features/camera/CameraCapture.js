@@ -1,0 +1,89 @@
+import { useTranslation } from "react-i18next";
+import { Modal } from "react-native";
+
+import Button from "../../../components/Button";
+import CameraScreen from "./CameraScreen";
+import ConfirmValue from "./ConfirmValue";
+import { useRecognition } from "./useRecognition";
+
+const FRAME_ASPECT_RATIO = 3;
+const NOTICE_TONES = {
+  sideways: "warning",
+  notFound: "warning",
+  failed: "error",
+};
+
+function getNotice(status, t) {
+  const tone = NOTICE_TONES[status];
+  return (
+    tone && {
+      tone,
+      title: t(`camera.${status}.title`),
+      message: t(`camera.${status}.message`),
+    }
+  );
+}
+
+/**
+ * A full-screen modal that reads `register` ("value" or "nightValue") for a
+ * reading at the Date `takenAt`. `onConfirm` receives a decimal string.
+ */
+export default function CameraCapture({
+  meter,
+  register,
+  takenAt,
+  onConfirm,
+  onManualEntry,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const { status, value, startRecognition, resetRecognition } = useRecognition({
+    meter,
+    register,
+    takenAt,
+  });
+  const isBusy = status === "recognizing";
+  const registerKey = meter.hasNightRegister ? register : "single";
+  const manualEntryProps = {
+    icon: "keyboard-outline",
+    label: t("camera.capture.manualEntry"),
+    onPress: onManualEntry,
+  };
+
+  return (
+    <Modal
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      {status === "proposed" ? (
+        <ConfirmValue
+          meter={meter}
+          subtitle={t(`camera.confirm.subtitles.${registerKey}`)}
+          proposedValue={value}
+          onConfirm={onConfirm}
+          onRetake={resetRecognition}
+          onClose={onClose}
+        />
+      ) : (
+        <CameraScreen
+          title={meter.name}
+          purpose={t("camera.capture.purpose")}
+          hint={
+            isBusy
+              ? t("camera.capture.recognizing")
+              : t(`camera.capture.hints.${registerKey}`)
+          }
+          notice={getNotice(status, t)}
+          frameAspectRatio={FRAME_ASPECT_RATIO}
+          isBusy={isBusy}
+          fallback={<Button {...manualEntryProps} />}
+          footer={<Button variant="neutral" {...manualEntryProps} />}
+          onCapture={startRecognition}
+          onClose={onClose}
+        />
+      )}
+    </Modal>
+  );
+}

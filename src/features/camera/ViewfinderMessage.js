@@ -1,0 +1,49 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
+
+import AppText from "../../../components/AppText";
+import Notice from "../../../components/Notice";
+import { useColors } from "../../hooks/useColors";
+import { radii, spacing } from "../../theme/metrics";
+
+/** Shows `notice`, the props of a Notice, above the frame; without one, the `hint`. */
+export default function ViewfinderMessage({ hint, notice }) {
+  const colors = useColors();
+  const announcement = notice?.title ?? hint;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+    >
+      {notice ? (
+        <Notice {...notice} />
+      ) : (
+        <View style={[styles.hint, { backgroundColor: colors.cameraScrim }]}>
+          <AppText variant="labelStrong" color="onCamera" isCentered>
+            {hint}
+          </AppText>
+        </View>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: "flex-end",
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  hint: {
+    alignSelf: "center",
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+  },
+});
