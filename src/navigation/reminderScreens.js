@@ -1,9 +1,9 @@
 import ReminderEditorScreen from "../features/reminders/ReminderEditorScreen";
-import { Stack } from "./stack";
+import { MODAL_OPTIONS, Stack } from "./stack";
 
 export function renderReminderScreens() {
   return (
-    <Stack.Group>
+    <Stack.Group screenOptions={MODAL_OPTIONS}>
       <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
     </Stack.Group>
   );

@@ -1,7 +1,7 @@
 import { createAction } from "@reduxjs/toolkit";
 
 import { commitRecords } from "./commitThunks";
-import { selectReminderUpserts } from "./reminderSelectors";
+import { selectReminderUpserts } from "./reminderEditorSelectors";
 
 export const notificationPermissionRequested = createAction(
   "reminders/notificationPermissionRequested",

@@ -12,9 +12,8 @@ import { selectMeterLabel } from "./meterLabelSelectors";
 import { selectActiveMeters } from "./recordSelectors";
 import { selectNextReadings } from "./reminderSelectors";
 
-function createEmptyContent(state) {
-  const t = getTranslator(selectLanguage(state));
-  const hasMeters = selectActiveMeters(state).length > 0;
+export function createEmptyWidgetContent({ language, hasMeters }) {
+  const t = getTranslator(language);
   const section = hasMeters ? "widget.noReminder" : "widget.noMeter";
 
   return {
@@ -54,8 +53,13 @@ function createContent(state, { status, meter, dueDate, otherMeterCount }) {
 export function selectWidgetTimeline(state) {
   const now = selectNow(state);
   const nextReadings = selectNextReadings(state);
-  if (nextReadings.length === 0)
-    return [{ date: now, content: createEmptyContent(state) }];
+  if (nextReadings.length === 0) {
+    const content = createEmptyWidgetContent({
+      language: selectLanguage(state),
+      hasMeters: selectActiveMeters(state).length > 0,
+    });
+    return [{ date: now, content }];
+  }
 
   return calculateWidgetTimeline(nextReadings, now).map((entry) => ({
     date: entry.date,

@@ -1,0 +1,62 @@
+import { getLocales } from "expo-localization";
+import {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+} from "react-native-android-widget";
+
+import AndroidWidget from "../features/widget/AndroidWidget";
+import { createWidgetPalettes } from "../features/widget/widgetPalettes";
+import { LANGUAGES } from "../i18n/i18n";
+import { createEmptyWidgetContent } from "../redux/widgetSelectors";
+import { openMmkv } from "../storage/openMmkv";
+
+const TIMELINE_KEY = "timeline";
+
+function readCurrentContent(storage) {
+  const json = storage.getString(TIMELINE_KEY);
+  if (!json) {
+    // The widget was added before the app's first start.
+    const [{ languageCode }] = getLocales();
+    return createEmptyWidgetContent({
+      language: LANGUAGES.includes(languageCode) ? languageCode : "en",
+      hasMeters: false,
+    });
+  }
+
+  const timeline = JSON.parse(json);
+  return (
+    timeline.findLast(({ date }) => Date.parse(date) <= Date.now()) ??
+    timeline[0]
+  ).content;
+}
+
+function renderCurrentContent(storage) {
+  const content = readCurrentContent(storage);
+  const { light, dark } = createWidgetPalettes(content);
+  return {
+    light: <AndroidWidget content={content} palette={light} />,
+    dark: <AndroidWidget content={content} palette={dark} />,
+  };
+}
+
+/**
+ * The "Next reading" widget. Android has no timeline, so a periodic headless
+ * task draws the stored entry that is current. That task mounts no component:
+ * call this function at the top level of the entry file.
+ */
+export function createWidget() {
+  const storage = openMmkv("widget");
+  registerWidgetTaskHandler(async ({ renderWidget }) =>
+    renderWidget(renderCurrentContent(storage)),
+  );
+
+  return {
+    async updateTimeline(timeline) {
+      storage.set(TIMELINE_KEY, JSON.stringify(timeline));
+      await requestWidgetUpdate({
+        widgetName: "NextReading",
+        renderWidget: () => renderCurrentContent(storage),
+      });
+    },
+  };
+}
