@@ -48,14 +48,14 @@ function getCursorIndex(cells, { fractionDigits, hasMark }) {
 
 /**
  * A text input that looks like the meter's counter. The Formik value is the
- * typed text; validate it with `createCounterSchema`.
+ * typed text; validate it with `createCounterSchema`. `label` is for screen
+ * readers, and is also shown when `isCompact`.
  */
 export default function CounterInput({
   name,
   meter,
   label,
   hint,
-  isLabelVisible,
   isCompact,
   ...inputProps
 }) {
@@ -82,7 +82,7 @@ export default function CounterInput({
 
   return (
     <FormField
-      label={isLabelVisible && label}
+      label={isCompact && label}
       hint={hint}
       error={(touched || !isBlank) && error}
     >

@@ -7,7 +7,13 @@ import {
   NIGHT_REGISTER,
 } from "./registers";
 
-function isSegmentStart(meter, previous, reading, { valueKey, transitionKey }) {
+/** Returns whether a transition or a merge anomaly separates `reading` from `previous`. */
+export function isSegmentStart(
+  meter,
+  previous,
+  reading,
+  { valueKey, transitionKey },
+) {
   return (
     reading[transitionKey] != null ||
     reading.takenAt === previous.takenAt ||

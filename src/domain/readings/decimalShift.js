@@ -1,6 +1,6 @@
 import { MILLISECONDS_PER_DAY } from "../dates";
 import { Decimal } from "../decimal";
-import { calculateInterval } from "./intervals";
+import { calculateInterval, findPreviousIndex } from "./intervals";
 import { isTank } from "./registers";
 import { validateValue } from "./valueValidation";
 
@@ -39,12 +39,9 @@ function listShiftedValues(meter, value, direction, shiftCount) {
  * Returns the probable value as a decimal string, or null.
  */
 export function suggestDecimalShift(meter, storedReadings, reading, register) {
-  const previousIndex = storedReadings.findLastIndex(
-    ({ id, takenAt }) => id !== reading.id && takenAt < reading.takenAt,
-  );
+  const previousIndex = findPreviousIndex(storedReadings, reading);
   const previousValue = storedReadings[previousIndex]?.[register.valueKey];
-  if (previousValue == null || isTank(meter) || reading[register.transitionKey])
-    return null;
+  if (previousValue == null || isTank(meter)) return null;
 
   const value = new Decimal(reading[register.valueKey]);
   const highestValue = calculateUsageLimit(

@@ -35,8 +35,8 @@ export function calculateRegisterUsage(meter, readings, index, register) {
 
 /**
  * Returns the interval that ends at `readings[index]`, or null if `index` is
- * below 1. `usage` is the total of all registers and `nightUsage` its night
- * part. A register with a merge anomaly counts no usage and sets `needsReview`.
+ * below 1. `usage` is the sum of `mainUsage` and `nightUsage`. A register
+ * with a merge anomaly counts no usage and sets `needsReview`.
  */
 export function calculateInterval(meter, readings, index) {
   if (index < 1) return null;
@@ -60,6 +60,7 @@ export function calculateInterval(meter, readings, index) {
     endAt,
     durationMs,
     usage,
+    mainUsage: mainUsage ?? ZERO,
     nightUsage: nightUsage ?? ZERO,
     dailyUsage:
       durationMs === 0
@@ -74,4 +75,11 @@ export function calculateIntervals(meter, readings) {
   return readings
     .slice(1)
     .map((_reading, index) => calculateInterval(meter, readings, index + 1));
+}
+
+/** Returns the index of the reading that precedes a new or edited one, or -1. */
+export function findPreviousIndex(readings, { id, takenAt }) {
+  return readings.findLastIndex(
+    (reading) => reading.takenAt < takenAt && reading.id !== id,
+  );
 }

@@ -1,4 +1,5 @@
 import { Decimal } from "../decimal";
+import { renumberMeter } from "./meterNumbers";
 import { getRegisters } from "./registers";
 import { calculateTransitionOffset } from "./transitions";
 
@@ -61,12 +62,9 @@ export function planReadingDeletion(meter, readings, readingId) {
   const removals = { readings: [reading] };
 
   if (index === readings.length - 1) {
-    const { oldNumber, newNumber } = reading.transition ?? {};
-    const restoresNumber = oldNumber != null && newNumber === meter.number;
+    const renumberedMeter = renumberMeter(meter, readings, reading);
     return {
-      upserts: restoresNumber
-        ? { meters: [{ ...meter, number: oldNumber }] }
-        : {},
+      upserts: renumberedMeter ? { meters: [renumberedMeter] } : {},
       removals,
     };
   }

@@ -1,6 +1,12 @@
 import { calculateSignedUsage } from "./intervals";
 import { isTank } from "./registers";
 
+/** Returns the kind of transition that occurs in the meter's normal use, or null. */
+export function getRoutineTransitionKind(meter) {
+  if (isTank(meter)) return "delivery";
+  return meter.type === "heatCostAllocator" ? "reset" : null;
+}
+
 /**
  * Returns the events that can explain a `value` that conflicts with the
  * `previous` reading, most likely first, as `{ kind, quantity }`.
@@ -26,7 +32,7 @@ export function listTransitionChoices(meter, register, previous, value) {
 
   const finalValue = previous[register.valueKey];
   const transitions = [
-    ...(meter.type === "heatCostAllocator"
+    ...(getRoutineTransitionKind(meter) === "reset"
       ? [{ kind: "reset", finalValue }]
       : []),
     { kind: "rollover" },

@@ -66,13 +66,16 @@ function compareIntervals(
 }
 
 /**
- * Returns `{ reading, interval, previousInterval, trend }` for `readings[index]`.
+ * Returns `{ reading, interval, previousInterval, trend }` for `readings[index]`,
+ * or null if `index` is -1.
  *
  * `trend` is `{ percentChange, direction, isUnusual, isSeasonal }` and compares
  * daily usage. It is null unless both intervals exist and need no review.
  * `isSeasonal` marks a change above the threshold that the season explains.
  */
 export function summarizeReading(meter, readings, index, isSouthernHemisphere) {
+  if (index < 0) return null;
+
   const interval = calculateInterval(meter, readings, index);
   const previousInterval = calculateInterval(meter, readings, index - 1);
   const isComparable =

@@ -1,0 +1,178 @@
+import { parseDecimalInput } from "../decimalInput";
+import { parseCounterText } from "./counterText";
+import { getRegisters } from "./registers";
+
+// An `initialValue` of null means that the reading's own value is the initial value.
+const INSTALLATION_FIELDS = {
+  text: "0",
+  transitionKind: "replacement",
+  initialValue: null,
+};
+
+/** `confirmedValue` is exempt from the check for a misplaced decimal mark. */
+function createRegisterFields(value, transition, formatDecimal) {
+  const finalValue = transition?.oldFinalValue ?? transition?.finalValue;
+  return {
+    text: formatDecimal(value),
+    confirmedValue: finalValue ?? value ?? null,
+    transitionKind: transition?.kind ?? null,
+    finalValue: formatDecimal(finalValue),
+    initialValue: formatDecimal(transition?.newInitialValue ?? "0"),
+    deliveredAmount: formatDecimal(transition?.deliveredAmount),
+  };
+}
+
+/**
+ * Returns the form values of a stored `reading`, or of a new one that needs only
+ * an `id`. `formatDecimal` formats a value for a text field. `isInstallation`
+ * starts the first reading of a replacement meter.
+ */
+export function createFormValues({
+  meter,
+  reading,
+  deliveryCost,
+  isInstallation,
+  formatDecimal,
+}) {
+  const { transition } = reading;
+  const values = {
+    id: reading.id,
+    takenAt: reading.takenAt ?? null,
+    source: reading.source ?? "manual",
+    note: reading.note ?? "",
+    oldNumber:
+      (transition?.kind === "replacement"
+        ? transition.oldNumber
+        : meter.number) ?? "",
+    newNumber: transition?.newNumber ?? "",
+    deliveryCost: formatDecimal(deliveryCost),
+  };
+  for (const { name, valueKey, transitionKey } of getRegisters(meter)) {
+    values[name] = {
+      ...createRegisterFields(
+        reading[valueKey],
+        reading[transitionKey],
+        formatDecimal,
+      ),
+      ...(isInstallation && INSTALLATION_FIELDS),
+    };
+  }
+  return values;
+}
+
+/** Until the user picks a time, a reading is dated at the time of saving. */
+export function getTakenAt(values, now) {
+  return values.takenAt ?? now.toISOString();
+}
+
+/** Sets the transition kind of `register`; null removes it. A replacement concerns every register. */
+export function setTransitionKind(meter, values, register, transitionKind) {
+  const involvesReplacement = [
+    transitionKind,
+    values[register.name].transitionKind,
+  ].includes("replacement");
+  const updatedValues = { ...values };
+  for (const { name } of involvesReplacement
+    ? getRegisters(meter)
+    : [register]) {
+    updatedValues[name] = { ...values[name], transitionKind };
+  }
+  return updatedValues;
+}
+
+/** Returns `meter` with enough cells for a `reading` that was stored under another layout. */
+export function widenCounterLayout(meter, reading) {
+  const storedValues = getRegisters(meter).flatMap(
+    ({ valueKey, transitionKey }) => {
+      const { oldFinalValue, newInitialValue, finalValue } =
+        reading[transitionKey] ?? {};
+      return [reading[valueKey], oldFinalValue, newInitialValue, finalValue];
+    },
+  );
+  const parts = storedValues.map((value = "") => value.split("."));
+
+  return {
+    ...meter,
+    digits: Math.max(
+      meter.digits,
+      ...parts.map(([integerDigits]) => integerDigits.length),
+    ),
+    decimals: Math.max(
+      meter.decimals,
+      ...parts.map(([, fractionDigits = ""]) => fractionDigits.length),
+    ),
+  };
+}
+
+function omitBlankFields(record) {
+  return Object.fromEntries(
+    Object.entries(record).filter(([, value]) => value != null && value !== ""),
+  );
+}
+
+/** Returns the fields that the register's transition kind requires; an invalid one is undefined. */
+function parseRequiredFields(meter, fields, language) {
+  const finalValue = parseCounterText(meter, fields.finalValue).value;
+  switch (fields.transitionKind) {
+    case "replacement":
+      return {
+        oldFinalValue: finalValue,
+        newInitialValue: parseCounterText(
+          meter,
+          fields.initialValue ?? fields.text,
+        ).value,
+      };
+    case "reset":
+      return { finalValue };
+    case "delivery":
+      return {
+        deliveredAmount: parseDecimalInput(fields.deliveredAmount, language)
+          .value,
+      };
+    default:
+      return {};
+  }
+}
+
+/** Returns the reading fields of one register, or null while its input is incomplete or invalid. */
+export function parseRegisterFields(
+  { meter, values, storedReading, language },
+  register,
+) {
+  const fields = values[register.name];
+  const kind = fields.transitionKind;
+  const { value } = parseCounterText(meter, fields.text);
+  const requiredFields = parseRequiredFields(meter, fields, language);
+  if ([value, ...Object.values(requiredFields)].includes(undefined))
+    return null;
+  if (!kind) return { [register.valueKey]: value };
+
+  const storedTransition = storedReading?.[register.transitionKey];
+  const transition = omitBlankFields({
+    kind,
+    ...(kind === "rollover" && { digits: meter.digits }),
+    ...(storedTransition?.kind === kind && storedTransition),
+    ...(kind === "replacement" && {
+      oldNumber: values.oldNumber.trim(),
+      newNumber: values.newNumber.trim(),
+    }),
+    ...requiredFields,
+  });
+  return { [register.valueKey]: value, [register.transitionKey]: transition };
+}
+
+/** Returns the reading of a valid form. `form` is `{ meter, values, storedReading?, language }`. */
+export function parseReadingForm(form, now) {
+  const { meter, values } = form;
+  const reading = omitBlankFields({
+    id: values.id,
+    meterId: meter.id,
+    takenAt: getTakenAt(values, now),
+    source: values.source,
+    note: values.note.trim(),
+  });
+  for (const register of getRegisters(meter)) {
+    Object.assign(reading, parseRegisterFields(form, register));
+  }
+  return reading;
+}

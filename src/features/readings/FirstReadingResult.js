@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import Notice from "../../../components/Notice";
+import { selectReadings } from "../../redux/recordSelectors";
+import ReadingFigures from "./ReadingFigures";
+import { getTextContext } from "./useReadingTexts";
+
+export default function FirstReadingResult({ meter, reading }) {
+  const { t } = useTranslation();
+  const hasLaterReadings = useSelector(
+    (state) => selectReadings(state, meter.id).length > 1,
+  );
+
+  return (
+    <>
+      <ReadingFigures
+        meter={meter}
+        reading={reading}
+        variant={meter.hasNightRegister ? "title" : "display"}
+      />
+      <Notice
+        icon="flag-outline"
+        title={t("readings.result.firstTitle")}
+        message={
+          hasLaterReadings
+            ? t("readings.result.earliestMessage")
+            : t("readings.result.firstMessage", {
+                context: getTextContext(meter),
+              })
+        }
+      />
+    </>
+  );
+}
