@@ -1,5 +1,7 @@
 import { isDueForPurge } from "../domain/meters/bin";
-import { commitRecords } from "./commitThunks";
+import { findUnusedDeletedProperties, stampPurge } from "../domain/sync/purge";
+import { commitActions, commitRecords } from "./commitThunks";
+import { recordsChanged } from "./recordActions";
 import {
   selectBinnedMeters,
   selectMeter,
@@ -72,16 +74,16 @@ export function purgeExpiredRecords() {
     const keptMeters = Object.values(state.meters).filter(
       (meter) => !isDueForPurge(meter, now),
     );
-    const referencedIds = new Set(keptMeters.map((meter) => meter.propertyId));
-    const properties = Object.values(state.properties).filter(
-      (property) => property.deletedAt && !referencedIds.has(property.id),
+    const properties = findUnusedDeletedProperties(
+      Object.values(state.properties),
+      keptMeters,
     );
     if (expiredMeters.length === 0 && properties.length === 0) return;
 
-    await dispatch(
-      commitRecords({
-        removals: { ...collectMeterRecords(state, expiredMeters), properties },
-      }),
-    );
+    const removals = stampPurge({
+      ...collectMeterRecords(state, expiredMeters),
+      properties,
+    });
+    await dispatch(commitActions([recordsChanged({ removals })]));
   };
 }

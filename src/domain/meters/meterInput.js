@@ -2,7 +2,11 @@ import { parseDecimalInput } from "../decimalInput";
 import { isTank } from "../readings/registers";
 import { BRITISH_CORRECTION_FACTOR } from "./gasFactors";
 import { DIGITS_RANGE } from "./limits";
-import { DEFAULT_GAS_FACTORS, isGasVolumeMeter } from "./meterTypes";
+import {
+  DEFAULT_GAS_FACTORS,
+  hasSupplyContract,
+  isGasVolumeMeter,
+} from "./meterTypes";
 
 const DEFAULT_MEGAJOULE_VALUE = "39.5";
 
@@ -37,16 +41,18 @@ export function countIntegerDigits(decimalString) {
 
 function formatGasFactorInput(meter, formatInputNumber) {
   const { calorificUnit = "kWh" } = meter;
-  const factors =
-    calorificUnit === "kWh"
-      ? { ...DEFAULT_GAS_FACTORS, ...meter }
-      : DEFAULT_GAS_FACTORS;
+  const factors = {
+    ...DEFAULT_GAS_FACTORS,
+    ...(calorificUnit === "kWh" && meter),
+  };
+  const megajouleValue =
+    calorificUnit === "MJ" ? meter.calorificValue : undefined;
   return {
     calorificUnit,
     calorificValue: formatInputNumber(factors.calorificValue),
     correctionFactor: formatInputNumber(factors.correctionFactor),
     megajouleValue: formatInputNumber(
-      calorificUnit === "MJ" ? meter.calorificValue : DEFAULT_MEGAJOULE_VALUE,
+      megajouleValue ?? DEFAULT_MEGAJOULE_VALUE,
     ),
   };
 }
@@ -100,9 +106,8 @@ export function parseMeterInput(input, language) {
     ? parseNumber(input.tankCapacity)
     : undefined;
   const isUsedForHeating = input.isUsedForHeating && !kind.isFeedIn;
-  const noticeCount = input.contractEnd
-    ? parseNumber(input.noticeCount)
-    : undefined;
+  const hasContract = hasSupplyContract(kind) && input.contractEnd !== "";
+  const noticeCount = hasContract ? parseNumber(input.noticeCount) : undefined;
 
   return {
     ...kind,
@@ -123,7 +128,7 @@ export function parseMeterInput(input, language) {
       ? parseNumber(input.previousYearUsage)
       : undefined,
     anomalyThresholdPct: Number(parseNumber(input.anomalyThresholdPct)),
-    contractEnd: input.contractEnd || undefined,
+    contractEnd: hasContract ? input.contractEnd : undefined,
     noticePeriod: noticeCount
       ? { count: Number(noticeCount), unit: input.noticeUnit }
       : undefined,

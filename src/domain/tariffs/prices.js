@@ -1,6 +1,7 @@
 import { Decimal } from "../decimal";
 
 export const MONEY_RANGE = { min: "0", max: "9999999" };
+export const DEFAULT_PAYMENTS_PER_YEAR = 12;
 export const PAYMENTS_PER_YEAR_OPTIONS = [12, 11];
 
 /** A typed price is in the "minor" unit of its currency, such as cents, or in the "major" unit. */

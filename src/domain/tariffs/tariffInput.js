@@ -1,6 +1,7 @@
 import { parseDecimalInput } from "../decimalInput";
 import { getPricedUnit } from "../meters/meterTypes";
 import {
+  DEFAULT_PAYMENTS_PER_YEAR,
   convertFromMajorUnits,
   convertFromYearlyCharge,
   convertToMajorUnits,
@@ -68,6 +69,15 @@ export function parseTariffInput(input, meter, language) {
       tariff[name] = convertToMajorUnits(value, input.priceScale).toString();
   }
   return tariff;
+}
+
+/** Returns the form values of `advancePayment`, or empty ones if it is undefined. */
+export function formatAdvancePaymentInput(advancePayment, formatInputNumber) {
+  return {
+    monthlyAmount: formatInputNumber(advancePayment?.monthlyAmount),
+    paymentsPerYear:
+      advancePayment?.paymentsPerYear ?? DEFAULT_PAYMENTS_PER_YEAR,
+  };
 }
 
 /** Returns the amount and frequency of an advance payment from validated form values. */

@@ -9,6 +9,11 @@ export function findValidRecord(records, localDate) {
   return records.findLast((record) => record.validFrom <= localDate);
 }
 
+/** Before the first of `tariffs` starts, its currency applies. */
+export function findTariffCurrency(tariffs, localDate) {
+  return (findValidRecord(tariffs, localDate) ?? tariffs[0])?.currency;
+}
+
 /** A meter's first record covers the current billing period; a later one starts today. */
 export function getDefaultValidFrom(meter, records, now) {
   return toLocalDate(

@@ -1,0 +1,24 @@
+import { useFormikContext } from "formik";
+import { useTranslation } from "react-i18next";
+
+import FormSelectField from "../../../components/forms/FormSelectField";
+import { listVariants } from "../../domain/meters/meterInput";
+
+export default function VariantField() {
+  const { t } = useTranslation();
+  const { values } = useFormikContext();
+  const options = listVariants(values.type).map((variant) => ({
+    value: variant,
+    label: t(`meters.variants.${variant}.label`),
+    description: t(`meters.variants.${variant}.description`),
+  }));
+
+  return (
+    <FormSelectField
+      name="variant"
+      label={t("meters.variant")}
+      hint={t(`meters.variants.${values.variant}.description`)}
+      options={options}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+import { object } from "yup";
+
+import FormSegmentedField from "../../../components/forms/FormSegmentedField";
+import {
+  createEmptyTariffInput,
+  formatTariffInput,
+  parseTariffInput,
+} from "../../domain/tariffs/tariffInput";
+import { getDefaultValidFrom } from "../../domain/tariffs/validity";
+import { useCommit } from "../../hooks/useCommit";
+import { useFormatters } from "../../hooks/useFormatters";
+import { selectNow } from "../../redux/appSlice";
+import { selectMeter, selectTariffs } from "../../redux/recordSelectors";
+import { selectSettings } from "../../redux/settingsSlice";
+import { selectTariffCurrency } from "../../redux/tariffSelectors";
+import { deleteTariff, saveTariff } from "../../redux/tariffThunks";
+import MissingMeterScreen from "../meters/MissingMeterScreen";
+import DatedRecordForm from "./DatedRecordForm";
+import TariffFields from "./TariffFields";
+import { createTariffShape, createValidFromSchema } from "./tariffSchemas";
+
+export default function TariffEditorScreen({ route }) {
+  const { meterId, tariffId } = route.params;
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const dispatch = useDispatch();
+  const commit = useCommit();
+  const now = useSelector(selectNow);
+  const settings = useSelector(selectSettings);
+  const meter = useSelector((state) => selectMeter(state, meterId));
+  const tariffs = useSelector((state) => selectTariffs(state, meterId));
+  const meterCurrency = useSelector((state) =>
+    selectTariffCurrency(state, meterId),
+  );
+  if (!meter) return <MissingMeterScreen />;
+
+  const tariff = tariffs.find(({ id }) => id === tariffId);
+  const initialValues = tariff
+    ? {
+        ...formatTariffInput(tariff, meter, formatters.formatInputNumber),
+        validFrom: tariff.validFrom,
+      }
+    : {
+        ...createEmptyTariffInput(meter, meterCurrency),
+        validFrom: getDefaultValidFrom(meter, tariffs, now),
+      };
+  const validationSchema = object({
+    ...createTariffShape({ t, formatters, meter, isRequired: true }),
+    validFrom: createValidFromSchema({
+      t,
+      records: tariffs,
+      editedRecord: tariff,
+    }),
+  });
+
+  function handleSave(values) {
+    const prices = parseTariffInput(values, meter, formatters.language);
+    return dispatch(
+      saveTariff({
+        id: tariffId,
+        meterId,
+        validFrom: values.validFrom,
+        ...prices,
+      }),
+    );
+  }
+
+  return (
+    <DatedRecordForm
+      meter={meter}
+      record={tariff}
+      textKey="tariffs.tariff"
+      initialValues={initialValues}
+      validationSchema={validationSchema}
+      onSave={handleSave}
+      onDelete={() => commit(deleteTariff(tariff))}
+    >
+      {initialValues.currency !== settings.currency && (
+        <FormSegmentedField
+          name="currency"
+          label={t("tariffs.currency.label")}
+          hint={t("tariffs.currency.hint")}
+          options={[initialValues.currency, settings.currency].map((code) => ({
+            value: code,
+            label: code,
+          }))}
+        />
+      )}
+      <TariffFields meter={meter} />
+    </DatedRecordForm>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import ListRow from "../../../components/ListRow";
+import { useFormatters } from "../../hooks/useFormatters";
+import {
+  selectCurrentAdvancePayment,
+  selectCurrentTariff,
+  selectTariffCurrency,
+} from "../../redux/tariffSelectors";
+import { usePriceFormatters } from "./usePriceFormatters";
+
+/** Shows the current price and advance of `meter`, and opens its tariffs. */
+export default function TariffSummaryRow({ meter, ...rowProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const { formatPrice } = usePriceFormatters(meter);
+  const tariff = useSelector((state) => selectCurrentTariff(state, meter.id));
+  const advancePayment = useSelector((state) =>
+    selectCurrentAdvancePayment(state, meter.id),
+  );
+  const currency = useSelector((state) =>
+    selectTariffCurrency(state, meter.id),
+  );
+
+  const priceText = tariff
+    ? formatPrice(tariff.unitPrice, currency)
+    : t("tariffs.summary.noTariff");
+  const advanceText = advancePayment
+    ? t("tariffs.summary.advance", {
+        amount: formatMoney(advancePayment.monthlyAmount, currency),
+      })
+    : t("tariffs.summary.noAdvance");
+
+  return (
+    <ListRow
+      subtitle={`${priceText} · ${advanceText}`}
+      onPress={() => navigation.navigate("Tariffs", { meterId: meter.id })}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import Card from "../../../components/Card";
+import CardHeader from "../../../components/CardHeader";
+import MeterIcon from "../../../components/MeterIcon";
+import Screen from "../../../components/Screen";
+import { DEFAULT_PAYMENTS_PER_YEAR } from "../../domain/tariffs/prices";
+import { listUnitPriceNames } from "../../domain/tariffs/tariffInput";
+import { findTariffCurrency } from "../../domain/tariffs/validity";
+import { useFormatters } from "../../hooks/useFormatters";
+import {
+  selectAdvancePayments,
+  selectMeter,
+  selectProperty,
+  selectTariffs,
+} from "../../redux/recordSelectors";
+import { selectSettings } from "../../redux/settingsSlice";
+import MissingMeterScreen from "../meters/MissingMeterScreen";
+import DatedRecordList from "./DatedRecordList";
+import { usePriceFormatters } from "./usePriceFormatters";
+
+function MeterTariffs({ meter, navigation }) {
+  const meterId = meter.id;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { formatPrice } = usePriceFormatters(meter);
+  const settings = useSelector(selectSettings);
+  const property = useSelector((state) =>
+    selectProperty(state, meter.propertyId),
+  );
+  const tariffs = useSelector((state) => selectTariffs(state, meterId));
+  const advancePayments = useSelector((state) =>
+    selectAdvancePayments(state, meterId),
+  );
+
+  function describeTariff(tariff) {
+    const { currency } = tariff;
+    const details = listUnitPriceNames(meter)
+      .filter((name) => name !== "unitPrice" && tariff[name])
+      .map((name) =>
+        t(`tariffs.${name}.detail`, {
+          price: formatPrice(tariff[name], currency),
+        }),
+      );
+    if (Number(tariff.standingChargeYear) > 0) {
+      details.push(
+        t("tariffs.standingCharge.detail", {
+          amount: formatMoney(tariff.standingChargeYear, currency),
+        }),
+      );
+    }
+    return { amount: formatPrice(tariff.unitPrice, currency), details };
+  }
+
+  function describeAdvancePayment({
+    monthlyAmount,
+    paymentsPerYear = DEFAULT_PAYMENTS_PER_YEAR,
+    validFrom,
+  }) {
+    return {
+      amount: formatMoney(
+        monthlyAmount,
+        findTariffCurrency(tariffs, validFrom) ?? settings.currency,
+      ),
+      details: [t("tariffs.paymentsPerYear.detail", { paymentsPerYear })],
+    };
+  }
+
+  return (
+    <Screen title={t("tariffs.title")}>
+      <Card>
+        <CardHeader
+          leading={<MeterIcon meter={meter} />}
+          title={meter.name}
+          subtitle={property?.name}
+        />
+      </Card>
+      <DatedRecordList
+        records={tariffs}
+        textKey="tariffs.tariff"
+        describeRecord={describeTariff}
+        onAdd={() => navigation.navigate("TariffEditor", { meterId })}
+        onEdit={(tariffId) =>
+          navigation.navigate("TariffEditor", { meterId, tariffId })
+        }
+      />
+      <DatedRecordList
+        records={advancePayments}
+        textKey="tariffs.advancePayment"
+        describeRecord={describeAdvancePayment}
+        onAdd={() => navigation.navigate("AdvancePaymentEditor", { meterId })}
+        onEdit={(advancePaymentId) =>
+          navigation.navigate("AdvancePaymentEditor", {
+            meterId,
+            advancePaymentId,
+          })
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function TariffsScreen({ navigation, route }) {
+  const meter = useSelector((state) =>
+    selectMeter(state, route.params.meterId),
+  );
+  return meter ? (
+    <MeterTariffs meter={meter} navigation={navigation} />
+  ) : (
+    <MissingMeterScreen />
+  );
+}
