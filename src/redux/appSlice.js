@@ -28,6 +28,10 @@ export const selectNow = createSelector(
   (nowMs) => new Date(nowMs),
 );
 
+export function selectIsStarted(state) {
+  return state.app.nowMs > 0;
+}
+
 export function selectRegionCode(state) {
   return state.app.regionCode;
 }

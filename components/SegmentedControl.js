@@ -1,0 +1,79 @@
+import { StyleSheet, View } from "react-native";
+
+import { useColors } from "../src/hooks/useColors";
+import { MIN_TOUCH_SIZE, radii, spacing } from "../src/theme/metrics";
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+/** Each option is `{ value, label }`. `isTabList` is for segments that switch the content below. */
+export default function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  isTabList,
+  isDisabled,
+}) {
+  const colors = useColors();
+  const selectedStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+  };
+
+  return (
+    <View
+      role={isTabList ? "tablist" : "radiogroup"}
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.neutralContainer }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role={isTabList ? "tab" : "radio"}
+            aria-selected={isTabList ? isSelected : undefined}
+            aria-checked={isTabList ? undefined : isSelected}
+            isDisabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && selectedStyle]}>
+              <AppText
+                variant="labelStrong"
+                color={isSelected ? "text" : "secondaryText"}
+                isCentered
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    paddingHorizontal: 3,
+    borderRadius: radii.sm + 2,
+  },
+  touchTarget: {
+    flexGrow: 1,
+    maxWidth: "100%",
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 3,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: "center",
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: "transparent",
+    borderRadius: radii.sm,
+  },
+});

@@ -1,0 +1,46 @@
+import { useFormikContext } from "formik";
+import { useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useScrollIntoView } from "../../src/context/ScrollContext";
+import AppText from "../AppText";
+
+/** The label, hint and error around a control. A rejected submit scrolls to the first error. */
+export default function FormField({ label, hint, error, style, children }) {
+  const { isSubmitting, submitCount } = useFormikContext();
+  const scrollIntoView = useScrollIntoView();
+  const viewRef = useRef(null);
+  const handledSubmitCountRef = useRef(0);
+
+  useEffect(() => {
+    if (isSubmitting || handledSubmitCountRef.current === submitCount) return;
+    handledSubmitCountRef.current = submitCount;
+    if (error) scrollIntoView?.(viewRef.current);
+  }, [error, isSubmitting, scrollIntoView, submitCount]);
+
+  return (
+    <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
+      {Boolean(label) && <AppText variant="labelStrong">{label}</AppText>}
+      {children}
+      {Boolean(error) && (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="captionStrong"
+          color="error"
+        >
+          {error}
+        </AppText>
+      )}
+      {Boolean(hint) && (
+        <AppText variant="caption" color="secondaryText">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});

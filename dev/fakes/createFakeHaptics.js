@@ -1,0 +1,9 @@
+export function createFakeHaptics() {
+  const events = [];
+
+  return {
+    notifySuccess: () => events.push("success"),
+    notifySelection: () => events.push("selection"),
+    getEvents: () => events,
+  };
+}

@@ -1,0 +1,10 @@
+export function createFakeTextSharer() {
+  const sharedTexts = [];
+
+  return {
+    async shareText(text) {
+      sharedTexts.push(text);
+    },
+    getSharedTexts: () => sharedTexts,
+  };
+}

@@ -1,0 +1,5 @@
+import { registerRootComponent } from "expo";
+
+import SceneHost from "./screenshots/SceneHost";
+
+registerRootComponent(SceneHost);

@@ -1,0 +1,58 @@
+import { useEffect } from "react";
+import { I18nextProvider } from "react-i18next";
+import { useSelector, useStore } from "react-redux";
+
+import ErrorBoundary from "../components/ErrorBoundary";
+import OverlayProvider from "./context/OverlayProvider";
+import { useServices } from "./context/ServicesContext";
+import RecoveryScreen from "./features/recovery/RecoveryScreen";
+import { getI18n } from "./i18n/i18n";
+import RootNavigator from "./navigation/RootNavigator";
+import { selectIsStarted } from "./redux/appSlice";
+import { selectLoadStatus } from "./redux/loadSlice";
+import { selectSettings } from "./redux/settingsSlice";
+import { startListeners } from "./redux/startListeners";
+import ThemeProvider from "./theme/ThemeProvider";
+import { useAppFonts } from "./theme/useAppFonts";
+
+/** Keeps the splash screen until the fonts and the stored state have loaded. */
+export default function AppContent({ children }) {
+  const services = useServices();
+  const store = useStore();
+  const { language, theme } = useSelector(selectSettings);
+  const loadStatus = useSelector(selectLoadStatus);
+  const isStarted = useSelector(selectIsStarted);
+  const areFontsReady = useAppFonts();
+  const hasLoadFailed = loadStatus === "failed";
+  const isReady = areFontsReady && (isStarted || hasLoadFailed);
+
+  useEffect(() => {
+    if (loadStatus === "ready") return startListeners({ store, services });
+  }, [loadStatus, services, store]);
+
+  useEffect(() => {
+    services.systemUi.setTheme(theme);
+  }, [services, theme]);
+
+  useEffect(() => {
+    if (isReady) services.systemUi.hideSplashScreen();
+  }, [isReady, services]);
+
+  if (!isReady) return null;
+
+  return (
+    <I18nextProvider i18n={getI18n(language)}>
+      <ThemeProvider preference={theme}>
+        <ErrorBoundary onError={services.crashReporter.captureException}>
+          {hasLoadFailed ? (
+            <OverlayProvider>
+              <RecoveryScreen />
+            </OverlayProvider>
+          ) : (
+            <RootNavigator>{children}</RootNavigator>
+          )}
+        </ErrorBoundary>
+      </ThemeProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** While the component is mounted, Android's back action calls `onBack` instead of navigating. */
+export function useAndroidBack(onBack) {
+  const handleBack = useEffectEvent(() => onBack());
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => {
+        handleBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+}

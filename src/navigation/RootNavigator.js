@@ -1,0 +1,59 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { useMemo } from "react";
+import { useTheme } from "react-native-paper";
+import { useSelector } from "react-redux";
+
+import OverlayProvider from "../context/OverlayProvider";
+import { useServices } from "../context/ServicesContext";
+import MeterDetailScreen from "../features/detail/MeterDetailScreen";
+import OnboardingScreen from "../features/onboarding/OnboardingScreen";
+import { selectSettings } from "../redux/settingsSlice";
+import { darkThemes, lightThemes } from "../theme/themes";
+import { renderAccountScreens } from "./accountScreens";
+import { renderCameraScreens } from "./cameraScreens";
+import { createLinking } from "./createLinking";
+import { renderFileScreens } from "./fileScreens";
+import { renderForecastScreens } from "./forecastScreens";
+import { renderMeterScreens } from "./meterScreens";
+import { renderProScreens } from "./proScreens";
+import { renderReadingScreens } from "./readingScreens";
+import { renderReminderScreens } from "./reminderScreens";
+import { Stack } from "./stack";
+import TabNavigator from "./TabNavigator";
+
+export default function RootNavigator({ children }) {
+  const services = useServices();
+  const { dark } = useTheme();
+  const { isOnboarded } = useSelector(selectSettings);
+  const linking = useMemo(() => createLinking(services), [services]);
+
+  return (
+    <NavigationContainer
+      linking={{ ...linking, enabled: isOnboarded }}
+      theme={dark ? darkThemes.navigation : lightThemes.navigation}
+    >
+      <OverlayProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {isOnboarded ? (
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          ) : (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+          {/* The key closes the screens that onboarding opened when it ends. */}
+          <Stack.Group navigationKey={isOnboarded ? "main" : "onboarding"}>
+            <Stack.Screen name="MeterDetail" component={MeterDetailScreen} />
+            {renderMeterScreens()}
+            {renderReadingScreens()}
+            {renderForecastScreens()}
+            {renderFileScreens()}
+            {renderCameraScreens()}
+            {renderReminderScreens()}
+            {renderAccountScreens()}
+            {renderProScreens()}
+          </Stack.Group>
+        </Stack.Navigator>
+        {children}
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

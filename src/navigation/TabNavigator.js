@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+
+import BillsScreen from "../features/forecast/BillsScreen";
+import HomeScreen from "../features/home/HomeScreen";
+import RemindersScreen from "../features/reminders/RemindersScreen";
+import SettingsScreen from "../features/settings/SettingsScreen";
+import TabBar from "./TabBar";
+
+const Tab = createBottomTabNavigator();
+
+export default function TabNavigator() {
+  const { t } = useTranslation();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+    >
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ title: t("common.tabs.meters"), icon: "counter" }}
+      />
+      <Tab.Screen
+        name="Bills"
+        component={BillsScreen}
+        options={{ title: t("common.tabs.bills"), icon: "radar" }}
+      />
+      <Tab.Screen
+        name="Reminders"
+        component={RemindersScreen}
+        options={{ title: t("common.tabs.reminders"), icon: "bell-outline" }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t("common.tabs.settings"), icon: "cog-outline" }}
+      />
+    </Tab.Navigator>
+  );
+}

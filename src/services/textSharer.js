@@ -1,0 +1,5 @@
+import { Share } from "react-native";
+
+export function createTextSharer() {
+  return { shareText: (text) => Share.share({ message: text }) };
+}

@@ -1,0 +1,63 @@
+import { DarkTheme, DefaultTheme } from "@react-navigation/native";
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+} from "react-native-paper";
+
+import { darkColors, lightColors } from "./colors";
+import { fontFamilies } from "./typography";
+
+function createPaperTheme(baseTheme, colors, inverseColors) {
+  return {
+    ...baseTheme,
+    fonts: configureFonts({
+      config: {
+        fontFamily: fontFamilies.medium,
+        fontWeight: "normal",
+        letterSpacing: 0,
+      },
+    }),
+    colors: {
+      ...baseTheme.colors,
+      ...colors,
+      onBackground: colors.text,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.secondaryText,
+      onPrimaryContainer: colors.primary,
+      secondary: colors.primary,
+      secondaryContainer: colors.primaryContainer,
+      onSecondaryContainer: colors.primary,
+      surfaceVariant: colors.border,
+      outline: colors.inputBorder,
+      outlineVariant: colors.divider,
+      inverseSurface: inverseColors.surface,
+      inverseOnSurface: inverseColors.text,
+      inversePrimary: inverseColors.primary,
+    },
+  };
+}
+
+function createNavigationTheme(baseTheme, colors) {
+  return {
+    ...baseTheme,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.error,
+    },
+  };
+}
+
+export const lightThemes = {
+  paper: createPaperTheme(MD3LightTheme, lightColors, darkColors),
+  navigation: createNavigationTheme(DefaultTheme, lightColors),
+};
+
+export const darkThemes = {
+  paper: createPaperTheme(MD3DarkTheme, darkColors, lightColors),
+  navigation: createNavigationTheme(DarkTheme, darkColors),
+};
