@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import Button from "../../../components/Button";
+import EmptyState from "../../../components/EmptyState";
+import Screen from "../../../components/Screen";
+import { selectMeterSource } from "../../redux/reportSelectors";
+import MissingMeterScreen from "../meters/MissingMeterScreen";
+import MeterReportForm from "./MeterReportForm";
+
+export default function MeterReportScreen({ navigation, route }) {
+  const { meterId } = route.params;
+  const { t } = useTranslation();
+  const source = useSelector((state) => selectMeterSource(state, meterId));
+
+  if (!source.meter) return <MissingMeterScreen />;
+  if (source.readings.length > 0) return <MeterReportForm source={source} />;
+
+  return (
+    <Screen title={t("reports.meter.title")}>
+      <EmptyState
+        icon="file-document-outline"
+        title={t("reports.meter.emptyTitle")}
+        message={t("reports.meter.emptyMessage")}
+      >
+        <Button
+          icon="plus"
+          label={t("common.addReading")}
+          onPress={() => navigation.navigate("AddReading", { meterId })}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

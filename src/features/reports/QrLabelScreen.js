@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import Notice from "../../../components/Notice";
+import Screen from "../../../components/Screen";
+import { selectMeter, selectProperty } from "../../redux/recordSelectors";
+import { selectPropertyMeters } from "../../redux/reportSelectors";
+import MissingMeterScreen from "../meters/MissingMeterScreen";
+import DocumentActions from "./DocumentActions";
+import { buildLabelSheet } from "./documents/buildLabelSheet";
+import NoMetersScreen from "./NoMetersScreen";
+import PreviewOverflow, { MAX_PREVIEW_COUNT } from "./PreviewOverflow";
+import QrLabelPreview from "./QrLabelPreview";
+
+/** Shows the label of `meterId`, or the labels of every meter of `propertyId`. */
+export default function QrLabelScreen({ route }) {
+  const { meterId } = route.params;
+  const { t, i18n } = useTranslation();
+  const singleMeter = useSelector((state) => selectMeter(state, meterId));
+  const propertyId = route.params.propertyId ?? singleMeter?.propertyId;
+  const property = useSelector((state) => selectProperty(state, propertyId));
+  const propertyMeters = useSelector((state) =>
+    selectPropertyMeters(state, propertyId),
+  );
+  const meters = singleMeter ? [singleMeter] : propertyMeters;
+  const title = t("reports.label.title", { count: meters.length });
+
+  if (meterId && !singleMeter) return <MissingMeterScreen />;
+  if (meters.length === 0)
+    return <NoMetersScreen title={title} property={property} />;
+
+  function createTask(locale) {
+    return buildLabelSheet({ property, meters }, locale);
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <DocumentActions
+          createTask={createTask}
+          language={i18n.language}
+          primaryAction="print"
+        />
+      }
+    >
+      {meters.slice(0, MAX_PREVIEW_COUNT).map((meter) => (
+        <QrLabelPreview
+          key={meter.id}
+          meter={meter}
+          property={property}
+          isLarge={meters.length === 1}
+        />
+      ))}
+      <PreviewOverflow meterCount={meters.length} />
+      <Notice
+        tone="neutral"
+        icon="content-cut"
+        message={t("reports.label.instructions", { count: meters.length })}
+      />
+    </Screen>
+  );
+}
