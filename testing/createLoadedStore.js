@@ -1,3 +1,4 @@
+import { createFakeCrashReporter } from "../dev/fakes/createFakeCrashReporter";
 import { createFakeStorage } from "../dev/fakes/createFakeStorage";
 import { loadStoredState } from "../src/redux/loadThunks";
 import { createStore } from "../src/redux/store";
@@ -10,6 +11,7 @@ export async function createLoadedStore(services) {
   const store = createStore({
     storage: createFakeStorage(),
     clock: { getNow: () => new Date("2025-06-01T00:00:00Z") },
+    crashReporter: createFakeCrashReporter(),
     ...services,
   });
   await store.dispatch(loadStoredState());

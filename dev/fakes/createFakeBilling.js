@@ -1,5 +1,7 @@
 import { addMonths } from "date-fns/addMonths";
 
+import { createEmitter } from "./createEmitter";
+
 const YEARLY_OFFER = {
   plan: "yearly",
   displayPrice: "€19.99",
@@ -26,7 +28,7 @@ export function createFakeBilling({
   status = "none",
   behavior = "succeed",
 } = {}) {
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
   const delayedResolvers = [];
   let plan = "yearly";
   let startedAt = clock.getNow();
@@ -66,6 +68,8 @@ export function createFakeBilling({
 
   return {
     managementUrl: "https://store.example/subscriptions",
+    termsUrl: "https://store.example/terms",
+    subscribe,
     getEntitlement,
     restore: getEntitlement,
     async getOffers() {
@@ -86,16 +90,12 @@ export function createFakeBilling({
       startedAt = clock.getNow();
       return { outcome: "purchased", entitlement: buildEntitlement() };
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
 
     /** Changes the entitlement and notifies the app, as a renewal or a refund does. */
     setStatus(nextStatus) {
       status = nextStatus;
       startedAt = clock.getNow();
-      listeners.forEach((listener) => listener());
+      emit();
     },
     getStatus: () => status,
     setBehavior(nextBehavior) {

@@ -33,14 +33,25 @@ const selectAdvancePaymentsByMeterId = createSelector(
   groupByMeterInValidityOrder,
 );
 
-/** The properties without `deletedAt`, oldest first. */
+/**
+ * The properties in use, oldest first. A deleted one counts while it has an
+ * active meter, which another device may have added in the meantime.
+ */
 export const selectProperties = createSelector(
-  [selectPropertiesById],
-  (properties) =>
-    sortByField(
-      Object.values(properties).filter((property) => !property.deletedAt),
+  [selectPropertiesById, selectMetersById],
+  (properties, meters) => {
+    const referencedIds = new Set(
+      Object.values(meters)
+        .filter((meter) => !meter.deletedAt)
+        .map((meter) => meter.propertyId),
+    );
+    return sortByField(
+      Object.values(properties).filter(
+        ({ id, deletedAt }) => !deletedAt || referencedIds.has(id),
+      ),
       "createdAt",
-    ),
+    );
+  },
 );
 
 export function selectProperty(state, propertyId) {

@@ -1,7 +1,4 @@
-// Sync resolves conflicts by `updatedAt`, so an edit must be later than the
-// version that it replaces, even when this device's clock is behind. The step
-// is 2 ms, so that an edit also wins against a purge, which is stamped + 1 ms.
-const MINIMUM_STEP_MS = 2;
+import { addMilliseconds, EDIT_STEP_MS } from "../domain/sync/versions";
 
 function createStoredRecordLookup(state, recordType, records) {
   if (recordType !== "readings") return (id) => state[recordType][id];
@@ -25,12 +22,13 @@ function getPreviousUpdatedAt(record, storedRecord, latestTombstoneAt) {
 
 /**
  * Returns a copy of `recordsByType` in which every record has `createdAt`, and
- * `updatedAt = max(now, previous updatedAt + 2 ms)`.
+ * `updatedAt = max(now, previous updatedAt + EDIT_STEP_MS)`, so that an edit wins
+ * a sync conflict with the version that it replaces even if the clock is behind.
  */
 export function stampRecords(recordsByType, state, now) {
   const nowIso = now.toISOString();
   // Comparing ISO strings avoids parsing a date for each record.
-  const thresholdIso = new Date(now.getTime() - MINIMUM_STEP_MS).toISOString();
+  const thresholdIso = addMilliseconds(nowIso, -EDIT_STEP_MS);
 
   function stampRecord(record, storedRecord) {
     const previousIso = getPreviousUpdatedAt(
@@ -43,7 +41,7 @@ export function stampRecords(recordsByType, state, now) {
       createdAt: record.createdAt ?? storedRecord?.createdAt ?? nowIso,
       updatedAt:
         previousIso > thresholdIso
-          ? new Date(Date.parse(previousIso) + MINIMUM_STEP_MS).toISOString()
+          ? addMilliseconds(previousIso, EDIT_STEP_MS)
           : nowIso,
     };
   }

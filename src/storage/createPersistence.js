@@ -2,6 +2,10 @@ import { persistReducer, persistStore } from "redux-persist";
 
 import { createStorageEngine } from "./createStorageEngine";
 
+// Android can mount the app again in the same JavaScript runtime while a request
+// of the previous store is pending. Only the engine that loaded last may write.
+const activeEnginesByStorage = new WeakMap();
+
 /**
  * Connects redux-persist to the storage engine. On its own, redux-persist
  * overwrites the stored state after a failed load and resolves `flush()` after
@@ -15,6 +19,11 @@ export function createPersistence({ storage, reducer, sliceNames }) {
   let writeError = null;
 
   function writeState(state) {
+    if (activeEnginesByStorage.get(storage) !== engine) {
+      throw new Error(
+        "Another store has loaded this storage since this one did",
+      );
+    }
     engine.writeState(
       Object.fromEntries(sliceNames.map((name) => [name, state[name]])),
     );
@@ -56,6 +65,7 @@ export function createPersistence({ storage, reducer, sliceNames }) {
 
     /** Rehydrates the store and enables writes. If it rejects, storage is untouched. */
     async loadState() {
+      activeEnginesByStorage.set(storage, engine);
       storedState = engine.readState();
       persistor.persist();
       await rehydration;

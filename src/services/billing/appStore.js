@@ -28,6 +28,8 @@ export function createAppStore({ nativeModule, productIds }) {
 
   return {
     managementUrl: "https://apps.apple.com/account/subscriptions",
+    termsUrl:
+      "https://www.apple.com/legal/internet-services/itunes/dev/stdeula/",
 
     async getOffer(plan) {
       const product = await nativeModule.getProduct(productIds[plan]);

@@ -45,5 +45,6 @@ export function createStoreBilling({
     },
 
     managementUrl: store.managementUrl,
+    termsUrl: store.termsUrl,
   };
 }

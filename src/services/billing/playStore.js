@@ -96,6 +96,7 @@ export function createPlayStore({
 
   return {
     managementUrl: "https://play.google.com/store/account/subscriptions",
+    termsUrl: "https://play.google.com/about/play-terms/",
 
     async getOffer(plan) {
       const offer = await findOffer(plan);
