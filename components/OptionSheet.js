@@ -1,6 +1,5 @@
-import Icon from "./Icon";
 import ListGroup from "./ListGroup";
-import ListRow from "./ListRow";
+import RadioRow from "./RadioRow";
 import Sheet from "./Sheet";
 
 /** Each option is `{ value, label, description?, icon? }`. Choosing one closes the sheet. */
@@ -20,16 +19,12 @@ export default function OptionSheet({
     <Sheet title={title} onClose={onClose}>
       <ListGroup role="radiogroup">
         {options.map((option) => (
-          <ListRow
+          <RadioRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+            isSelected={option.value === value}
             icon={option.icon}
             title={option.label}
             subtitle={option.description}
-            trailing={
-              option.value === value && <Icon name="check" color="primary" />
-            }
             onPress={() => handleSelect(option)}
           />
         ))}

@@ -4,7 +4,12 @@ import { useColors } from "../src/hooks/useColors";
 import { radii } from "../src/theme/metrics";
 
 /** `ratio` is a number from 0 to 1. Without a `label`, the bar is decorative. */
-export default function ProgressBar({ ratio, color = "primary", label }) {
+export default function ProgressBar({
+  ratio,
+  color = "primary",
+  trackColor = "divider",
+  label,
+}) {
   const colors = useColors();
   const percent = Math.round(Math.min(Math.max(ratio, 0), 1) * 100);
 
@@ -17,7 +22,7 @@ export default function ProgressBar({ ratio, color = "primary", label }) {
       aria-valuemax={100}
       aria-valuenow={percent}
       role="progressbar"
-      style={[styles.bar, { backgroundColor: colors.divider }]}
+      style={[styles.bar, { backgroundColor: colors[trackColor] }]}
     >
       <View
         style={[

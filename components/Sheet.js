@@ -27,7 +27,13 @@ import AppText from "./AppText";
  * A bottom sheet that is open while it is mounted. Its children render in a
  * portal, outside the screen's Formik and route contexts.
  */
-export default function Sheet({ title, footer, onClose, children }) {
+export default function Sheet({
+  title,
+  footer,
+  isScrollable = true,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -84,13 +90,19 @@ export default function Sheet({ title, footer, onClose, children }) {
               )}
             </View>
           </GestureDetector>
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
-          </ScrollView>
+          {isScrollable ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.fixedContent]}>
+              {children}
+            </View>
+          )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -116,6 +128,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  fixedContent: { flexShrink: 1 },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

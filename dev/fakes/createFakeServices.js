@@ -36,6 +36,7 @@ export function createFakeServices({
   const clock = createFakeClock(now);
 
   return {
+    appVersion: "1.0.0",
     backend: createFakeBackend({ clock }),
     billing: createFakeBilling({ clock, status: entitlement }),
     camera: createFakeCamera(),

@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 import AndroidDatePicker from "./AndroidDatePicker";
@@ -30,6 +31,7 @@ export function createDeviceServices() {
   const files = createFiles();
 
   return {
+    appVersion: Constants.expoConfig.version,
     backend: createDeviceBackend(),
     billing: createBilling(),
     camera: createCamera(),

@@ -8,6 +8,7 @@ import detail from "./detail.json";
 import forecast from "./forecast.json";
 import history from "./history.json";
 import home from "./home.json";
+import legal from "./legal.json";
 import meters from "./meters.json";
 import onboarding from "./onboarding.json";
 import pro from "./pro.json";
@@ -31,6 +32,7 @@ export default {
   forecast,
   history,
   home,
+  legal,
   meters,
   onboarding,
   pro,

@@ -1,0 +1,93 @@
+import { useTranslation } from "react-i18next";
+
+import AppText from "../../../components/AppText";
+import Divider from "../../../components/Divider";
+import Figure from "../../../components/Figure";
+import ValueRow from "../../../components/ValueRow";
+import { getChangeDirection } from "../../domain/readings/trend";
+import { useFormatters } from "../../hooks/useFormatters";
+import ComparisonSide from "./ComparisonSide";
+
+function getChangeColor(meter, direction) {
+  if (direction === "steady") return "text";
+  return direction === (meter.isFeedIn ? "more" : "less")
+    ? "success"
+    : "warning";
+}
+
+function getBarRatio(value, otherValue) {
+  if (!value || value.isZero()) return 0;
+  return otherValue?.greaterThan(value)
+    ? value.toNumber() / otherValue.toNumber()
+    : 1;
+}
+
+/** `isDaily` leads with usage per day, for ranges that can differ in length. */
+export default function ComparisonResult({ meter, comparison, isDaily }) {
+  const { t } = useTranslation();
+  const { formatPercent, formatQuantity } = useFormatters();
+  const { current, previous, difference, percentChange, dailyPercentChange } =
+    comparison;
+  const currentValue = isDaily ? current.dailyUsage : current.usage;
+  const previousValue = isDaily ? previous.dailyUsage : previous.usage;
+
+  function renderHeadline() {
+    if (!difference)
+      return (
+        <AppText color="secondaryText">
+          {t("history.compare.notComparable")}
+        </AppText>
+      );
+
+    const direction = getChangeDirection(currentValue, previousValue);
+    const percent = isDaily ? dailyPercentChange : percentChange;
+    const text =
+      direction === "steady" || percent === null
+        ? t(`readings.trend.${direction}`)
+        : t(`readings.trend.percent.${direction}`, {
+            percent: formatPercent(percent.abs()),
+          });
+    return (
+      <Figure
+        value={text}
+        suffix={isDaily && t("history.compare.perDay")}
+        color={getChangeColor(meter, direction)}
+      />
+    );
+  }
+
+  function renderDifference() {
+    const sign = difference.greaterThan(0) ? "+" : "";
+    return (
+      <ValueRow
+        label={t("history.compare.difference")}
+        value={sign + formatQuantity(difference, meter.unit)}
+        detail={
+          percentChange &&
+          sign + formatPercent(percentChange, { maxDecimals: 1 })
+        }
+        isStrong
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderHeadline()}
+      <ComparisonSide
+        meter={meter}
+        side={current}
+        ratio={getBarRatio(currentValue, previousValue)}
+        color={`${meter.type}Bar`}
+      />
+      <ComparisonSide
+        meter={meter}
+        side={previous}
+        ratio={getBarRatio(previousValue, currentValue)}
+        color="inputBorder"
+      />
+      {difference && <Divider />}
+      {difference && renderDifference()}
+    </>
+  );
+}
