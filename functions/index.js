@@ -11,3 +11,4 @@ exports.syncPush = require("./sync/syncPush").syncPush;
 exports.getAccountKeyId = require("./account/getAccountKeyId").getAccountKeyId;
 exports.resetSync = require("./account/resetSync").resetSync;
 exports.deleteAccount = require("./account/deleteAccount").deleteAccount;
+exports.verifyPurchase = require("./purchases/verifyPurchase").verifyPurchase;

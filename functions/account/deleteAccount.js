@@ -2,12 +2,14 @@ const { getAuth } = require("firebase-admin/auth");
 const { getFirestore } = require("firebase-admin/firestore");
 const { onCall } = require("firebase-functions/https");
 
+const { deletePurchaseData } = require("../purchases/deletePurchaseData");
 const { parseData, requireRecentSignIn, requireUid } = require("../requests");
 const { getAccountReference } = require("../sync/accountDocuments");
 const { emptySchema } = require("../sync/schemas");
 
 async function deleteDocuments(uid) {
   await getFirestore().recursiveDelete(getAccountReference(uid));
+  await deletePurchaseData(uid);
 }
 
 /** Deletes the caller's documents and user. A repeated call is harmless. */

@@ -83,3 +83,12 @@ export function mergeLocalData() {
 export function replaceLocalData() {
   return runExclusively(pullReplacement);
 }
+
+/** Resolves to the stored phrase. If it is missing, resolves to null and asks the user to enter it. */
+export function readPhrase() {
+  return async (dispatch, getState, { keyStore }) => {
+    const phrase = await keyStore.getPhrase(selectAccountId(getState()));
+    if (!phrase) dispatch(setupStepChanged("enterPhrase"));
+    return phrase;
+  };
+}

@@ -30,13 +30,12 @@ function downloadChanges(run, sinceRevision) {
       run.throwIfCancelled();
       addEntries(entries, page.records, run.keys);
       if (page.hasMore) {
-        const fraction =
+        const ratio =
           (page.nextRevision - sinceRevision) /
           (page.latestRevision - sinceRevision);
         run.reportProgress({
           direction: "download",
-          recordCount: entries.size,
-          fraction,
+          ratio,
         });
       }
     }

@@ -2,7 +2,7 @@ import { encryptVersion } from "../domain/sync/encryption";
 import { getPendingVersions } from "../domain/sync/pendingChanges";
 import { createPurgeTombstones } from "../domain/sync/purge";
 import { commitActions } from "./commitThunks";
-import { selectAllRecords, selectBinnedMeters } from "./recordSelectors";
+import { selectAllRecords } from "./recordSelectors";
 import { selectPendingChanges, selectQuarantine } from "./syncSelectors";
 import { pushAcknowledged } from "./syncSlice";
 
@@ -46,8 +46,7 @@ export function pushPendingChanges(run, baseRevision) {
       ) {
         run.reportProgress({
           direction: "upload",
-          recordCount: start,
-          fraction: start / versions.length,
+          ratio: start / versions.length,
         });
         const batch = versions.slice(start, start + MAX_PUSH_RECORD_COUNT);
         const result = await dispatch(pushBatch(run, revision, batch));
@@ -77,8 +76,10 @@ export function pushPendingChanges(run, baseRevision) {
  */
 export function pushPurgeTombstones(run, baseRevision, serverTime) {
   return async (dispatch, getState) => {
+    const { properties, meters } = selectAllRecords(getState());
     const tombstones = createPurgeTombstones({
-      meters: selectBinnedMeters(getState()),
+      properties,
+      meters,
       quarantine: selectQuarantine(getState()),
       serverTime,
     }).slice(0, MAX_PUSH_RECORD_COUNT);

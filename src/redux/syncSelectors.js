@@ -39,6 +39,11 @@ export function selectSyncPhase(state) {
     : "synced";
 }
 
+/** Whether sync cannot continue until the user signs in again or finishes the setup. */
+export function selectIsSyncPaused(state) {
+  return ["signInRequired", "setupRequired"].includes(selectSyncPhase(state));
+}
+
 /** The meters that one device deleted while another changed them. */
 export const selectKeptMeters = createSelector(
   [(state) => state.sync.keptMeterIds, (state) => state.meters],

@@ -8,7 +8,11 @@ import {
   syncCompleted,
 } from "./syncSlice";
 
-const IDLE = { runId: null, progress: null, errorCode: null };
+const IDLE = {
+  runId: null,
+  progress: { direction: "download", ratio: 0 },
+  errorCode: null,
+};
 
 /** What sync and sign-in are doing now. Not persisted. */
 const syncStatusSlice = createSlice({
@@ -27,7 +31,7 @@ const syncStatusSlice = createSlice({
       ...IDLE,
       runId: action.payload,
     }),
-    /** The payload is `{ direction: "download" | "upload", recordCount, fraction }`. */
+    /** The payload is `{ direction: "download" | "upload", ratio }`. */
     syncProgressed: (state, action) => ({ ...state, progress: action.payload }),
     syncCancelled: (state) => ({ ...state, ...IDLE }),
     syncFailed: (state, action) => ({

@@ -87,12 +87,24 @@ function republishMeters(merge, meterIds) {
   }
 }
 
+/** Every meter needs its property, and a meter outside the bin needs one without `deletedAt`. */
 function republishPropertiesInUse(merge) {
   const { local, result } = merge;
-  for (const { data } of result.values()) {
-    const property = result.get(data?.propertyId);
-    if (property && isTombstone(property) && local.has(property.id)) {
-      republishVersion(merge, local.get(property.id), property.updatedAt);
+  for (const { type, data: meter } of result.values()) {
+    if (type !== "meters" || meter === null) continue;
+    const merged = result.get(meter.propertyId);
+    const property = merged?.data ? merged : local.get(meter.propertyId);
+    if (!property) continue;
+
+    const { deletedAt, ...restored } = property.data;
+    if (deletedAt && !meter.deletedAt) {
+      republishVersion(
+        merge,
+        { ...property, data: restored },
+        merged.updatedAt,
+      );
+    } else if (isTombstone(merged)) {
+      republishVersion(merge, property, merged.updatedAt);
     }
   }
 }

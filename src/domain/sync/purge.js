@@ -1,5 +1,5 @@
 import { isDueForPurge } from "../meters/bin";
-import { addMilliseconds, indexById } from "./versions";
+import { addMilliseconds, indexById, toVersions } from "./versions";
 
 /** An automatic deletion is 1 ms later than the version that it deletes, so any edit wins against it. */
 export function getPurgeTimestamp({ updatedAt }) {
@@ -19,22 +19,33 @@ export function stampPurge(recordsByType) {
   );
 }
 
+/** Returns the deleted properties that none of `meters` belongs to. */
+export function findUnusedDeletedProperties(properties, meters) {
+  const usedIds = new Set(meters.map((meter) => meter.propertyId));
+  return properties.filter(
+    ({ id, deletedAt }) => deletedAt && !usedIds.has(id),
+  );
+}
+
 /**
- * Returns a tombstone for each meter whose time in the bin has ended at
- * `serverTime`. It skips a quarantined meter, whose unreadable version may be a restore.
+ * Returns tombstones for the meters whose time in the bin has ended at
+ * `serverTime`, and for unused deleted properties. It skips a quarantined
+ * record, whose unreadable version may be a restore.
  */
-export function createPurgeTombstones({ meters, quarantine, serverTime }) {
+export function createPurgeTombstones({
+  properties,
+  meters,
+  quarantine,
+  serverTime,
+}) {
   const quarantineById = indexById(quarantine);
-  return meters
-    .filter(
-      (meter) =>
-        isDueForPurge(meter, new Date(serverTime)) &&
-        !quarantineById.has(meter.id),
-    )
-    .map((meter) => ({
-      id: meter.id,
-      type: "meters",
-      updatedAt: getPurgeTimestamp(meter),
-      data: null,
-    }));
+  const expiredRecords = {
+    meters: meters.filter((meter) =>
+      isDueForPurge(meter, new Date(serverTime)),
+    ),
+    properties: findUnusedDeletedProperties(properties, meters),
+  };
+  return toVersions(stampPurge(expiredRecords))
+    .filter(({ id }) => !quarantineById.has(id))
+    .map((version) => ({ ...version, data: null }));
 }

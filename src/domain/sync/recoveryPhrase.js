@@ -25,8 +25,7 @@ export function validateWords(words) {
       position: unknownIndex + 1,
     };
   }
-  if (words.length !== PHRASE_WORD_COUNT)
-    return { code: "wordCount", count: words.length };
+  if (words.length !== PHRASE_WORD_COUNT) return { code: "wordCount" };
   return validateMnemonic(words.join(" "), wordlist)
     ? null
     : { code: "checksum" };
@@ -39,4 +38,9 @@ export function pickConfirmationIndexes(getRandomBytes) {
     getRandomBytes(CONFIRMATION_WORD_COUNT),
     (byte, groupIndex) => groupIndex * groupSize + (byte % groupSize),
   );
+}
+
+/** Returns whether the typed `text` is the word of `phrase` at `index`. */
+export function matchesWord(phrase, index, text) {
+  return parseWords(text).join(" ") === parseWords(phrase)[index];
 }
