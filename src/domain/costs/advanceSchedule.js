@@ -2,9 +2,9 @@ import { addMonths } from "date-fns/addMonths";
 
 import { toLocalDate } from "../dates";
 import { Decimal } from "../decimal";
+import { findValidRecord } from "../tariffs/validity";
 import { MONTHS_PER_YEAR } from "../usage/months";
 import { sumAmounts } from "./usageCharges";
-import { findValidRecord } from "./validity";
 
 function getPaymentsPerYear(advancePayment) {
   return advancePayment?.paymentsPerYear ?? MONTHS_PER_YEAR;
@@ -18,7 +18,7 @@ function listPayments(advancePayments, period) {
   const payments = [];
   for (let monthOffset = 0; monthOffset < MONTHS_PER_YEAR; monthOffset += 1) {
     const dueAt = addMonths(period.startMs, monthOffset);
-    const advancePayment = findValidRecord(advancePayments, dueAt);
+    const advancePayment = findValidRecord(advancePayments, toLocalDate(dueAt));
     const isSkipped =
       monthOffset === 0 && getPaymentsPerYear(advancePayment) < MONTHS_PER_YEAR;
     if (advancePayment && !isSkipped) payments.push({ dueAt, advancePayment });
@@ -53,7 +53,7 @@ export function summarizeAdvances(advancePayments, period, now) {
   const total = sumAmounts(groups);
   const paid = sumAmounts(groupPayments(advancePayments, paidPayments));
   const currentAdvance =
-    findValidRecord(advancePayments, now) ?? advancePayments[0];
+    findValidRecord(advancePayments, toLocalDate(now)) ?? advancePayments[0];
 
   return {
     groups,

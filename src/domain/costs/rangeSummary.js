@@ -1,4 +1,4 @@
-import { parseLocalDate } from "../dates";
+import { parseLocalDate, toLocalDate } from "../dates";
 import { sumDecimals } from "../decimal";
 import { isGasVolumeMeter } from "../meters/meterTypes";
 import {
@@ -11,7 +11,7 @@ import { calculateRangeUsage } from "../usage/usageModel";
 import { roundMoney } from "./money";
 import { calculateStandingCharge } from "./standingCharge";
 import { calculateUsageCharges, sumAmounts } from "./usageCharges";
-import { findTariff, findValidRecord } from "./validity";
+import { findTariff } from "./validity";
 
 function sumField(items, fieldName) {
   return sumDecimals(items.map((item) => item[fieldName]));
@@ -49,7 +49,7 @@ function findCostError(meter, segments) {
   return null;
 }
 
-function calculateCost(meter, tariffs, segments) {
+function calculateCost(meter, segments) {
   const pricedSegments = segments.map((segment) => ({
     ...segment,
     charges: calculateUsageCharges(meter, segment.tariff, segment),
@@ -69,7 +69,8 @@ function calculateCost(meter, tariffs, segments) {
     currency: segments[0].tariff.currency,
     usageCost,
     standingCharge,
-    isPriceAssumed: !findValidRecord(tariffs, segments[0].range.startMs),
+    isPriceAssumed:
+      toLocalDate(segments[0].range.startMs) < segments[0].tariff.validFrom,
     segments: pricedSegments,
   };
 }
@@ -92,7 +93,7 @@ export function summarizeRange(model, tariffs, range) {
     energy: segments.every(({ energy }) => energy)
       ? sumField(segments, "energy")
       : null,
-    cost: costError ? null : calculateCost(model.meter, tariffs, segments),
+    cost: costError ? null : calculateCost(model.meter, segments),
     costError,
   };
 }

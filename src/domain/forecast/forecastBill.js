@@ -16,6 +16,7 @@ const STALE_READING_DAYS = 90;
 
 const UNPRICED_BILL = {
   currency: null,
+  estimatedUnitPrice: null,
   cost: null,
   balance: null,
   balanceRange: null,
@@ -39,22 +40,25 @@ function calculateUsageRange({ usage, measuredUsage }, margin) {
   };
 }
 
-/** Measured usage is certain, so a deviation has the average price of the estimated usage. */
-function calculateCostRange(model, tariffs, summary, projectedUsage) {
-  const { cost, estimatedUsage, range } = summary;
+/** Returns the average price of the estimated usage, per unit of the meter. */
+function calculateEstimatedUnitPrice(
+  model,
+  tariffs,
+  { cost, estimatedUsage, range },
+) {
+  if (estimatedUsage.isZero()) return ZERO;
   const measuredCost =
     summarizeMeasuredRange(model, tariffs, range)?.cost.usageCost ?? ZERO;
-  const estimatedCost = cost.usageCost.minus(measuredCost);
+  return cost.usageCost.minus(measuredCost).dividedBy(estimatedUsage);
+}
 
+/** Measured usage is certain, so a deviation is priced like the estimated usage. */
+function calculateCostRange(cost, projectedUsage, estimatedUnitPrice) {
   function calculateCostAt(usage) {
-    if (estimatedUsage.isZero()) return cost.total;
     const deviationCost = usage
-      .minus(summary.usage)
-      .times(estimatedCost)
-      .dividedBy(estimatedUsage);
-    return roundMoney(
-      cost.usageCost.plus(deviationCost).plus(cost.standingCharge),
-    );
+      .minus(projectedUsage.expected)
+      .times(estimatedUnitPrice);
+    return roundMoney(cost.total.plus(deviationCost));
   }
 
   // More feed-in lowers the cost, so its ends are in reverse order.
@@ -127,15 +131,20 @@ export function forecastBill({
   };
   if (!summary.cost) return { ...forecast, ...UNPRICED_BILL };
 
-  const cost = calculateCostRange(
+  const estimatedUnitPrice = calculateEstimatedUnitPrice(
     model,
     tariffs,
     summary,
+  );
+  const cost = calculateCostRange(
+    summary.cost,
     forecast.projectedUsage,
+    estimatedUnitPrice,
   );
   return {
     ...forecast,
     currency: summary.cost.currency,
+    estimatedUnitPrice,
     cost,
     ...settleAdvances(meter, cost, forecast.advances),
   };

@@ -1,15 +1,13 @@
 import { summarizeRange } from "../costs/rangeSummary";
 import { calculatePercentChange } from "../readings/trend";
-import { getHistoryRange } from "../usage/monthlyUsage";
+import { getHistoryRange, listMonthlyUsage } from "../usage/monthlyUsage";
 import {
   getMonthIndex,
   getMonthRange,
   listMonthIndexes,
   MONTHS_PER_YEAR,
-  toMonthKey,
 } from "../usage/months";
 import { intersectRanges, toInclusiveDates } from "../usage/timeRange";
-import { calculateRangeUsage } from "../usage/usageModel";
 import { summarizeMonth } from "./monthSummary";
 
 /** The current month is estimated to its end, so that it compares with whole months. */
@@ -71,15 +69,13 @@ export function calculateHistoryPage(model, tariffs, now, requestedPageIndex) {
   };
 }
 
-/** Returns the usage of history page 0, without the cost of pricing it. */
+/** Returns the usage of history page 0, without costs. */
 export function calculateRecentMonths(model, now) {
   const pageRange = getPageRange(getChartRange(model, now), 0);
-  return listMonthIndexes(pageRange).map((monthIndex) => ({
-    month: toMonthKey(monthIndex),
-    ...calculateRangeUsage(
-      model,
-      intersectRanges(getMonthRange(monthIndex), pageRange),
-    ),
+  return listMonthlyUsage(model, pageRange).map((month) => ({
+    ...month,
+    usage: month.measuredUsage.plus(month.estimatedUsage),
+    isEstimated: !month.estimatedUsage.isZero(),
   }));
 }
 

@@ -1,78 +1,74 @@
-import { calculateWeightedDays, DAYS_PER_YEAR } from "../usage/seasonalWeight";
+import { getBillingPeriod } from "../costs/billingPeriod";
+import { Decimal } from "../decimal";
+import {
+  calculateDegreeDayShare,
+  calculateWeightedDays,
+  DAYS_PER_YEAR,
+  listMonthlyDegreeDayShares,
+} from "../usage/seasonalWeight";
 import { countDays } from "../usage/timeRange";
-import { splitAtReadings } from "../usage/usageModel";
+import { calculateRangeUsage, splitAtReadings } from "../usage/usageModel";
 import { findReadingIndexAt } from "../usage/usageTimeline";
 
 /**
- * Returns every intermediate figure of the usage projected for `period`, so
- * that a user can repeat the calculation. A `yearShare` is the fraction of a
- * year's usage that falls in a range.
+ * Returns every intermediate figure of the usage projected for the current
+ * billing period, so that a user can repeat the calculation. A `yearShare` is
+ * the fraction of a year's usage that falls in a range.
  */
 export function describeProjection({
   model,
   readings,
-  period,
-  isSouthernHemisphere,
+  now,
+  isSouthernHemisphere = false,
 }) {
-  const { meter, timeline, estimator } = model;
-  const {
-    method,
-    window,
-    windowUsage,
-    weightedDays,
-    previousYearUsage,
-    yearlyUsage,
-  } = estimator;
+  const { meter, estimator } = model;
+  const { method, previousYearUsage, yearlyUsage, estimateUsage } = estimator;
+  const period = getBillingPeriod(meter.billingStart, now);
+  const { usage, measuredUsage } = calculateRangeUsage(model, period);
   const { earlierRange, measuredRange, laterRange } = splitAtReadings(
     model,
     period,
   );
 
-  function describeEstimate(range) {
+  function describeRange(range, rangeUsage) {
     return {
       range,
+      usage: rangeUsage,
       dayCount: countDays(range),
+      degreeDayShare: calculateDegreeDayShare(range, isSouthernHemisphere),
       yearShare: calculateWeightedDays(
         meter,
         range,
         isSouthernHemisphere,
       ).dividedBy(DAYS_PER_YEAR),
-      usage: estimator.estimateUsage(range),
     };
   }
 
-  const windowDays = countDays(window);
-  const windowShare = weightedDays.dividedBy(DAYS_PER_YEAR);
-  const measuredUsage = timeline.measureUsage(period);
-  const unmeasuredDays = countDays(period).minus(
-    measuredRange ? countDays(measuredRange) : 0,
-  );
+  const window = describeRange(estimator.window, estimator.windowUsage);
+  const measured = measuredRange && describeRange(measuredRange, measuredUsage);
+  const dailyUsage = window.usage.dividedBy(window.dayCount);
+  const estimatedDays = countDays(period).minus(measured?.dayCount ?? 0);
   const firstReadingIndex = findReadingIndexAt(
     readings,
-    Math.min(window.startMs, period.startMs),
+    Math.min(window.range.startMs, period.startMs),
   );
 
   return {
     method,
     readingsUsed: readings.slice(Math.max(firstReadingIndex, 0)),
-    window: {
-      range: window,
-      dayCount: windowDays,
-      yearShare: windowShare,
-      usage: windowUsage,
-    },
-    dailyUsage: windowUsage.dividedBy(windowDays),
+    monthlyDegreeDayShares: listMonthlyDegreeDayShares(isSouthernHemisphere),
+    window,
+    dailyUsage,
     lastBill: previousYearUsage && {
       usage: previousYearUsage,
-      yearShare: windowShare.negated().plus(1),
+      yearShare: Decimal.sub(1, window.yearShare),
     },
     yearlyUsage,
-    earlier: earlierRange && describeEstimate(earlierRange),
-    measured: measuredRange && { range: measuredRange, usage: measuredUsage },
-    later: laterRange && describeEstimate(laterRange),
-    straightLineUsage: windowUsage
-      .times(unmeasuredDays)
-      .dividedBy(windowDays)
-      .plus(measuredUsage),
+    earlier:
+      earlierRange && describeRange(earlierRange, estimateUsage(earlierRange)),
+    measured,
+    later: laterRange && describeRange(laterRange, estimateUsage(laterRange)),
+    usage,
+    straightLineUsage: dailyUsage.times(estimatedDays).plus(measuredUsage),
   };
 }

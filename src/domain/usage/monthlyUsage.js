@@ -1,11 +1,31 @@
-import { getMonthRange, listMonthIndexes, toMonthKey } from "./months";
-import { intersectRanges } from "./timeRange";
+import { getMonthStartMs, listMonthIndexes, toMonthKey } from "./months";
 import { createHistoryModel, estimateUnmeasuredUsage } from "./usageModel";
 
 /** Returns the time from the first reading to the latest, or on to `estimateEndMs` if the model can estimate. */
 export function getHistoryRange({ timeline, estimator }, estimateEndMs) {
   const { startMs, endMs } = timeline.range;
   return { startMs, endMs: estimator ? Math.max(endMs, estimateEndMs) : endMs };
+}
+
+/** Returns the usage of `range` by local month, oldest first. */
+export function listMonthlyUsage(model, range) {
+  const monthIndexes = listMonthIndexes(range);
+  const boundariesMs = [
+    range.startMs,
+    ...monthIndexes.slice(1).map(getMonthStartMs),
+    range.endMs,
+  ];
+
+  return model.timeline
+    .measureUsageBetween(boundariesMs)
+    .map((measuredUsage, index) => ({
+      month: toMonthKey(monthIndexes[index]),
+      measuredUsage,
+      estimatedUsage: estimateUnmeasuredUsage(model, {
+        startMs: boundariesMs[index],
+        endMs: boundariesMs[index + 1],
+      }),
+    }));
 }
 
 /**
@@ -21,13 +41,5 @@ export function calculateMonthlyUsage(
   const model = createHistoryModel(meter, readings, isSouthernHemisphere);
   if (!model) return [];
 
-  const historyRange = getHistoryRange(model, now.getTime());
-  return listMonthIndexes(historyRange).map((monthIndex) => {
-    const range = intersectRanges(getMonthRange(monthIndex), historyRange);
-    return {
-      month: toMonthKey(monthIndex),
-      measuredUsage: model.timeline.measureUsage(range),
-      estimatedUsage: estimateUnmeasuredUsage(model, range),
-    };
-  });
+  return listMonthlyUsage(model, getHistoryRange(model, now.getTime()));
 }

@@ -13,7 +13,7 @@ function getYear(monthIndex) {
   return Math.floor(monthIndex / MONTHS_PER_YEAR);
 }
 
-function getMonthStartMs(monthIndex) {
+export function getMonthStartMs(monthIndex) {
   return new Date(getYear(monthIndex), monthIndex % MONTHS_PER_YEAR).getTime();
 }
 

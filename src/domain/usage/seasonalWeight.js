@@ -4,8 +4,8 @@ import { countDays } from "./timeRange";
 
 export const DAYS_PER_YEAR = 365;
 
-const HEATING_SHARE = new Decimal("0.9");
-const CONSTANT_SHARE = new Decimal("0.1");
+export const HEATING_SHARE = new Decimal("0.9");
+export const CONSTANT_SHARE = new Decimal("0.1");
 
 // The German degree-day table (Gradtagszahlen), January to December. Its per
 // mille values are tripled, because June to August share 40 per mille.
@@ -13,11 +13,14 @@ const MONTH_SHARES = [510, 450, 390, 240, 120, 40, 40, 40, 90, 240, 360, 480];
 const SHARES_PER_YEAR = 3000;
 const SOUTHERN_MONTH_OFFSET = 6;
 
+function toSeasonIndex(monthIndex, isSouthernHemisphere) {
+  return monthIndex + (isSouthernHemisphere ? SOUTHERN_MONTH_OFFSET : 0);
+}
+
 /** Returns the running total of MONTH_SHARES at `instantMs`, linear within a month. */
 function getCumulativeShares(instantMs, isSouthernHemisphere) {
   const monthIndex = getMonthIndex(instantMs);
-  const seasonIndex =
-    monthIndex + (isSouthernHemisphere ? SOUTHERN_MONTH_OFFSET : 0);
+  const seasonIndex = toSeasonIndex(monthIndex, isSouthernHemisphere);
   const tableIndex = seasonIndex % MONTHS_PER_YEAR;
   const sharesBeforeMonth = MONTH_SHARES.slice(0, tableIndex).reduce(
     (total, shares) => total + shares,
@@ -30,6 +33,28 @@ function getCumulativeShares(instantMs, isSouthernHemisphere) {
     .plus(sharesBeforeMonth);
 }
 
+/** Returns the fraction of a year's heating that falls in each month, January to December. */
+export function listMonthlyDegreeDayShares(isSouthernHemisphere) {
+  return MONTH_SHARES.map((_shares, monthIndex) =>
+    Decimal.div(
+      MONTH_SHARES[
+        toSeasonIndex(monthIndex, isSouthernHemisphere) % MONTHS_PER_YEAR
+      ],
+      SHARES_PER_YEAR,
+    ),
+  );
+}
+
+/** Returns the fraction of a year's heating that falls in `range`. */
+export function calculateDegreeDayShare(
+  { startMs, endMs },
+  isSouthernHemisphere,
+) {
+  return getCumulativeShares(endMs, isSouthernHemisphere)
+    .minus(getCumulativeShares(startMs, isSouthernHemisphere))
+    .dividedBy(SHARES_PER_YEAR);
+}
+
 /**
  * Returns how many average days of usage `range` is worth; a year is worth
  * 365. Unless the meter is used for heating, these are the elapsed days.
@@ -38,9 +63,9 @@ export function calculateWeightedDays(meter, range, isSouthernHemisphere) {
   const dayCount = countDays(range);
   if (!meter.isUsedForHeating) return dayCount;
 
-  const heatingDays = getCumulativeShares(range.endMs, isSouthernHemisphere)
-    .minus(getCumulativeShares(range.startMs, isSouthernHemisphere))
-    .times(DAYS_PER_YEAR)
-    .dividedBy(SHARES_PER_YEAR);
+  const heatingDays = calculateDegreeDayShare(
+    range,
+    isSouthernHemisphere,
+  ).times(DAYS_PER_YEAR);
   return heatingDays.times(HEATING_SHARE).plus(dayCount.times(CONSTANT_SHARE));
 }

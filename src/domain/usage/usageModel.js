@@ -76,9 +76,13 @@ export function splitAtReadings({ timeline }, range) {
   };
 }
 
+function isMeasured({ timeline }, { startMs, endMs }) {
+  return startMs >= timeline.range.startMs && endMs <= timeline.range.endMs;
+}
+
 /** Returns the estimated usage of the parts of `range` that readings do not cover. */
 export function estimateUnmeasuredUsage(model, range) {
-  if (!model.estimator) return ZERO;
+  if (!model.estimator || isMeasured(model, range)) return ZERO;
   const { earlierRange, laterRange } = splitAtReadings(model, range);
   return sumDecimals(
     [earlierRange, laterRange]
@@ -108,9 +112,8 @@ function calculateNightUsage(
 export function calculateRangeUsage(model, range) {
   const measuredUsage = model.timeline.measureUsage(range);
   const estimatedUsage = estimateUnmeasuredUsage(model, range);
-  const { startMs, endMs } = model.timeline.range;
   return {
-    isEstimated: range.startMs < startMs || range.endMs > endMs,
+    isEstimated: !isMeasured(model, range),
     measuredUsage,
     estimatedUsage,
     usage: measuredUsage.plus(estimatedUsage),

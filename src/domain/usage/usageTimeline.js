@@ -1,12 +1,23 @@
-import { ZERO } from "../decimal";
+import { Decimal } from "../decimal";
 import { createCumulativeUsageLookup } from "../readings/cumulativeUsage";
 import { findLowerBound } from "./binarySearch";
-import { toTimeRange } from "./timeRange";
 
-// decimal.js divides about four times faster by a divisor of up to seven
-// digits, which a duration of three months has in seconds.
-function countSeconds(startMs, endMs) {
-  return Math.ceil((endMs - startMs) / 1000);
+// Running totals are interpolated as BigInt fixed-point numbers. That is faster
+// than Decimal arithmetic, and adjacent ranges add up without a rounding error.
+const FIXED_POINT_DECIMALS = 12;
+
+function toFixedPoint(decimal) {
+  const [integerDigits, fractionDigits = ""] = decimal.toString().split(".");
+  return BigInt(
+    integerDigits +
+      fractionDigits
+        .padEnd(FIXED_POINT_DECIMALS, "0")
+        .slice(0, FIXED_POINT_DECIMALS),
+  );
+}
+
+function fromFixedPoint(fixedPoint) {
+  return new Decimal(`${fixedPoint}e-${FIXED_POINT_DECIMALS}`);
 }
 
 /** Returns the index of the latest reading at or before `instantMs`, or -1. */
@@ -15,35 +26,44 @@ export function findReadingIndexAt(readings, instantMs) {
   return findLowerBound(readings.length, isLater) - 1;
 }
 
-/** Returns `(range) => usage` for the running totals that `getTotal(index)` gives at each reading. */
-function createRangeLookup(readings, getTotal) {
-  // Adjacent ranges share a boundary, which is interpolated once.
-  const totalsByInstant = new Map();
+/** Returns `(instantMs) => fixed-point total`, given the running total at each reading as `calculateTotal(index)`. */
+function createInterpolator(instantsMs, calculateTotal) {
+  const totals = new Array(instantsMs.length);
 
-  function interpolateTotal(instantMs) {
-    const index = findReadingIndexAt(readings, instantMs);
-    if (index === -1) return ZERO;
-
-    const startTotal = getTotal(index);
-    const startMs = Date.parse(readings[index].takenAt);
-    if (startMs === instantMs || index === readings.length - 1)
-      return startTotal;
-
-    return getTotal(index + 1)
-      .minus(startTotal)
-      .times(countSeconds(startMs, instantMs))
-      .dividedBy(countSeconds(startMs, Date.parse(readings[index + 1].takenAt)))
-      .plus(startTotal);
+  function getTotal(index) {
+    totals[index] ??= toFixedPoint(calculateTotal(index));
+    return totals[index];
   }
 
-  function getTotalAt(instantMs) {
-    if (!totalsByInstant.has(instantMs)) {
-      totalsByInstant.set(instantMs, interpolateTotal(instantMs));
-    }
-    return totalsByInstant.get(instantMs);
-  }
+  return function getTotalAt(instantMs) {
+    const nextIndex = findLowerBound(
+      instantsMs.length,
+      (index) => instantsMs[index] > instantMs,
+    );
+    if (nextIndex === 0) return 0n;
+    const startTotal = getTotal(nextIndex - 1);
+    if (nextIndex === instantsMs.length) return startTotal;
 
-  return ({ startMs, endMs }) => getTotalAt(endMs).minus(getTotalAt(startMs));
+    const startMs = instantsMs[nextIndex - 1];
+    const usage = getTotal(nextIndex) - startTotal;
+    return (
+      startTotal +
+      (usage * BigInt(instantMs - startMs)) /
+        BigInt(instantsMs[nextIndex] - startMs)
+    );
+  };
+}
+
+function measureRange(getTotalAt, { startMs, endMs }) {
+  return fromFixedPoint(getTotalAt(endMs) - getTotalAt(startMs));
+}
+
+/** Returns the usage between each pair of adjacent `boundariesMs`, interpolating each boundary once. */
+function measureAdjacentRanges(getTotalAt, boundariesMs) {
+  const totals = boundariesMs.map(getTotalAt);
+  return totals
+    .slice(1)
+    .map((total, index) => fromFixedPoint(total - totals[index]));
 }
 
 /**
@@ -53,19 +73,25 @@ function createRangeLookup(readings, getTotal) {
  */
 export function createUsageTimeline(meter, readings) {
   if (readings.length < 2) return null;
-  const range = toTimeRange(readings[0].takenAt, readings.at(-1).takenAt);
+  const instantsMs = readings.map(({ takenAt }) => Date.parse(takenAt));
+  const range = { startMs: instantsMs[0], endMs: instantsMs.at(-1) };
   if (range.startMs === range.endMs) return null;
 
   const getTotals = createCumulativeUsageLookup(meter, readings);
+  const getUsageAt = createInterpolator(
+    instantsMs,
+    (index) => getTotals(index).usage,
+  );
+  const getNightUsageAt = createInterpolator(
+    instantsMs,
+    (index) => getTotals(index).nightUsage,
+  );
   return {
     range,
-    measureUsage: createRangeLookup(
-      readings,
-      (index) => getTotals(index).usage,
-    ),
-    measureNightUsage: createRangeLookup(
-      readings,
-      (index) => getTotals(index).nightUsage,
-    ),
+    measureUsage: (usageRange) => measureRange(getUsageAt, usageRange),
+    measureNightUsage: (usageRange) =>
+      measureRange(getNightUsageAt, usageRange),
+    measureUsageBetween: (boundariesMs) =>
+      measureAdjacentRanges(getUsageAt, boundariesMs),
   };
 }

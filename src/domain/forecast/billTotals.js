@@ -1,0 +1,44 @@
+import { sumDecimals } from "../decimal";
+
+function sumCosts(bills) {
+  return sumDecimals(bills.map(({ forecast }) => forecast.cost.expected));
+}
+
+function summarizeCurrency(currency, bills) {
+  const billsWithAdvances = bills.filter(
+    ({ forecast }) => forecast.advances.paymentCount > 0,
+  );
+  const feedInBills = bills.filter(({ meter }) => meter.isFeedIn);
+
+  return {
+    currency,
+    balance: sumDecimals(
+      billsWithAdvances.map(({ forecast }) => forecast.balance),
+    ),
+    balanceCount: billsWithAdvances.length,
+    cost: sumCosts(bills.filter(({ meter }) => !meter.isFeedIn)),
+    feedInCost: feedInBills.length > 0 ? sumCosts(feedInBills) : null,
+    netCost: sumCosts(bills),
+  };
+}
+
+/**
+ * Adds up `{ meter, forecast }` bills, with one total for each currency. Only
+ * a meter with advances adds to the `balance`; one without a cost is excluded.
+ */
+export function calculateBillTotals(bills) {
+  const pricedBills = bills.filter(({ forecast }) => forecast?.cost);
+  const currencies = [
+    ...new Set(pricedBills.map(({ forecast }) => forecast.currency)),
+  ];
+
+  return {
+    totals: currencies.map((currency) =>
+      summarizeCurrency(
+        currency,
+        pricedBills.filter(({ forecast }) => forecast.currency === currency),
+      ),
+    ),
+    excludedCount: bills.length - pricedBills.length,
+  };
+}

@@ -1,0 +1,76 @@
+import { getBillingPeriod } from "../costs/billingPeriod";
+import { roundMoney } from "../costs/money";
+import { calculateUsageCharges, sumAmounts } from "../costs/usageCharges";
+import { findTariff } from "../costs/validity";
+import { parseDecimalInput } from "../decimalInput";
+import { isGasVolumeMeter } from "../meters/meterTypes";
+import { parseTariffInput } from "../tariffs/tariffInput";
+import { convertGasToEnergy, getGasFactors } from "../usage/gasEnergy";
+import { calculateRangeUsage } from "../usage/usageModel";
+
+export function supportsTariffCheck(meter) {
+  return ["electricity", "gas"].includes(meter.type) && !meter.isFeedIn;
+}
+
+function calculateYearlyCost(meter, tariff, quantities) {
+  const charges = calculateUsageCharges(meter, tariff, quantities);
+  return {
+    charges,
+    standingCharge: tariff.standingChargeYear,
+    total: roundMoney(sumAmounts(charges).plus(tariff.standingChargeYear)),
+    currency: tariff.currency,
+  };
+}
+
+/**
+ * Returns the projected usage of the billing period as `quantities`, and its
+ * cost under today's tariff and gas factors as `current` (null without a
+ * tariff). Returns null for a gas volume that cannot be converted to kWh.
+ */
+export function createTariffCheckBasis(model, tariffs, now) {
+  const { meter } = model;
+  const gasFactors = getGasFactors(meter, now.getTime());
+  if (isGasVolumeMeter(meter) && !gasFactors) return null;
+
+  const { usage, nightUsage } = calculateRangeUsage(
+    model,
+    getBillingPeriod(meter.billingStart, now),
+  );
+  const quantities = {
+    usage,
+    nightUsage,
+    energy: gasFactors && convertGasToEnergy(usage, gasFactors),
+  };
+  const tariff = findTariff(tariffs, now);
+  return {
+    meter,
+    gasFactors,
+    quantities,
+    current: tariff ? calculateYearlyCost(meter, tariff, quantities) : null,
+  };
+}
+
+/** Returns an offer from validated form values. A blank bonus is 0. */
+export function parseOfferInput(input, meter, language) {
+  const { value: bonus = "0" } = parseDecimalInput(input.bonus, language);
+  return { ...parseTariffInput(input, meter, language), bonus };
+}
+
+/**
+ * `offer` has a tariff's prices and a first-year `bonus`. A `saving` is
+ * negative if the offer costs more, and null without a current tariff.
+ */
+export function evaluateOffer({ meter, quantities, current }, offer) {
+  const offerCost = calculateYearlyCost(meter, offer, quantities);
+
+  function compareCost(cost) {
+    return { cost, saving: current && current.total.minus(cost) };
+  }
+
+  return {
+    offerCost,
+    bonus: offer.bonus,
+    firstYear: compareCost(roundMoney(offerCost.total.minus(offer.bonus))),
+    laterYears: compareCost(offerCost.total),
+  };
+}

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from "react-native";
+
+import AppText from "../../../components/AppText";
+import Card from "../../../components/Card";
+import Divider from "../../../components/Divider";
+import Row from "../../../components/Row";
+import { useFormatters } from "../../hooks/useFormatters";
+import { getBalanceAppearance } from "./moneyDisplay";
+import { useBillTexts } from "./useBillTexts";
+
+export default function AdvanceSuggestion({ bill }) {
+  const { formatMoney } = useFormatters();
+  const { translate, formatAmount } = useBillTexts(bill);
+  const {
+    advances,
+    amountPerRemainingPayment,
+    balance,
+    currency,
+    suggestedAdvance,
+  } = bill.forecast;
+  const canSettleEarly =
+    amountPerRemainingPayment !== null &&
+    getBalanceAppearance(balance).kind !== "settled";
+
+  function formatPayment(amount) {
+    return amount.isInteger()
+      ? formatAmount(amount)
+      : formatMoney(amount, currency);
+  }
+
+  return (
+    <Card tone="primary">
+      <Row accessible>
+        <View style={styles.titles}>
+          <AppText variant="labelStrong">
+            {translate("suggestion.title")}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {bill.status === "ready"
+              ? translate("suggestion.current", {
+                  amount: formatPayment(advances.currentAmount),
+                  paymentsPerYear: advances.paymentsPerYear,
+                })
+              : translate("suggestion.withoutAdvance")}
+          </AppText>
+        </View>
+        <AppText variant="heading" color="primary">
+          {formatAmount(suggestedAdvance)}
+        </AppText>
+      </Row>
+      {canSettleEarly && (
+        <>
+          <Divider color="border" />
+          <AppText variant="caption" color="secondaryText">
+            {amountPerRemainingPayment.isZero()
+              ? translate("suggestion.covered")
+              : translate("suggestion.remaining", {
+                  count: advances.remainingCount,
+                  amount: formatPayment(amountPerRemainingPayment),
+                })}
+          </AppText>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flexGrow: 1, flexBasis: "55%" },
+});

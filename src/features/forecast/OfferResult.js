@@ -1,0 +1,100 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import Button from "../../../components/Button";
+import Card from "../../../components/Card";
+import Divider from "../../../components/Divider";
+import Notice from "../../../components/Notice";
+import ValueRow from "../../../components/ValueRow";
+import { getWholeAmountSign } from "../../domain/forecast/balanceScale";
+import { useFormatters } from "../../hooks/useFormatters";
+import Headline from "./Headline";
+
+function getSavingAppearance(saving) {
+  const sign = getWholeAmountSign(saving);
+  if (sign > 0) return { kind: "cheaper", tone: "success" };
+  return sign < 0
+    ? { kind: "moreExpensive", tone: "warning" }
+    : { kind: "equal", tone: "neutral" };
+}
+
+/** Sets the offer's first year and its later years against the current tariff. */
+export default function OfferResult({ basis: { meter, current }, evaluation }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatWholeMoney } = useFormatters();
+  const { firstYear, laterYears, offerCost } = evaluation;
+
+  function formatAmount(amount) {
+    return formatWholeMoney(amount, offerCost.currency);
+  }
+
+  function formatSaving(saving) {
+    return t(`forecast.check.${getSavingAppearance(saving).kind}.difference`, {
+      amount: formatAmount(saving.abs()),
+    });
+  }
+
+  if (!current) {
+    return (
+      <>
+        <Card>
+          <Headline
+            label={t("forecast.check.offerCosts")}
+            value={formatAmount(firstYear.cost)}
+            suffix={t("forecast.check.inFirstYear")}
+          />
+          <Divider color="border" />
+          <ValueRow
+            label={t("forecast.check.laterYears")}
+            value={formatAmount(laterYears.cost)}
+          />
+        </Card>
+        <Notice message={t("forecast.check.noCurrentTariff")}>
+          <Button
+            isCompact
+            variant="text"
+            label={t("forecast.states.noTariff.action")}
+            onPress={() =>
+              navigation.navigate("TariffEditor", { meterId: meter.id })
+            }
+          />
+        </Notice>
+      </>
+    );
+  }
+
+  const { kind, tone } = getSavingAppearance(firstYear.saving);
+  const dependsOnBonus =
+    kind === "cheaper" && getWholeAmountSign(laterYears.saving) < 0;
+  return (
+    <>
+      <Card>
+        <Headline
+          label={t(`forecast.check.${kind}.label`)}
+          value={formatAmount(firstYear.saving.abs())}
+          suffix={t(`forecast.check.${kind}.suffix`)}
+          color={tone}
+        />
+        <Divider color="border" />
+        <ValueRow
+          label={t("forecast.check.currentTariff")}
+          value={formatAmount(current.total)}
+        />
+        <ValueRow
+          label={t("forecast.check.firstYear")}
+          value={formatAmount(firstYear.cost)}
+          detail={formatSaving(firstYear.saving)}
+        />
+        <ValueRow
+          label={t("forecast.check.laterYears")}
+          value={formatAmount(laterYears.cost)}
+          detail={formatSaving(laterYears.saving)}
+        />
+      </Card>
+      {dependsOnBonus && (
+        <Notice tone="warning" message={t("forecast.check.dependsOnBonus")} />
+      )}
+    </>
+  );
+}
