@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildMeter, buildReading } from "../../../testing/builders";
 import { MILLISECONDS_PER_DAY } from "../dates";

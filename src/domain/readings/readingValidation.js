@@ -6,7 +6,7 @@ import { getRegisters } from "./registers";
 import { calculateTransitionOffset } from "./transitions";
 
 /** Returns why `readings[index]` cannot follow its predecessor on `register`, or null. */
-function findStepError(meter, readings, index, register) {
+export function findStepError(meter, readings, index, register) {
   const value = readings[index]?.[register.valueKey];
   const previousValue = readings[index - 1]?.[register.valueKey];
   if (value == null) return null;
