@@ -1,3 +1,5 @@
+import { createFakePrivateFiles } from "../fakes/createFakeFiles";
+
 function pickFile() {
   return new Promise((resolve) => {
     const input = document.createElement("input");
@@ -28,7 +30,12 @@ async function downloadTextFile({ name, mimeType, text }) {
   URL.revokeObjectURL(uri);
 }
 
-/** The `files` service of the browser preview: a file input and downloads. */
+/** The `files` service of the browser preview: a file input and downloads. Private files last until a reload. */
 export function createBrowserFiles() {
-  return { pickFile, shareTextFile: downloadTextFile, shareFile: downloadFile };
+  return {
+    ...createFakePrivateFiles(),
+    pickFile,
+    shareTextFile: downloadTextFile,
+    shareFile: downloadFile,
+  };
 }

@@ -1,32 +1,49 @@
+/** `content` is a string or a Uint8Array; `size` overrides its byte length. */
+function createReadableFile({ name, content = "", size }) {
+  const bytes =
+    typeof content === "string" ? new TextEncoder().encode(content) : content;
+  return { name, size: size ?? bytes.length, readBytes: async () => bytes };
+}
+
+export function createFakePrivateFiles() {
+  const filesByName = new Map();
+  return {
+    async writePrivateFile({ name, text }) {
+      filesByName.set(name, createReadableFile({ name, content: text }));
+    },
+    listPrivateFiles: () => [...filesByName.values()],
+    deletePrivateFile(name) {
+      filesByName.delete(name);
+    },
+  };
+}
+
 export function createFakeFiles() {
+  const privateFiles = createFakePrivateFiles();
   const sharedFiles = [];
-  let nextPickedFile = null;
+  let pickedFile = null;
   let isFailing = false;
 
-  async function recordSharedFile(file) {
-    if (isFailing) throw new Error("Simulated file write failure");
+  function simulateAccess(operation) {
+    return async (argument) => {
+      if (isFailing) throw new Error("Simulated file system failure");
+      return operation(argument);
+    };
+  }
+
+  function recordSharedFile(file) {
     sharedFiles.push(file);
   }
 
   return {
-    pickFile: async () => nextPickedFile,
-    shareTextFile: recordSharedFile,
-    shareFile: recordSharedFile,
+    ...privateFiles,
+    pickFile: simulateAccess(() => pickedFile),
+    shareTextFile: simulateAccess(recordSharedFile),
+    shareFile: simulateAccess(recordSharedFile),
+    writePrivateFile: simulateAccess(privateFiles.writePrivateFile),
 
-    /** Sets the result of `pickFile`. `content` is a string or a Uint8Array; `size` overrides its byte length. */
-    setPickedFile({ name, content = "", size }) {
-      const bytes =
-        typeof content === "string"
-          ? new TextEncoder().encode(content)
-          : content;
-      nextPickedFile = {
-        name,
-        size: size ?? bytes.length,
-        async readBytes() {
-          if (isFailing) throw new Error("Simulated file read failure");
-          return bytes;
-        },
-      };
+    setPickedFile(options) {
+      pickedFile = createReadableFile(options);
     },
     setFailing(value) {
       isFailing = value;

@@ -8,13 +8,15 @@ const BATCH_SIZE = 1000;
 
 export function* forEachBatch(items, processBatch) {
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    processBatch(items.slice(start, start + BATCH_SIZE));
+    processBatch(items.slice(start, start + BATCH_SIZE), start);
     yield Math.min(1, (start + BATCH_SIZE) / items.length);
   }
 }
 
 export function forEachItem(items, processItem) {
-  return forEachBatch(items, (batch) => batch.forEach(processItem));
+  return forEachBatch(items, (batch, start) =>
+    batch.forEach((item, offset) => processItem(item, start + offset)),
+  );
 }
 
 /** Runs `task` as the part of a parent task from progress `start` to `end`. */

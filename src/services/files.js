@@ -13,6 +13,16 @@ function prepareExportFile(name) {
   return new File(exportDirectory, name);
 }
 
+function toReadableFile(file, name = file.name) {
+  return { name, size: file.size, readBytes: () => file.bytes() };
+}
+
+function openPrivateDirectory() {
+  const directory = new Directory(Paths.document, "private");
+  directory.create({ idempotent: true });
+  return directory;
+}
+
 export function createFiles() {
   return {
     /**
@@ -25,8 +35,7 @@ export function createFiles() {
       if (canceled) return null;
 
       const [{ name, uri }] = assets;
-      const file = new File(uri);
-      return { name, size: file.size, readBytes: () => file.bytes() };
+      return toReadableFile(new File(uri), name);
     },
 
     /** Resolves when the share sheet closes. Neither platform reports whether the user chose a target. */
@@ -42,6 +51,25 @@ export function createFiles() {
       const file = prepareExportFile(name);
       await new File(uri).move(file);
       await shareAsync(file.uri, { mimeType });
+    },
+
+    /** Writes to the cache first, so that an interrupted write leaves no partial file. */
+    async writePrivateFile({ name, text }) {
+      const file = new File(Paths.cache, "private-file.tmp");
+      file.create({ overwrite: true });
+      file.write(text);
+      await file.move(new File(openPrivateDirectory(), name));
+    },
+
+    /** Returns files of the same shape as `pickFile`. */
+    listPrivateFiles() {
+      return openPrivateDirectory()
+        .list()
+        .map((file) => toReadableFile(file));
+    },
+
+    deletePrivateFile(name) {
+      new File(openPrivateDirectory(), name).delete();
     },
   };
 }

@@ -8,6 +8,10 @@ import {
 import { METER_TYPES, METER_UNITS } from "../meters/meterTypes";
 import { isTank } from "../readings/registers";
 import {
+  INTERVAL_DAYS_RANGE,
+  REMINDER_KINDS,
+} from "../reminders/reminderInput";
+import {
   allowArray,
   allowIntegers,
   allowMissing,
@@ -22,8 +26,6 @@ import {
   isString,
   isTimeOfDay,
 } from "./fieldChecks";
-
-const MAX_REMINDER_INTERVAL_DAYS = 730;
 
 const TRANSITION_CHECKS = new Map([
   [
@@ -100,7 +102,10 @@ const RECORD_CHECKS = {
       ),
     ),
     measurementMode: allowMissing(allowValues(["tankLevel"])),
-    tankCapacity: requireWhen(isTank, isDecimal),
+    tankCapacity: requireWhen(
+      isTank,
+      (value) => isDecimal(value) && Number(value) > 0,
+    ),
     tankLevelUnit: allowMissing(allowValues(["l", "percent"])),
     hasNightRegister: allowMissing(isBoolean),
     isFeedIn: allowMissing(isBoolean),
@@ -139,12 +144,13 @@ const RECORD_CHECKS = {
   }),
   reminders: allowRecord({
     meterId: allowMissing(isId),
-    kind: allowValues(["auto", "once", "repeating"]),
+    kind: allowValues(REMINDER_KINDS),
     date: requireWhen(({ kind }) => kind !== "auto", isLocalDate),
     intervalDays: requireWhen(
       ({ kind }) => kind === "repeating",
-      allowIntegers({ min: 1, max: MAX_REMINDER_INTERVAL_DAYS }),
+      allowIntegers(INTERVAL_DAYS_RANGE),
     ),
+    readingDay: allowMissing(allowIntegers(READING_DAY_RANGE)),
     timeOfDay: isTimeOfDay,
     nudge: isBoolean,
   }),

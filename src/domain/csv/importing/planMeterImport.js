@@ -1,0 +1,124 @@
+import { getRegisters, isTank } from "../../readings/registers";
+import { validateValue } from "../../readings/valueValidation";
+import { forEachItem, scaleProgress } from "../../tasks";
+import { compareByTakenAt } from "../parsing/series";
+import { keepConsistentReadings } from "./consistentReadings";
+import { applyImpliedEvents, isImported } from "./events";
+
+function findValueError(meter, { value, nightValue }) {
+  const error = validateValue(meter, value);
+  if (error || !meter.hasNightRegister) return error;
+  return nightValue
+    ? validateValue(meter, nightValue)
+    : { code: "missingRegisterValue" };
+}
+
+/**
+ * A tank level with a wrong date looks like usage and a delivery. It is
+ * recognised by its position: it breaks the sequence of two adjacent lines.
+ */
+function isStrayLevel(previous, reading, next) {
+  if (!previous || !next || Math.abs(next.line - previous.line) !== 1)
+    return false;
+  const [before, level, after] = [previous, reading, next].map(({ value }) =>
+    Number(value),
+  );
+  return after <= before && (level < after || level > before);
+}
+
+/** A task that sorts `readings` into new ones, rejected ones and those that the meter has. */
+function* screenReadings(meter, readings, storedReadings) {
+  const storedByInstant = new Map(
+    storedReadings.map((reading) => [reading.takenAt, reading]),
+  );
+  const result = { candidates: [], errors: [], existingCount: 0 };
+  const mayHaveStrayLevels =
+    isTank(meter) && !readings.some(({ transition }) => transition);
+
+  function findError(reading, index) {
+    if (storedByInstant.has(reading.takenAt))
+      return { code: "differsFromStored" };
+    if (
+      mayHaveStrayLevels &&
+      isStrayLevel(readings[index - 1], reading, readings[index + 1])
+    ) {
+      return { code: "outOfSequence", value: reading.value };
+    }
+    return (
+      findValueError(meter, reading) ??
+      (reading.beforeEvent && findValueError(meter, reading.beforeEvent))
+    );
+  }
+
+  yield* forEachItem(readings, (reading, index) => {
+    const stored = storedByInstant.get(reading.takenAt);
+    if (stored && hasEqualValues(stored, reading)) {
+      result.existingCount += 1;
+      return;
+    }
+    const error = findError(reading, index);
+    if (error) result.errors.push({ line: reading.line, ...error });
+    else result.candidates.push(reading);
+  });
+  return result;
+}
+
+function hasEqualValues(left, right) {
+  return (
+    Number(left.value) === Number(right.value) &&
+    Number(left.nightValue ?? 0) === Number(right.nightValue ?? 0)
+  );
+}
+
+/**
+ * A task that validates the sorted `readings` of a file against `meter`, each
+ * other and `storedReadings`. Returns `{ readings, events, errors,
+ * existingCount }`, where `readings` are those to add.
+ */
+export function* planMeterImport({
+  meter,
+  readings,
+  storedReadings,
+  declinedLines = [],
+}) {
+  const screened = yield* scaleProgress(
+    screenReadings(meter, readings, storedReadings),
+    0,
+    0.4,
+  );
+  const merged =
+    storedReadings.length === 0
+      ? screened.candidates
+      : storedReadings.concat(screened.candidates).sort(compareByTakenAt);
+  const implied = applyImpliedEvents(meter, merged, declinedLines);
+  const errors = screened.errors.concat(implied.errors);
+  yield 0.6;
+
+  let remaining = implied.readings;
+  for (const register of getRegisters(meter)) {
+    const kept = keepConsistentReadings(meter, remaining, register);
+    let keptIndex = 0;
+    for (const reading of remaining) {
+      if (reading === kept[keptIndex]) keptIndex += 1;
+      else
+        errors.push({
+          line: reading.line,
+          code: "outOfSequence",
+          value: reading[register.valueKey],
+        });
+    }
+    remaining = kept;
+    yield 0.9;
+  }
+
+  const newReadings = remaining.filter(isImported);
+  const rejectedLines = new Set(errors.map(({ line }) => line));
+  return {
+    readings: newReadings,
+    events: implied.events.filter(
+      ({ line, isAccepted }) => !isAccepted || !rejectedLines.has(line),
+    ),
+    errors,
+    existingCount: screened.existingCount,
+  };
+}

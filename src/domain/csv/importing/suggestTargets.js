@@ -1,0 +1,113 @@
+import {
+  getDayRegisterStem,
+  getNightRegisterStem,
+} from "../mapping/meterKeywords";
+import { isUsageSeries } from "../parseReadingsCsv";
+import {
+  createMeterLookup,
+  findOverlappingRegisters,
+  isCompatibleMeter,
+  normalizeName,
+} from "./meterMatching";
+import { findStatedType, suggestMeterFields } from "./newMeterFields";
+
+/*
+ * A target says where one series goes:
+ *   { kind: "new" }                 a new meter
+ *   { kind: "existing", meterId }
+ *   { kind: "night", dayIndex }     the night register of the series at `dayIndex`
+ *   { kind: "skip" }
+ * Every target also has `newMeter`, the fields that "new" uses. They hold a
+ * `propertyId`, or the `propertyName` of a property to create.
+ */
+
+function createPropertyLookup(properties, fileTitle) {
+  const idsByName = new Map(
+    properties.map(({ id, name }) => [normalizeName(name), id]),
+  );
+  return ({ propertyName }) => {
+    const propertyId = propertyName
+      ? idsByName.get(normalizeName(propertyName))
+      : properties[0]?.id;
+    return propertyId
+      ? { propertyId }
+      : { propertyName: propertyName ?? fileTitle };
+  };
+}
+
+/** Finds the meter that a new user set up before importing its history. */
+function findOnlyEmptyMeter(series, { meters, readingsByMeterId }, fileTitle) {
+  if (series.meterFields.name) return undefined;
+  const type = findStatedType(series, fileTitle);
+  const candidates = meters.filter(
+    (meter) =>
+      !readingsByMeterId[meter.id] && meter.type === (type ?? meter.type),
+  );
+  return candidates.length === 1 ? candidates[0] : undefined;
+}
+
+/** Returns the index of the series whose night register is the one at `index`, or -1. */
+function findDayIndex(index, seriesList, targets, overlap) {
+  if (overlap?.valueKey === "nightValue") {
+    return targets.findIndex(({ meterId }) => meterId === overlap.meter.id);
+  }
+  const { name, meterFields } = seriesList[index];
+  const stem = getNightRegisterStem(name);
+  if (stem === null || meterFields.digits) return -1;
+  return seriesList.findIndex(
+    (series, dayIndex) =>
+      targets[dayIndex].kind === "new" &&
+      targets[dayIndex].newMeter.type === "electricity" &&
+      series.meterFields.propertyName === meterFields.propertyName &&
+      getDayRegisterStem(series.name) === stem,
+  );
+}
+
+/**
+ * Returns one target per series. `stored` is `{ properties, meters,
+ * readingsByMeterId }` without the bin; `fileTitle` is the file's name without
+ * its extension.
+ */
+export function suggestTargets(seriesList, stored, fileTitle) {
+  const findMeter = createMeterLookup(stored);
+  const findProperty = createPropertyLookup(stored.properties, fileTitle);
+  const overlaps = findOverlappingRegisters(seriesList, stored);
+  const statedIds = new Set(
+    seriesList.map(({ meterFields }) => meterFields.id),
+  );
+  const usedMeters = new Set();
+
+  function isAvailable(meter, series) {
+    if (!meter || usedMeters.has(meter)) return false;
+    const belongsToOtherSeries =
+      statedIds.has(meter.id) && series.meterFields.id !== meter.id;
+    return !belongsToOtherSeries && isCompatibleMeter(series, meter);
+  }
+
+  const targets = seriesList.map((series, index) => {
+    const newMeter = {
+      ...suggestMeterFields(series, fileTitle),
+      ...findProperty(series.meterFields),
+    };
+    if (isUsageSeries(series)) return { kind: "skip", newMeter };
+
+    const meter = [
+      overlaps[index]?.valueKey === "value" && overlaps[index].meter,
+      findMeter(series, newMeter.name),
+      seriesList.length === 1 && findOnlyEmptyMeter(series, stored, fileTitle),
+    ].find((candidate) => isAvailable(candidate, series));
+    if (!meter) return { kind: "new", newMeter };
+    usedMeters.add(meter);
+    return { kind: "existing", meterId: meter.id, newMeter };
+  });
+
+  return targets.map((target, index) => {
+    const dayIndex =
+      target.kind === "new"
+        ? findDayIndex(index, seriesList, targets, overlaps[index])
+        : -1;
+    return dayIndex === -1
+      ? target
+      : { kind: "night", dayIndex, newMeter: target.newMeter };
+  });
+}

@@ -1,0 +1,92 @@
+import { runTask } from "../../tasks";
+import { collectSeries } from "../parsing/series";
+import { createMapping } from "./columnFormats";
+import { listValueColumns, suggestRoles } from "./columnRoles";
+import { findDerivedColumns } from "./derivedColumns";
+import { classifyQuantityLabel, findHeaderRole } from "./headerNames";
+
+const SAMPLE_ROW_COUNT = 40;
+
+/** Applies `predicate` unless it would leave no column. */
+function narrowColumns(columns, predicate) {
+  const matchingColumns = columns.filter(predicate);
+  return matchingColumns.length > 0 ? matchingColumns : columns;
+}
+
+function keepValueColumns(roles, columns) {
+  return roles.map((role, column) =>
+    role === "value" && !columns.includes(column) ? "ignore" : role,
+  );
+}
+
+function narrowByLabel(columns, labels) {
+  const quantities = labels.map(classifyQuantityLabel);
+  const namedColumns = narrowColumns(
+    columns,
+    (column) => findHeaderRole(labels[column]) === "value",
+  );
+  const meterColumns = narrowColumns(
+    namedColumns,
+    (column) => quantities[column] !== "other",
+  );
+  return narrowColumns(
+    meterColumns,
+    (column) => quantities[column] !== "usage",
+  );
+}
+
+/** A number that every row repeats is an identifier, such as a contract number. */
+function isConstantColumn(rows, column) {
+  const firstCell = rows[0].cells[column];
+  return (
+    rows.length > 2 && rows.every(({ cells }) => cells[column] === firstCell)
+  );
+}
+
+function hasNegativeValues(rows, column) {
+  return rows.filter(({ cells }) => /^\s*-\d/.test(cells[column])).length > 1;
+}
+
+function narrowByContent(table, roles, { language, now }) {
+  const sample = { ...table, rows: table.rows.slice(0, SAMPLE_ROW_COUNT) };
+  const mapping = runTask(createMapping(sample, roles, language));
+  const { series } = runTask(collectSeries(sample, mapping, now));
+
+  const counters = series.filter(({ trend }) => trend !== "fluctuating");
+  const counterColumns = new Set(counters.map(({ column }) => column));
+  const excludedColumns = new Set([
+    ...series
+      .map(({ column }) => column)
+      .filter((column) => !counterColumns.has(column)),
+    ...(counterColumns.size === counters.length
+      ? findDerivedColumns(counters)
+      : []),
+  ]);
+
+  return narrowColumns(
+    listValueColumns(roles),
+    (column) =>
+      !excludedColumns.has(column) &&
+      !hasNegativeValues(sample.rows, column) &&
+      !isConstantColumn(table.rows, column),
+  );
+}
+
+/**
+ * A task that returns the suggested mapping of `table`. Of several numeric
+ * columns, those that hold usage, costs or totals are ignored.
+ */
+export function* suggestMapping(table, { language, now }) {
+  let roles = suggestRoles(table);
+  roles = keepValueColumns(
+    roles,
+    narrowByLabel(listValueColumns(roles), table.labels),
+  );
+  if (listValueColumns(roles).length > 1) {
+    roles = keepValueColumns(
+      roles,
+      narrowByContent(table, roles, { language, now }),
+    );
+  }
+  return yield* createMapping(table, roles, language);
+}

@@ -1,0 +1,100 @@
+import { useTranslation } from "react-i18next";
+
+import CardList from "../../../components/CardList";
+import ListGroup from "../../../components/ListGroup";
+import Notice from "../../../components/Notice";
+import SectionTitle from "../../../components/SectionTitle";
+import { SELECTABLE_ROLES } from "../../domain/csv/mapping/columnRoles";
+import { isUsageSeries } from "../../domain/csv/parseReadingsCsv";
+import ColumnRow from "./ColumnRow";
+import ErrorReport from "./ErrorReport";
+import FilePreview from "./FilePreview";
+import FormatQuestion from "./FormatQuestion";
+import ImportStepScreen from "./ImportStepScreen";
+
+const COLUMNS_PER_CARD = 12;
+
+function groupColumns(roles) {
+  const columns = [...roles.keys()].filter((column) =>
+    SELECTABLE_ROLES.includes(roles[column]),
+  );
+  return Array.from(
+    { length: Math.ceil(columns.length / COLUMNS_PER_CARD) },
+    (_, index) =>
+      columns.slice(index * COLUMNS_PER_CARD, (index + 1) * COLUMNS_PER_CARD),
+  );
+}
+
+function findBlocker({ mapping, answers, series }) {
+  if (!mapping.roles.includes("date")) return "dateColumn";
+  if (!mapping.roles.includes("value")) return "valueColumn";
+  if (mapping.questions.some(({ column }) => !answers[column]))
+    return "question";
+  return series.length === 0 ? "noReadings" : null;
+}
+
+export default function ColumnsStep({
+  draft,
+  task,
+  onChangeRole,
+  onAnswer,
+  onContinue,
+  onBack,
+}) {
+  const { t } = useTranslation();
+  const { table, mapping, answers, series, errors } = draft;
+  const blocker = findBlocker(draft);
+
+  const header = (
+    <>
+      {mapping.questions.map((question) => (
+        <FormatQuestion
+          key={question.column}
+          question={question}
+          answer={answers[question.column]}
+          onAnswer={onAnswer}
+        />
+      ))}
+      {!blocker && series.every(isUsageSeries) && (
+        <Notice
+          tone="warning"
+          title={t("csv.usage.title")}
+          message={t("csv.usage.message")}
+        />
+      )}
+      <FilePreview draft={draft} />
+      <ErrorReport errors={errors} />
+      <SectionTitle title={t("csv.columns.section")} />
+    </>
+  );
+
+  return (
+    <ImportStepScreen
+      title={t("csv.columns.title")}
+      task={task}
+      actionLabel={t("common.continue")}
+      blockingHint={blocker && t(`csv.blockers.${blocker}`)}
+      onAction={onContinue}
+      onBack={onBack}
+    >
+      <CardList
+        header={header}
+        items={groupColumns(mapping.roles)}
+        getKey={(columns) => String(columns[0])}
+        renderItem={(columns) => (
+          <ListGroup>
+            {columns.map((column) => (
+              <ColumnRow
+                key={column}
+                table={table}
+                column={column}
+                columnRole={mapping.roles[column]}
+                onChange={onChangeRole}
+              />
+            ))}
+          </ListGroup>
+        )}
+      />
+    </ImportStepScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import { Formik } from "formik";
+import { useTranslation } from "react-i18next";
+import { lazy, object } from "yup";
+
+import FormSaveButton from "../../../components/forms/FormSaveButton";
+import { createRangeSchema } from "../../../components/forms/rangeSchema";
+import Sheet from "../../../components/Sheet";
+import { editMeterFields } from "../../domain/csv/importing/newMeterFields";
+import { parseDecimalInput } from "../../domain/decimalInput";
+import { TANK_CAPACITY_RANGE } from "../../domain/meters/limits";
+import { formatMeterInput } from "../../domain/meters/meterInput";
+import { useFormatters } from "../../hooks/useFormatters";
+import BasicFields from "../meters/BasicFields";
+import { NEW_PROPERTY_ID } from "../meters/meterFormValues";
+import { createNameSchema } from "../meters/nameSchema";
+import MeterKindFields from "./MeterKindFields";
+
+function createSchema(t, language) {
+  return lazy(({ propertyId, variant }) =>
+    object({
+      name: createNameSchema(t),
+      ...(propertyId === NEW_PROPERTY_ID && {
+        propertyName: createNameSchema(t),
+      }),
+      ...(variant === "tank" && {
+        tankCapacity: createRangeSchema(
+          { t, language },
+          { ...TANK_CAPACITY_RANGE, isRequired: true },
+        ),
+      }),
+    }),
+  );
+}
+
+/** Edits the `fields` of a meter that the import will create. */
+export default function NewMeterSheet({ fields, onSave, onClose }) {
+  const { t } = useTranslation();
+  const { formatInputNumber, language } = useFormatters();
+  const initialValues = {
+    ...formatMeterInput(fields, formatInputNumber),
+    propertyId: fields.propertyId ?? NEW_PROPERTY_ID,
+    propertyName: fields.propertyName ?? "",
+  };
+
+  function handleSubmit({
+    name,
+    type,
+    unit,
+    variant,
+    tankCapacity,
+    tankLevelUnit,
+    propertyId,
+    propertyName,
+  }) {
+    onSave(
+      editMeterFields(fields, {
+        name: name.trim(),
+        type,
+        unit,
+        variant,
+        tankLevelUnit,
+        tankCapacity: parseDecimalInput(tankCapacity, language).value,
+        ...(propertyId === NEW_PROPERTY_ID
+          ? { propertyName: propertyName.trim() }
+          : { propertyId }),
+      }),
+    );
+  }
+
+  return (
+    <Sheet title={t("csv.newMeter.title")} onClose={onClose}>
+      <Formik
+        initialValues={initialValues}
+        validationSchema={createSchema(t, language)}
+        onSubmit={handleSubmit}
+      >
+        <>
+          <BasicFields />
+          <MeterKindFields />
+          <FormSaveButton label={t("common.done")} />
+        </>
+      </Formik>
+    </Sheet>
+  );
+}
