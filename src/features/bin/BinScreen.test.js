@@ -1,0 +1,52 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildMeter, buildProperty } from "../../../testing/builders";
+import { renderApp } from "../../../testing/renderApp";
+import { pressControl } from "../../../testing/userActions";
+
+function openBin(meterIds = ["cellar"]) {
+  return renderApp({
+    records: {
+      properties: [buildProperty()],
+      meters: meterIds.map((id) =>
+        buildMeter({ id, deletedAt: "2025-05-20T12:00:00.000Z" }),
+      ),
+    },
+    now: "2025-06-01T12:00:00Z",
+    route: ["Bin"],
+  });
+}
+
+test("shows the days left", async () => {
+  await openBin();
+
+  expect(await screen.findByText("18 days left")).toBeOnTheScreen();
+});
+
+test("deletes a meter after confirmation", async () => {
+  const { store } = await openBin();
+
+  await pressControl("Delete now");
+  await pressControl("Delete for good");
+
+  expect(await screen.findByText("The bin is empty")).toBeOnTheScreen();
+  expect(store.getState().meters).toEqual({});
+});
+
+test("keeps a meter when the confirmation is cancelled", async () => {
+  const { store } = await openBin(["cellar"]);
+
+  await pressControl("Delete now");
+  await pressControl("Cancel");
+
+  expect(store.getState().meters).toHaveProperty("cellar");
+});
+
+test("deletes all meters at once", async () => {
+  const { store } = await openBin(["cellar", "kitchen"]);
+
+  await pressControl("Empty bin");
+  await pressControl("Delete for good");
+
+  expect(store.getState().meters).toEqual({});
+});

@@ -1,0 +1,153 @@
+import { act, screen } from "@testing-library/react-native";
+
+import {
+  buildMeter,
+  buildProperty,
+  buildReading,
+} from "../../../testing/builders";
+import { renderApp } from "../../../testing/renderApp";
+import { saveForm } from "../../../testing/saveForm";
+import {
+  fillField,
+  pickDate,
+  pressControl,
+} from "../../../testing/userActions";
+import { recordsChanged } from "../../redux/recordActions";
+
+const GAS = {
+  type: "gas",
+  unit: "m3",
+  calorificValue: "11.2",
+  correctionFactor: "0.95",
+};
+const TANK = {
+  type: "heatingOil",
+  unit: "l",
+  measurementMode: "tankLevel",
+  tankCapacity: "3000",
+};
+
+function openEditor(meterFields, lastValue = "50") {
+  return renderApp({
+    records: {
+      properties: [
+        buildProperty(),
+        buildProperty({ id: "cabin", name: "Cabin" }),
+      ],
+      meters: [buildMeter(meterFields)],
+      readings: [buildReading({ value: lastValue })],
+    },
+    route: ["MeterEditor", { meterId: "meter-1" }],
+  });
+}
+
+test("keeps the QR token and reading day of a renamed meter", async () => {
+  const { store } = await openEditor({ qrToken: "printed", readingDay: 15 });
+
+  await fillField("Meter name", "Cellar");
+  const { meters } = await saveForm(store, "Save meter");
+
+  expect(meters).toMatchObject([
+    { name: "Cellar", qrToken: "printed", readingDay: 15 },
+  ]);
+});
+
+test("moves a meter to another property", async () => {
+  const { store } = await openEditor();
+
+  await pressControl("Property: Garden flat");
+  await pressControl("Cabin", "radio");
+  const { meters } = await saveForm(store, "Save meter");
+
+  expect(meters[0].propertyId).toBe("cabin");
+});
+
+test("offers no type, unit or variant once the meter has readings", async () => {
+  await openEditor();
+
+  expect(screen.getByText(/Type and unit are fixed/)).toBeOnTheScreen();
+  expect(
+    screen.queryAllByLabelText(/^(Meter type|Unit|What do you read)/),
+  ).toEqual([]);
+});
+
+test("refuses fewer digits than the last reading has", async () => {
+  await openEditor({ digits: 6 }, "48080.4");
+
+  await pressControl("4", "radio");
+  await pressControl("Save meter");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(
+    /last reading has 5 digits/,
+  );
+});
+
+test("refuses a capacity below the last level", async () => {
+  await openEditor({ ...TANK, tankLevelUnit: "l" }, "2200");
+
+  await fillField("Tank capacity", "2000");
+  await pressControl("Save meter");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/from 2,200/);
+});
+
+test("locks the capacity of a tank with readings in percent", async () => {
+  await openEditor({ ...TANK, tankLevelUnit: "percent" });
+
+  expect(screen.getByLabelText("Tank capacity")).toBeDisabled();
+});
+
+test("asks from which date changed gas factors apply", async () => {
+  const { store } = await openEditor(GAS);
+
+  await fillField("Calorific value", "10.5");
+  await pressControl(/^Valid from/);
+  await pickDate("2025-03-01");
+  const { meters } = await saveForm(store, "Save meter");
+
+  expect(meters).toMatchObject([
+    {
+      calorificValue: "10.5",
+      previousGasFactors: [
+        { validUntil: "2025-03-01", calorificValue: "11.2" },
+      ],
+    },
+  ]);
+});
+
+test("replaces the gas factors on a correction", async () => {
+  const { store } = await openEditor(GAS);
+
+  await fillField("Calorific value", "10.5");
+  await pressControl("Correction", "radio");
+  const { meters } = await saveForm(store, "Save meter");
+
+  expect(meters[0].calorificValue).toBe("10.5");
+  expect(meters[0]).not.toHaveProperty("previousGasFactors");
+});
+
+test("shows the last day to cancel a contract", async () => {
+  await openEditor();
+
+  await pressControl(/^Contract ends/);
+  await pickDate("2025-12-31");
+  await fillField("Notice period", "6");
+  await pressControl("Weeks", "radio");
+
+  expect(screen.getByText("Last day to cancel: 19 Nov 2025")).toBeOnTheScreen();
+});
+
+test("says so when another device deletes the meter", async () => {
+  const { store } = await openEditor();
+
+  await act(async () =>
+    store.dispatch(
+      recordsChanged({
+        removals: { meters: [buildMeter()] },
+        origin: "remote",
+      }),
+    ),
+  );
+
+  expect(screen.getByText("This meter is gone")).toBeOnTheScreen();
+});
