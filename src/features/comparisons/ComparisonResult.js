@@ -50,7 +50,9 @@ export default function ComparisonResult({ meter, comparison, isDaily }) {
     return (
       <Figure
         value={text}
-        suffix={isDaily && t("history.compare.perDay")}
+        suffix={
+          isDaily && direction !== "steady" && t("history.compare.perDay")
+        }
         color={getChangeColor(meter, direction)}
       />
     );

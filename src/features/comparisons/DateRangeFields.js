@@ -1,13 +1,17 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import AppText from "../../../components/AppText";
 import DateField from "../../../components/DateField";
 import { spacing } from "../../theme/metrics";
 
+const MIN_FIELD_WIDTH = 156;
+
 /** Edits an inclusive `{ firstDate, lastDate }`. Moving one end past the other moves both. */
 export default function DateRangeFields({ title, dates, onChange }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
   const { firstDate, lastDate } = dates;
 
   function handleFirstDateChange(date) {
@@ -25,14 +29,14 @@ export default function DateRangeFields({ title, dates, onChange }) {
     <View style={styles.range}>
       <AppText variant="labelStrong">{title}</AppText>
       <View style={styles.fields}>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <DateField
             label={t("history.compare.firstDay", { period: title })}
             value={firstDate}
             onChange={handleFirstDateChange}
           />
         </View>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <DateField
             label={t("history.compare.lastDay", { period: title })}
             value={lastDate}
@@ -47,5 +51,5 @@ export default function DateRangeFields({ title, dates, onChange }) {
 const styles = StyleSheet.create({
   range: { gap: 6 },
   fields: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  field: { flexGrow: 1, minWidth: "48%", maxWidth: "100%" },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import TabScreen from "../../../components/TabScreen";
 import { filterPropertyGroups } from "../../domain/meters/meterSearch";
 import { selectPropertyGroups } from "../../redux/propertySelectors";
 import { selectActiveMeters } from "../../redux/recordSelectors";
+import SyncHomeNotice from "../account/SyncHomeNotice";
 import ProBanner from "../pro/ProBanner";
 import MeterList from "./MeterList";
 import MeterSearchField from "./MeterSearchField";
@@ -45,6 +46,7 @@ export default function HomeScreen({ navigation }) {
   if (meterCount === 0) {
     return (
       <TabScreen title={t("common.tabs.meters")} actions={actions}>
+        <SyncHomeNotice />
         <EmptyState
           icon="counter"
           title={t("home.empty.title")}
@@ -76,7 +78,14 @@ export default function HomeScreen({ navigation }) {
       )}
       <MeterList
         groups={filterPropertyGroups(groups, query)}
-        header={query === "" ? <ProBanner /> : null}
+        header={
+          query === "" ? (
+            <>
+              <SyncHomeNotice />
+              <ProBanner />
+            </>
+          ) : null
+        }
       />
     </TabScreen>
   );

@@ -52,7 +52,7 @@ export default function MeterList({ groups, header }) {
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={
         <EmptyState
           icon="magnify-close"
@@ -75,5 +75,6 @@ export default function MeterList({ groups, header }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  header: { gap: spacing.md },
   followingCard: { paddingTop: spacing.md },
 });

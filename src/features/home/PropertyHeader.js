@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
 import Row from "../../../components/Row";
-import { MIN_TOUCH_SIZE } from "../../theme/metrics";
+import { MIN_TOUCH_SIZE, spacing } from "../../theme/metrics";
 
 export default function PropertyHeader({ property, meterCount }) {
   const { t } = useTranslation();
@@ -14,7 +14,12 @@ export default function PropertyHeader({ property, meterCount }) {
 
   return (
     <Row style={styles.header}>
-      <AppText role="heading" variant="overline" color="secondaryText">
+      <AppText
+        role="heading"
+        variant="overline"
+        color="secondaryText"
+        style={styles.title}
+      >
         {property.name}
       </AppText>
       {meterCount > 1 && (
@@ -40,4 +45,5 @@ export default function PropertyHeader({ property, meterCount }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE, rowGap: 0 },
+  title: { flex: 1, paddingVertical: spacing.md },
 });

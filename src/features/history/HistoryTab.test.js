@@ -1,0 +1,115 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildTariff } from "../../../testing/builders";
+import { buildRecords } from "../../../testing/buildRecords";
+import { renderApp } from "../../../testing/renderApp";
+import { pressControl } from "../../../testing/userActions";
+
+const TEN_A_DAY = { "2025-01-01": "0", "2025-04-11": "1000" };
+const tariffs = [buildTariff({ unitPrice: "0.3", standingChargeYear: "120" })];
+
+function renderTab(tab, recordOptions) {
+  return renderApp({
+    now: "2025-04-20T12:00:00Z",
+    route: ["MeterDetail", { meterId: "meter-1", tab }],
+    records: buildRecords(recordOptions),
+  });
+}
+
+test.each(["history", "projection"])(
+  "asks for another reading on the %s tab",
+  async (tab) => {
+    await renderTab(tab, { values: { "2025-01-01": "0" } });
+
+    expect(screen.getByText("Add another reading")).toBeOnTheScreen();
+  },
+);
+
+describe("history", () => {
+  test("labels the current month as an estimate", async () => {
+    await renderTab("history", { values: TEN_A_DAY });
+
+    expect(screen.getByText("April 2025 · Estimate")).toBeOnTheScreen();
+  });
+
+  test("describes the measured share of a bar in text", async () => {
+    await renderTab("history", { values: TEN_A_DAY });
+
+    expect(
+      screen.getByRole("button", {
+        name: "April 2025, 300 kWh, 100 kWh measured, the rest estimated",
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test("shows the usage of the selected bar", async () => {
+    await renderTab("history", { values: TEN_A_DAY });
+
+    await pressControl(/^February 2025/);
+
+    expect(screen.getByText("280 kWh")).toBeOnTheScreen();
+  });
+
+  test("pages back by twelve months", async () => {
+    await renderTab("history", {
+      values: { "2023-01-01": "0", "2025-04-11": "8310" },
+    });
+
+    await pressControl("Previous year");
+
+    expect(screen.getByText("May 2023 to Apr 2024")).toBeOnTheScreen();
+  });
+
+  test("scales the axis to the costs when cost is selected", async () => {
+    await renderTab("history", { values: TEN_A_DAY, tariffs });
+
+    await pressControl("Cost", "radio");
+
+    expect(
+      screen.getByText("120", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
+  test("says that costs need a tariff", async () => {
+    await renderTab("history", { values: TEN_A_DAY });
+
+    expect(
+      screen.getByText("Add your tariff to see what each month costs."),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("projection", () => {
+  test("shows the cost of the billing year", async () => {
+    await renderTab("projection", { values: TEN_A_DAY, tariffs });
+
+    expect(screen.getByText("€1,215")).toBeOnTheScreen();
+  });
+
+  test("estimates the usage and cost of a future month", async () => {
+    await renderTab("projection", { values: TEN_A_DAY, tariffs });
+
+    expect(
+      screen.getByRole("button", {
+        name: "December 2025, 310 kWh, €103, Estimated",
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test("says that only the supplier's bill is binding", async () => {
+    await renderTab("projection", { values: TEN_A_DAY, tariffs });
+
+    expect(
+      screen.getByText("Only your supplier's bill is binding."),
+    ).toBeOnTheScreen();
+  });
+
+  test("does not project feed-in from less than a year", async () => {
+    await renderTab("projection", {
+      meter: { isFeedIn: true },
+      values: TEN_A_DAY,
+    });
+
+    expect(screen.getByText("A full year comes first")).toBeOnTheScreen();
+  });
+});
