@@ -19,11 +19,12 @@ const PREBUILD_INPUTS = [
   "plugins",
 ];
 
-function runNodeScript(scriptPath, scriptArguments) {
+function runNodeScript(scriptPath, scriptArguments, workingDirectory) {
   execFileSync(
     process.execPath,
     [path.join(REPOSITORY_ROOT, scriptPath), ...scriptArguments],
     {
+      cwd: workingDirectory,
       env: {
         ...process.env,
         CI: "1",
@@ -49,19 +50,20 @@ function generateProjects(projectRoot) {
     path.join(projectRoot, "node_modules"),
     "junction",
   );
-  runNodeScript("node_modules/expo/bin/cli", [
-    "prebuild",
+  // The Android widget's config plugin writes relative to the working directory.
+  runNodeScript(
+    "node_modules/expo/bin/cli",
+    ["prebuild", "--no-install"],
     projectRoot,
-    "--no-install",
-  ]);
+  );
 }
 
 function buildIosWidgetBundle(bundlePath) {
-  runNodeScript("node_modules/expo-widgets/scripts/build-bundle.mjs", [
+  runNodeScript(
+    "node_modules/expo-widgets/scripts/build-bundle.mjs",
+    [REPOSITORY_ROOT, "--bundle-output", bundlePath],
     REPOSITORY_ROOT,
-    "--bundle-output",
-    bundlePath,
-  ]);
+  );
 }
 
 async function main() {

@@ -4,12 +4,16 @@ import { selectProperties, selectProperty } from "./recordSelectors";
 
 const MAX_NAMED_METER_COUNT = 3;
 
-/** The meter's name, followed by that of its property when there are several properties. */
-export function selectMeterLabel(state, meter) {
+/** The name of the meter's property when there are several properties, else null. */
+export function selectPropertyQualifier(state, meter) {
   const property = selectProperty(state, meter.propertyId);
-  return property && selectProperties(state).length > 1
-    ? `${meter.name} (${property.name})`
-    : meter.name;
+  return property && selectProperties(state).length > 1 ? property.name : null;
+}
+
+/** For example "Gas" or "Gas (Garden flat)". */
+export function selectMeterLabel(state, meter) {
+  const propertyName = selectPropertyQualifier(state, meter);
+  return propertyName ? `${meter.name} (${propertyName})` : meter.name;
 }
 
 /** For example "Electricity, Gas, Water and 2 more". */

@@ -4,7 +4,8 @@ import { getTranslator } from "../i18n/i18n";
 import { selectEntitlement } from "./entitlementSelectors";
 import { selectFormatters, selectLanguage } from "./localeSelectors";
 import { selectMeterListLabel } from "./meterLabelSelectors";
-import { selectScheduleInput } from "./reminderSelectors";
+import { selectActiveMeters } from "./recordSelectors";
+import { selectSchedules } from "./reminderSelectors";
 import { selectSettings } from "./settingsSlice";
 
 function createRequest(state, notification) {
@@ -32,7 +33,8 @@ function createRequest(state, notification) {
 /** The translated notifications that should be pending at `now`, as `Notifier.schedule` takes them. */
 export function selectNotificationRequests(state, now) {
   const notifications = calculateNotifications({
-    ...selectScheduleInput(state),
+    schedules: selectSchedules(state),
+    meters: selectActiveMeters(state),
     entitlement: selectEntitlement(state),
     isTrialReminderEnabled: selectSettings(state).trialReminder,
     now,

@@ -1,4 +1,4 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { toLocalDate } from "../domain/dates";
 import { listContractNotices } from "../domain/reminders/contractNotice";
@@ -8,7 +8,11 @@ import {
   listNextReadings,
 } from "../domain/reminders/dueStatus";
 import { calculateReminderStatus } from "../domain/reminders/reminderStatus";
-import { calculateSchedules } from "../domain/reminders/schedules";
+import {
+  calculateSchedule,
+  calculateSchedules,
+  pairRemindersWithMeters,
+} from "../domain/reminders/schedules";
 import { selectNow } from "./appSlice";
 import {
   selectActiveMeters,
@@ -19,19 +23,20 @@ import {
 
 const selectToday = createSelector([selectNow], (now) => toLocalDate(now));
 
-/** The stored state from which every due date follows. */
-export const selectScheduleInput = createSelector(
-  [selectReminders, selectActiveMeters, (state) => state.readings],
-  (reminders, meters, readingsByMeterId) => ({
-    reminders,
-    meters,
-    readingsByMeterId,
-  }),
+const selectReminderMeterPairs = createSelector(
+  [selectReminders, selectActiveMeters],
+  pairRemindersWithMeters,
 );
 
-const selectSchedules = createSelector(
-  [selectScheduleInput],
-  calculateSchedules,
+// Memoised per pair, so that a saved reading recalculates only its own meter's schedules.
+const getSchedule = weakMapMemoize(calculateSchedule);
+
+export const selectSchedules = createSelector(
+  [selectReminderMeterPairs, (state) => state.readings],
+  (pairs, readingsByMeterId) =>
+    pairs.map(({ reminder, meter }) =>
+      getSchedule(reminder, meter, readingsByMeterId[meter.id]),
+    ),
 );
 
 /** `{ dueDate, isDue, isOverdue }`, or null. A change to another meter keeps the reference. */

@@ -1,12 +1,21 @@
-import { compareLocalDates, countDaysBetween } from "./localDates";
+import { countDaysBetween } from "./localDates";
 
-/** Returns `{ meter, dueDate }` once for each meter that awaits a reading, earliest first. */
+function compareStrings(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/**
+ * Returns `{ meter, dueDate }` once for each meter that awaits a reading,
+ * earliest first. Within a date, the meters of a property stay together.
+ */
 export function listNextReadings(schedules) {
   const openSchedules = schedules
     .filter((schedule) => schedule.dueDate)
     .sort(
       (first, second) =>
-        compareLocalDates(first.dueDate, second.dueDate) ||
+        compareStrings(first.dueDate, second.dueDate) ||
+        compareStrings(first.meter.propertyId, second.meter.propertyId) ||
         first.meter.sortIndex - second.meter.sortIndex,
     );
 

@@ -21,11 +21,6 @@ export function toLocalInstant(localDate, timeOfDay) {
   return parseISO(`${localDate}T${timeOfDay}`);
 }
 
-export function compareLocalDates(firstDate, secondDate) {
-  if (firstDate === secondDate) return 0;
-  return firstDate < secondDate ? -1 : 1;
-}
-
 /** Ignores null entries, and returns null when no date is left. */
 export function findEarliestDate(localDates) {
   return localDates.filter(Boolean).sort()[0] ?? null;

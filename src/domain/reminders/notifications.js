@@ -4,7 +4,6 @@ import { toLocalDate } from "../dates";
 import { CONTRACT_LEAD_DAYS, listContractNotices } from "./contractNotice";
 import { listReadingNotifications } from "./readingNotifications";
 import { toLocalInstant } from "./localDates";
-import { calculateSchedules } from "./schedules";
 
 /** iOS keeps 64 pending notifications per app and silently drops the rest. */
 const MAX_NOTIFICATION_COUNT = 60;
@@ -69,9 +68,8 @@ function createNotificationId({ kind, fireAt, deadline }) {
  * "nudge", "contractNotice" or "trialEnd".
  */
 export function calculateNotifications({
-  reminders,
+  schedules,
   meters,
-  readingsByMeterId,
   entitlement,
   isTrialReminderEnabled,
   now,
@@ -86,11 +84,6 @@ export function calculateNotifications({
   ];
 
   const remainingCount = MAX_NOTIFICATION_COUNT - deadlineNotifications.length;
-  const schedules = calculateSchedules({
-    reminders,
-    meters,
-    readingsByMeterId,
-  });
   const readingNotifications = takeEarliest(
     listReadingNotifications(schedules, now, remainingCount),
     remainingCount,

@@ -4,6 +4,7 @@ import {
   buildReminder,
 } from "../../../testing/builders";
 import { calculateNotifications } from "./notifications";
+import { calculateSchedules } from "./schedules";
 
 const DAILY_REMINDER = buildReminder({
   kind: "repeating",
@@ -15,13 +16,18 @@ const TRIAL = { status: "trial", expiresAt: "2025-02-10T14:30:00.000Z" };
 /** By default, one meter has a reminder on the 15th at 18:00, with a nudge. */
 function calculateWithDefaults({
   now = "2025-01-10",
+  reminders = [buildReminder({ timeOfDay: "18:00", nudge: true })],
+  meters = [buildMeter({ readingDay: 15 })],
   readings = [],
   ...overrides
 } = {}) {
   return calculateNotifications({
-    reminders: [buildReminder({ timeOfDay: "18:00", nudge: true })],
-    meters: [buildMeter({ readingDay: 15 })],
-    readingsByMeterId: { "meter-1": readings },
+    schedules: calculateSchedules({
+      reminders,
+      meters,
+      readingsByMeterId: { "meter-1": readings },
+    }),
+    meters,
     entitlement: { status: "none" },
     isTrialReminderEnabled: false,
     now: new Date(now),

@@ -1,3 +1,5 @@
+import { supportsTariffCheck } from "../forecast/tariffCheck";
+
 export const METERS_LINK = "meterblick://meters";
 export const REMINDERS_LINK = "meterblick://reminders";
 
@@ -11,8 +13,7 @@ export function buildNotificationLink({ kind, meters }) {
 
   const [meter] = meters;
   if (kind === "contractNotice") {
-    const hasTariffCheck =
-      meters.length === 1 && ["electricity", "gas"].includes(meter.type);
+    const hasTariffCheck = meters.length === 1 && supportsTariffCheck(meter);
     return hasTariffCheck
       ? `meterblick://tariff-check/${encodeURIComponent(meter.id)}`
       : REMINDERS_LINK;

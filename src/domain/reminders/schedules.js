@@ -44,7 +44,7 @@ function canSatisfy(reading, reminder) {
  * reading satisfies, or null when none is left. Occurrences from before the
  * reminder or the meter existed do not count.
  */
-function calculateSchedule(reminder, meter, readings) {
+export function calculateSchedule(reminder, meter, readings = []) {
   const recurrence = getRecurrence(reminder, meter, readings);
   const startDate = toLocalDate(
     getLaterDate(reminder.createdAt, meter.createdAt),
@@ -65,8 +65,8 @@ function calculateSchedule(reminder, meter, readings) {
   return { reminder, meter, recurrence, startDate, dueDate };
 }
 
-/** Returns a schedule for each pair of a reminder and one of `meters` that it covers. */
-export function calculateSchedules({ reminders, meters, readingsByMeterId }) {
+/** Returns `{ reminder, meter }` for each reminder and each of `meters` that it covers. */
+export function pairRemindersWithMeters(reminders, meters) {
   const metersById = new Map(meters.map((meter) => [meter.id, meter]));
 
   return reminders.flatMap((reminder) => {
@@ -75,10 +75,14 @@ export function calculateSchedules({ reminders, meters, readingsByMeterId }) {
       : meters;
     return coveredMeters
       .filter((meter) => meter && !meter.deletedAt)
-      .map((meter) =>
-        calculateSchedule(reminder, meter, readingsByMeterId[meter.id] ?? []),
-      );
+      .map((meter) => ({ reminder, meter }));
   });
+}
+
+export function calculateSchedules({ reminders, meters, readingsByMeterId }) {
+  return pairRemindersWithMeters(reminders, meters).map(({ reminder, meter }) =>
+    calculateSchedule(reminder, meter, readingsByMeterId[meter.id]),
+  );
 }
 
 /** A reminder that repeats within the nudge delay is followed by its next occurrence instead. */

@@ -5,13 +5,12 @@ import { useSelector } from "react-redux";
 import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
-import CardHeader from "../../../components/CardHeader";
-import MeterIcon from "../../../components/MeterIcon";
 import Pill from "../../../components/Pill";
 import Row from "../../../components/Row";
+import { supportsTariffCheck } from "../../domain/forecast/tariffCheck";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectNow } from "../../redux/appSlice";
-import { selectMeterLabel } from "../../redux/meterLabelSelectors";
+import MeterCardHeader from "./MeterCardHeader";
 
 export default function ContractNoticeCard({
   meter,
@@ -23,13 +22,11 @@ export default function ContractNoticeCard({
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const now = useSelector(selectNow);
-  const meterLabel = useSelector((state) => selectMeterLabel(state, meter));
 
   return (
     <Card>
-      <CardHeader
-        leading={<MeterIcon meter={meter} />}
-        title={meterLabel}
+      <MeterCardHeader
+        meter={meter}
         subtitle={t("reminders.contract.ends", {
           date: formatDate(meter.contractEnd, now),
         })}
@@ -49,7 +46,7 @@ export default function ContractNoticeCard({
           }
         />
       </Row>
-      {["electricity", "gas"].includes(meter.type) && (
+      {supportsTariffCheck(meter) && (
         <Button
           label={t("reminders.contract.checkTariff")}
           icon="swap-horizontal"

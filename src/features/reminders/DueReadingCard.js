@@ -4,12 +4,11 @@ import { useSelector } from "react-redux";
 
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
-import CardHeader from "../../../components/CardHeader";
-import MeterIcon from "../../../components/MeterIcon";
-import Pill from "../../../components/Pill";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectNow } from "../../redux/appSlice";
 import { selectMeterLabel } from "../../redux/meterLabelSelectors";
+import DuePill from "../home/DuePill";
+import MeterCardHeader from "./MeterCardHeader";
 
 export default function DueReadingCard({ meter, dueDate, isOverdue }) {
   const { t } = useTranslation();
@@ -20,27 +19,18 @@ export default function DueReadingCard({ meter, dueDate, isOverdue }) {
 
   return (
     <Card>
-      <CardHeader
-        leading={<MeterIcon meter={meter} />}
-        title={meterLabel}
+      <MeterCardHeader
+        meter={meter}
         subtitle={
           isOverdue
-            ? t("reminders.wasDue", { date: formatDate(dueDate, now) })
+            ? t("home.wasDue", { date: formatDate(dueDate, now) })
             : t("reminders.dueToday")
         }
-        trailing={
-          isOverdue && (
-            <Pill
-              tone="warning"
-              icon="clock-outline"
-              label={t("reminders.overdue")}
-            />
-          )
-        }
+        trailing={<DuePill isOverdue={isOverdue} />}
       />
       <Button
         label={t("common.addReading")}
-        aria-label={t("reminders.addReadingFor", { meter: meterLabel })}
+        aria-label={t("home.addReadingFor", { name: meterLabel })}
         icon="plus"
         variant="tonal"
         isCompact

@@ -20,7 +20,7 @@ export default function NextReadingCard({ dueDate, daysLeft, meters }) {
   );
 
   return (
-    <Card accessible tone="primary">
+    <Card accessible>
       <Row>
         <AppText variant="overline" color="secondaryText">
           {t("reminders.nextReading")}

@@ -20,19 +20,21 @@ export default function ReadingDayField() {
   const suggestedDay = suggestReadingDay(readings);
   const isUsualDay = values.readingDay === null;
 
-  function formatSuggestion() {
-    if (!values.meterId) return t("reminders.editor.usualDayAll");
+  function formatHint() {
     const day = formatDayOfMonth(suggestedDay, formatters);
-    if (readings.length === 0)
-      return t("reminders.editor.usualDayUnknown", { day });
-    return t("reminders.editor.usualDaySuggested", { day });
+    if (readings.length > 0)
+      return t("reminders.editor.usualDaySuggested", { day });
+    if (!isUsualDay) return t("reminders.editor.fixedDay");
+    return values.meterId
+      ? t("reminders.editor.usualDayUnknown", { day })
+      : t("reminders.editor.usualDayAll");
   }
 
   return (
     <ListGroup>
       <SwitchRow
         title={t("reminders.editor.usualDay")}
-        subtitle={formatSuggestion()}
+        subtitle={formatHint()}
         value={isUsualDay}
         onChange={(isEnabled) =>
           setFieldValue("readingDay", isEnabled ? null : suggestedDay)

@@ -7,17 +7,16 @@ import Card from "../../../components/Card";
 import CardHeader from "../../../components/CardHeader";
 import Divider from "../../../components/Divider";
 import IconCircle from "../../../components/IconCircle";
-import MeterIcon from "../../../components/MeterIcon";
 import Pill from "../../../components/Pill";
 import Row from "../../../components/Row";
 import Touchable from "../../../components/Touchable";
 import { toLocalInstant } from "../../domain/reminders/localDates";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectNow } from "../../redux/appSlice";
-import { selectMeterLabel } from "../../redux/meterLabelSelectors";
 import { selectMeter } from "../../redux/recordSelectors";
 import { selectReminderStatus } from "../../redux/reminderSelectors";
 import { formatDayOfMonth } from "./formatDayOfMonth";
+import MeterCardHeader from "./MeterCardHeader";
 
 const PILL_PROPS_BY_STATE = {
   scheduled: { tone: "neutral" },
@@ -32,9 +31,6 @@ export default function ReminderCard({ reminder }) {
   const navigation = useNavigation();
   const now = useSelector(selectNow);
   const meter = useSelector((state) => selectMeter(state, reminder.meterId));
-  const title = useSelector((state) =>
-    meter ? selectMeterLabel(state, meter) : t("reminders.allMeters"),
-  );
   const status = useSelector((state) => selectReminderStatus(state, reminder));
 
   function formatRecurrence() {
@@ -59,6 +55,16 @@ export default function ReminderCard({ reminder }) {
     });
   }
 
+  const headerProps = {
+    subtitle: formatRecurrence(),
+    trailing: (
+      <Pill
+        label={t(`reminders.states.${status.state}`)}
+        {...PILL_PROPS_BY_STATE[status.state]}
+      />
+    ),
+  };
+
   return (
     <Touchable
       onPress={() =>
@@ -66,23 +72,15 @@ export default function ReminderCard({ reminder }) {
       }
     >
       <Card>
-        <CardHeader
-          leading={
-            meter ? (
-              <MeterIcon meter={meter} />
-            ) : (
-              <IconCircle icon="bell-outline" />
-            )
-          }
-          title={title}
-          subtitle={formatRecurrence()}
-          trailing={
-            <Pill
-              label={t(`reminders.states.${status.state}`)}
-              {...PILL_PROPS_BY_STATE[status.state]}
-            />
-          }
-        />
+        {meter ? (
+          <MeterCardHeader meter={meter} {...headerProps} />
+        ) : (
+          <CardHeader
+            leading={<IconCircle icon="bell-outline" />}
+            title={t("reminders.allMeters")}
+            {...headerProps}
+          />
+        )}
         <Divider />
         <Row>
           <AppText variant="label" color="secondaryText">
