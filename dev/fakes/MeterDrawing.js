@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import QRCode from "react-native-qrcode-svg";
 import Svg, {
   Circle,
   Defs,
@@ -55,8 +56,47 @@ function Drums({ digits, decimalCount }) {
   });
 }
 
-/** Draws a drum meter on a wall. The counter is centred, like the framing box. */
-export default function MeterDrawing({ digits, decimalCount, unit }) {
+function Face({ digits, decimalCount, unit }) {
+  return (
+    <>
+      <Drums digits={digits} decimalCount={decimalCount} />
+      <PlateText x={308} y={428} fontSize={16} fontWeight="bold">
+        {unit}
+      </PlateText>
+      <Rect x={90} y={492} width={210} height={12} rx={6} fill="#15181C" />
+      <Rect x={98} y={496} width={194} height={4} fill="#AEB3B8" />
+      <Rect x={170} y={496} width={30} height={4} fill="#C62828" />
+      <PlateText x={195} y={530} textAnchor="middle">
+        3×230/400 V · 10(60) A · 50 Hz · 2019
+      </PlateText>
+      {BARCODE_WIDTHS.map((width, index) => (
+        <Rect
+          key={index}
+          x={132 + index * 4.5}
+          y={544}
+          width={width}
+          height={24}
+          fill="#2B3138"
+        />
+      ))}
+      <PlateText x={195} y={586} textAnchor="middle" fontWeight="bold">
+        Nr. 1234567
+      </PlateText>
+    </>
+  );
+}
+
+function Label() {
+  return (
+    <G transform="translate(110 337)">
+      <Rect x={-14} y={-14} width={198} height={198} rx={6} fill="#FFFFFF" />
+      <QRCode value="meterblick://meter/token-electricity" size={170} />
+    </G>
+  );
+}
+
+/** Draws a drum meter on a wall. The counter or the QR label is centred, like the framing box. */
+export default function MeterDrawing({ hasLabel, ...counter }) {
   return (
     <Svg
       aria-hidden
@@ -96,29 +136,7 @@ export default function MeterDrawing({ digits, decimalCount, unit }) {
       />
       <Circle cx={60} cy={270} r={6} fill="#8A8F94" />
       <Circle cx={330} cy={270} r={6} fill="#8A8F94" />
-      <Drums digits={digits} decimalCount={decimalCount} />
-      <PlateText x={308} y={428} fontSize={16} fontWeight="bold">
-        {unit}
-      </PlateText>
-      <Rect x={90} y={492} width={210} height={12} rx={6} fill="#15181C" />
-      <Rect x={98} y={496} width={194} height={4} fill="#AEB3B8" />
-      <Rect x={170} y={496} width={30} height={4} fill="#C62828" />
-      <PlateText x={195} y={530} textAnchor="middle">
-        3×230/400 V · 10(60) A · 50 Hz · 2019
-      </PlateText>
-      {BARCODE_WIDTHS.map((width, index) => (
-        <Rect
-          key={index}
-          x={132 + index * 4.5}
-          y={544}
-          width={width}
-          height={24}
-          fill="#2B3138"
-        />
-      ))}
-      <PlateText x={195} y={586} textAnchor="middle" fontWeight="bold">
-        Nr. 1234567
-      </PlateText>
+      {hasLabel ? <Label /> : <Face {...counter} />}
     </Svg>
   );
 }

@@ -41,7 +41,9 @@ export function createFakeCamera() {
       handleMount();
     }, []);
 
-    return <MeterDrawing {...counter} />;
+    return (
+      <MeterDrawing {...counter} hasLabel={Boolean(props.onCodeScanned)} />
+    );
   }
 
   return {

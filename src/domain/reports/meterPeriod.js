@@ -21,7 +21,7 @@ function findReportedRange(readings, dates) {
   const lastIndex = findReadingIndexAt(readings, endMs);
   const first = readings[firstIndex];
   const last = readings[lastIndex];
-  if (!first || !last) return null;
+  if (!first || Date.parse(readings[0].takenAt) >= endMs) return null;
 
   const startsAtReading =
     firstIndex === 0 || toLocalDate(first.takenAt) === dates.firstDate;

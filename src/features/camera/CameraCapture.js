@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { Modal } from "react-native";
 
 import Button from "../../../components/Button";
 import CameraScreen from "./CameraScreen";
-import ConfirmValue from "./ConfirmValue";
+import ConfirmValueSheet from "./ConfirmValueSheet";
+import FullScreenModal from "./FullScreenModal";
 import { useRecognition } from "./useRecognition";
 
 const FRAME_ASPECT_RATIO = 3;
@@ -43,6 +43,7 @@ export default function CameraCapture({
     takenAt,
   });
   const isBusy = status === "recognizing";
+  const isConfirming = status === "proposed";
   const registerKey = meter.hasNightRegister ? register : "single";
   const manualEntryProps = {
     icon: "keyboard-outline",
@@ -51,22 +52,8 @@ export default function CameraCapture({
   };
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      {status === "proposed" ? (
-        <ConfirmValue
-          meter={meter}
-          subtitle={t(`camera.confirm.subtitles.${registerKey}`)}
-          proposedValue={value}
-          onConfirm={onConfirm}
-          onRetake={resetRecognition}
-          onClose={onClose}
-        />
-      ) : (
+    <>
+      <FullScreenModal isCovered={isConfirming} onClose={onClose}>
         <CameraScreen
           title={meter.name}
           purpose={t("camera.capture.purpose")}
@@ -83,7 +70,16 @@ export default function CameraCapture({
           onCapture={startRecognition}
           onClose={onClose}
         />
+      </FullScreenModal>
+      {isConfirming && (
+        <ConfirmValueSheet
+          meter={meter}
+          title={t(`camera.confirm.titles.${registerKey}`)}
+          proposedValue={value}
+          onConfirm={onConfirm}
+          onRetake={resetRecognition}
+        />
       )}
-    </Modal>
+    </>
   );
 }

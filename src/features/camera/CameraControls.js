@@ -20,7 +20,7 @@ function TorchButton({ isOn, onChange }) {
       onPress={() => onChange(!isOn)}
       style={[
         styles.sideButton,
-        { backgroundColor: isOn ? colors.warning : colors.cameraScrim },
+        { backgroundColor: isOn ? colors.warning : colors.neutralContainer },
       ]}
     >
       <Icon
@@ -41,7 +41,7 @@ function ZoomButton({ level, onChange }) {
     <Touchable
       aria-label={nextLevel === 0 ? t("camera.zoomOut") : t("camera.zoomIn")}
       onPress={() => onChange(nextLevel)}
-      style={[styles.sideButton, { backgroundColor: colors.cameraScrim }]}
+      style={[styles.sideButton, { backgroundColor: colors.neutralContainer }]}
     >
       <Icon
         name={

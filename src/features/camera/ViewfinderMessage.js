@@ -19,6 +19,7 @@ export default function ViewfinderMessage({ hint, notice }) {
     <ScrollView
       alwaysBounceVertical={false}
       contentContainerStyle={styles.content}
+      style={styles.scrollView}
     >
       {notice ? (
         <Notice {...notice} />
@@ -34,11 +35,11 @@ export default function ViewfinderMessage({ hint, notice }) {
 }
 
 const styles = StyleSheet.create({
+  scrollView: { marginBottom: spacing.lg },
   content: {
     flexGrow: 1,
     justifyContent: "flex-end",
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
   },
   hint: {
     alignSelf: "center",

@@ -38,7 +38,9 @@ export default function DocumentActions({
         label={t(`reports.actions.${action}`)}
         isLoading={runningAction === action}
         isDisabled={isDisabled || runningAction !== null}
-        onPress={() => startOutput(action)}
+        onPress={() => {
+          startOutput(action);
+        }}
         style={styles.button}
       />
     );

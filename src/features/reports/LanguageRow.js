@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import SelectRow from "../../../components/SelectRow";
-import { getTranslator, LANGUAGES } from "../../i18n/i18n";
+import { LANGUAGES } from "../../i18n/i18n";
 
 export default function LanguageRow({ value, onChange }) {
   const { t } = useTranslation();
   const options = LANGUAGES.map((language) => ({
     value: language,
-    label: getTranslator(language)("reports.languageName"),
+    label: t(`onboarding.languages.${language}`),
   }));
 
   return (

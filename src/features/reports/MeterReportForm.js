@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
+import EstimateDisclaimer from "../../../components/EstimateDisclaimer";
 import ListGroup from "../../../components/ListGroup";
 import Notice from "../../../components/Notice";
 import Screen from "../../../components/Screen";
@@ -76,6 +77,7 @@ export default function MeterReportForm({ source }) {
           />
         )}
       </ListGroup>
+      {period?.summary?.cost && <EstimateDisclaimer />}
     </Screen>
   );
 }

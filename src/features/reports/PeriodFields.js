@@ -1,72 +1,70 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { shallowEqual, useSelector } from "react-redux";
+import { shallowEqual } from "react-redux";
 
-import AppText from "../../../components/AppText";
-import DateField from "../../../components/DateField";
 import ListGroup from "../../../components/ListGroup";
+import ListRow from "../../../components/ListRow";
+import Notice from "../../../components/Notice";
 import SelectRow from "../../../components/SelectRow";
-import { selectNow } from "../../redux/appSlice";
-import { spacing } from "../../theme/metrics";
+import { useServices } from "../../context/ServicesContext";
+import { parseLocalDate, toLocalDate } from "../../domain/dates";
+import { useFormatters } from "../../hooks/useFormatters";
 
-const MIN_FIELD_WIDTH = 150;
+const ICONS_BY_DATE_KEY = {
+  firstDate: "calendar-start",
+  lastDate: "calendar-end",
+};
 
 /** `dates` is `{ firstDate, lastDate }`, and `presets` holds such dates by name. */
 export default function PeriodFields({ dates, presets, onChange }) {
   const { t } = useTranslation();
-  const now = useSelector(selectNow);
-  const { fontScale } = useWindowDimensions();
+  const { formatDate } = useFormatters();
+  const { clock, DatePicker } = useServices();
+  const [editedKey, setEditedKey] = useState(null);
   const presetNames = Object.keys(presets);
-  const isReversed = dates.firstDate > dates.lastDate;
 
-  function renderDateField(name, label) {
-    return (
-      <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
-        <AppText variant="labelStrong">{label}</AppText>
-        <DateField
-          label={label}
-          value={dates[name]}
-          maximumDate={now}
-          hasError={isReversed}
-          onChange={(date) => onChange({ ...dates, [name]: date })}
-        />
-      </View>
-    );
+  function handleDateConfirm(date) {
+    setEditedKey(null);
+    onChange({ ...dates, [editedKey]: toLocalDate(date) });
   }
 
   return (
-    <ListGroup>
-      <SelectRow
-        icon="calendar-range-outline"
-        title={t("reports.period.title")}
-        options={presetNames.map((name) => ({
-          value: name,
-          label: t(`reports.period.presets.${name}`),
-        }))}
-        value={presetNames.find((name) => shallowEqual(presets[name], dates))}
-        placeholder={t("reports.period.presets.custom")}
-        onChange={(name) => onChange(presets[name])}
-      />
-      <View style={styles.fields}>
-        {renderDateField("firstDate", t("reports.period.from"))}
-        {renderDateField("lastDate", t("reports.period.to"))}
-        {isReversed && (
-          <AppText role="alert" variant="captionStrong" color="error">
-            {t("reports.period.reversed")}
-          </AppText>
-        )}
-      </View>
-    </ListGroup>
+    <>
+      <ListGroup>
+        <SelectRow
+          icon="calendar-range"
+          title={t("reports.period.title")}
+          options={presetNames.map((name) => ({
+            value: name,
+            label: t(`reports.period.presets.${name}`),
+          }))}
+          value={presetNames.find((name) => shallowEqual(presets[name], dates))}
+          placeholder={t("reports.period.presets.custom")}
+          onChange={(name) => onChange(presets[name])}
+        />
+        {Object.entries(ICONS_BY_DATE_KEY).map(([key, icon]) => (
+          <ListRow
+            key={key}
+            icon={icon}
+            title={t(`reports.period.${key}`)}
+            value={formatDate(dates[key])}
+            onPress={() => setEditedKey(key)}
+          />
+        ))}
+      </ListGroup>
+      {dates.firstDate > dates.lastDate && (
+        <Notice tone="error" message={t("reports.period.reversed")} />
+      )}
+      {editedKey && (
+        <DatePicker
+          title={t(`reports.period.${editedKey}`)}
+          mode="date"
+          value={parseLocalDate(dates[editedKey])}
+          maximumDate={clock.getNow()}
+          onConfirm={handleDateConfirm}
+          onCancel={() => setEditedKey(null)}
+        />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: spacing.sm,
-    padding: spacing.lg,
-    paddingTop: spacing.md,
-  },
-  field: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
-});

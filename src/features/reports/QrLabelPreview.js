@@ -50,7 +50,12 @@ export default function QrLabelPreview({ meter, property, isLarge }) {
 
 const styles = StyleSheet.create({
   large: { alignItems: "center", paddingVertical: spacing.xl },
-  compact: { flexDirection: "row", alignItems: "center", padding: spacing.sm },
+  compact: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    padding: spacing.sm,
+  },
   code: { padding: spacing.md, borderRadius: radii.sm },
   texts: { flexShrink: 1, gap: spacing.xs },
 });
