@@ -8,6 +8,8 @@ import {
 import { getMeterIconName } from "../../theme/meterIcons";
 import { radii, spacing } from "../../theme/metrics";
 
+const MIN_HEIGHT_WITH_HEADER = 150;
+
 function getIconGlyph({ meterType, isFeedIn }) {
   const iconName = meterType
     ? getMeterIconName({ type: meterType, isFeedIn })
@@ -15,9 +17,42 @@ function getIconGlyph({ meterType, isFeedIn }) {
   return String.fromCodePoint(MaterialCommunityIcons.glyphMap[iconName]);
 }
 
-/** Rendered outside React, so it can use no hooks. */
+function Header({ content, palette }) {
+  const { badge } = content;
+
+  return (
+    <FlexWidget style={styles.header}>
+      <FlexWidget
+        style={{
+          ...styles.iconCircle,
+          backgroundColor: palette.iconBackground,
+        }}
+      >
+        <IconWidget
+          font="MaterialCommunityIcons"
+          icon={getIconGlyph(content)}
+          size={22}
+          style={{ color: palette.icon }}
+        />
+      </FlexWidget>
+      <FlexWidget style={styles.spacer} />
+      {Boolean(badge) && (
+        <TextWidget
+          text={badge}
+          style={{
+            ...styles.badge,
+            color: palette.badge,
+            backgroundColor: palette.badgeBackground,
+          }}
+        />
+      )}
+    </FlexWidget>
+  );
+}
+
+/** Rendered outside React, so it can use no hooks. `height` is in dp. */
 export default function AndroidWidget({ content, palette }) {
-  const { title, caption, headline, badge, summary, url } = content;
+  const { title, caption, headline, summary, url } = content;
 
   return (
     <FlexWidget
@@ -26,33 +61,9 @@ export default function AndroidWidget({ content, palette }) {
       accessibilityLabel={summary}
       style={{ ...styles.widget, backgroundColor: palette.background }}
     >
-      <FlexWidget style={styles.header}>
-        <FlexWidget
-          style={{
-            ...styles.iconCircle,
-            backgroundColor: palette.iconBackground,
-          }}
-        >
-          <IconWidget
-            font="MaterialCommunityIcons"
-            icon={getIconGlyph(content)}
-            size={22}
-            style={{ color: palette.icon }}
-          />
-        </FlexWidget>
-        <FlexWidget style={styles.spacer} />
-        {Boolean(badge) && (
-          <TextWidget
-            text={badge}
-            style={{
-              ...styles.badge,
-              color: palette.badge,
-              backgroundColor: palette.badgeBackground,
-            }}
-          />
-        )}
-      </FlexWidget>
-      <FlexWidget style={styles.spacer} />
+      {height >= MIN_HEIGHT_WITH_HEADER && (
+        <Header content={content} palette={palette} />
+      )}
       <TextWidget
         text={title}
         maxLines={1}
@@ -84,7 +95,7 @@ const styles = {
     padding: 14,
     borderRadius: radii.xl,
   },
-  header: { width: "match_parent", flexDirection: "row" },
+  header: { flex: 1, width: "match_parent", flexDirection: "row" },
   iconCircle: {
     width: 40,
     height: 40,

@@ -2,11 +2,11 @@ import { waitFor } from "@testing-library/react-native";
 import { AppRegistry } from "react-native";
 import { AndroidWidget as nativeModule } from "react-native-android-widget/lib/commonjs/AndroidWidget";
 
-import { createWidget } from "./widget.android";
+import { createAndroidWidget } from "./androidWidget";
 
 jest.mock("react-native-android-widget/lib/commonjs/AndroidWidget", () => ({
   AndroidWidget: {
-    getWidgetInfo: async () => [{ widgetId: 7 }],
+    getWidgetInfo: async () => [{ widgetId: 7, height: 180 }],
     drawWidgetById: jest.fn(),
   },
 }));
@@ -33,7 +33,12 @@ const registerHeadlessTask = jest
 
 async function runHeadlessTask(widgetAction) {
   const [, getTask] = registerHeadlessTask.mock.lastCall;
-  await getTask()({ widgetAction, widgetName: "NextReading", widgetId: 7 });
+  await getTask()({
+    widgetAction,
+    widgetName: "NextReading",
+    widgetId: 7,
+    height: 180,
+  });
 }
 
 function getDrawnTexts() {
@@ -49,7 +54,7 @@ afterEach(() => {
 });
 
 test("draws a light and a dark widget that open the entry's link", async () => {
-  await createWidget().updateTimeline(TIMELINE);
+  await createAndroidWidget().updateTimeline(TIMELINE);
 
   await waitFor(() => expect(nativeModule.drawWidgetById).toHaveBeenCalled());
   const clickProps = {
@@ -71,7 +76,7 @@ test.each([
   ["2025-12-01T23:59:00Z", "Reading due"],
   ["2025-12-02T00:20:00Z", "Overdue since"],
 ])("the periodic task at %s draws %s", async (now, expectedCaption) => {
-  await createWidget().updateTimeline(TIMELINE);
+  await createAndroidWidget().updateTimeline(TIMELINE);
   jest.setSystemTime(new Date(now));
 
   await runHeadlessTask("WIDGET_UPDATE");
@@ -80,7 +85,7 @@ test.each([
 });
 
 test("draws the empty state before the app's first start", async () => {
-  createWidget();
+  createAndroidWidget();
 
   await runHeadlessTask("WIDGET_ADDED");
 

@@ -1,4 +1,4 @@
-import * as ExpoWidgets from "expo-widgets";
+import { createWidget } from "expo-widgets";
 
 import IosWidget from "../features/widget/IosWidget";
 import { createWidgetPalettes } from "../features/widget/widgetPalettes";
@@ -18,8 +18,8 @@ function getSymbol({ meterType, isFeedIn }) {
 }
 
 /** The "Next reading" widget. WidgetKit advances through the timeline by itself. */
-export function createWidget() {
-  const widget = ExpoWidgets.createWidget("NextReading", IosWidget);
+export function createIosWidget() {
+  const widget = createWidget("NextReading", IosWidget);
 
   return {
     async updateTimeline(timeline) {

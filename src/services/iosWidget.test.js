@@ -1,6 +1,6 @@
 import nativeModule from "expo-widgets/build/ExpoWidgets";
 
-import { createWidget } from "./widget.ios";
+import { createIosWidget } from "./iosWidget";
 
 const mockUpdateTimeline = jest.fn();
 
@@ -11,7 +11,7 @@ jest.mock("expo-widgets/build/ExpoWidgets", () => ({
 afterEach(() => jest.clearAllMocks());
 
 test("registers the layout as source text, under the name in the native project", () => {
-  createWidget();
+  createIosWidget();
 
   expect(nativeModule.Widget).toHaveBeenCalledWith(
     "NextReading",
@@ -22,7 +22,7 @@ test("registers the layout as source text, under the name in the native project"
 test("passes each entry with its timestamp, symbol and both palettes", async () => {
   const content = { title: "Gas", meterType: "gas", isOverdue: true };
 
-  await createWidget().updateTimeline([
+  await createIosWidget().updateTimeline([
     { date: new Date("2025-12-01T00:00:00Z"), content },
   ]);
 

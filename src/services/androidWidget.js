@@ -30,12 +30,12 @@ function readCurrentContent(storage) {
   ).content;
 }
 
-function renderCurrentContent(storage) {
+function renderCurrentContent(storage, { height }) {
   const content = readCurrentContent(storage);
   const { light, dark } = createWidgetPalettes(content);
   return {
-    light: <AndroidWidget content={content} palette={light} />,
-    dark: <AndroidWidget content={content} palette={dark} />,
+    light: <AndroidWidget content={content} palette={light} height={height} />,
+    dark: <AndroidWidget content={content} palette={dark} height={height} />,
   };
 }
 
@@ -44,10 +44,10 @@ function renderCurrentContent(storage) {
  * task draws the stored entry that is current. That task mounts no component:
  * call this function at the top level of the entry file.
  */
-export function createWidget() {
+export function createAndroidWidget() {
   const storage = openMmkv("widget");
-  registerWidgetTaskHandler(async ({ renderWidget }) =>
-    renderWidget(renderCurrentContent(storage)),
+  registerWidgetTaskHandler(async ({ renderWidget, widgetInfo }) =>
+    renderWidget(renderCurrentContent(storage, widgetInfo)),
   );
 
   return {
@@ -55,7 +55,7 @@ export function createWidget() {
       storage.set(TIMELINE_KEY, JSON.stringify(timeline));
       await requestWidgetUpdate({
         widgetName: "NextReading",
-        renderWidget: () => renderCurrentContent(storage),
+        renderWidget: (widgetInfo) => renderCurrentContent(storage, widgetInfo),
       });
     },
   };
