@@ -12,14 +12,14 @@ export default function ValueRow({
   valueColor,
 }) {
   return (
-    <Row accessible style={styles.row}>
-      <AppText
-        variant={isStrong ? "labelStrong" : "label"}
-        color={isStrong ? "text" : "secondaryText"}
-      >
-        {label}
-      </AppText>
-      <View style={styles.values}>
+    <View accessible>
+      <Row style={styles.row}>
+        <AppText
+          variant={isStrong ? "labelStrong" : "label"}
+          color={isStrong ? "text" : "secondaryText"}
+        >
+          {label}
+        </AppText>
         <AppText
           variant="labelStrong"
           color={valueColor}
@@ -28,18 +28,18 @@ export default function ValueRow({
         >
           {value}
         </AppText>
-        {Boolean(detail) && (
-          <AppText variant="caption" color="secondaryText" style={styles.value}>
-            {detail}
-          </AppText>
-        )}
-      </View>
-    </Row>
+      </Row>
+      {Boolean(detail) && (
+        <AppText variant="caption" color="secondaryText" style={styles.detail}>
+          {detail}
+        </AppText>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "flex-start", rowGap: 0 },
-  values: { flexGrow: 1, flexShrink: 1 },
-  value: { textAlign: "right" },
+  row: { rowGap: 0 },
+  value: { flexGrow: 1, textAlign: "right" },
+  detail: { textAlign: "right" },
 });

@@ -4,16 +4,8 @@ import { Dimensions } from "react-native";
 import App from "../../src/App";
 import AppProbe from "../AppProbe";
 import { createFakeServices } from "../fakes/createFakeServices";
-import { createSampleHouse } from "../sampleData/createSampleHouse";
-import { createSampleHousehold } from "../sampleData/createSampleHousehold";
-import { createSampleLandlord } from "../sampleData/createSampleLandlord";
+import { SAMPLE_CREATORS } from "../sampleData/sampleCreators";
 import { seedStorage } from "../seedStorage";
-
-const SAMPLE_CREATORS = {
-  household: createSampleHousehold,
-  house: createSampleHouse,
-  landlord: createSampleLandlord,
-};
 
 /** Lets the screenshot runner start the app with fresh fakes, through `globalThis.sceneHost`. */
 export default function SceneHost() {
@@ -32,7 +24,15 @@ export default function SceneHost() {
       }) {
         setApp(null);
         Dimensions.get("window").fontScale = fontScale;
-        host.services = createFakeServices({ now, entitlement });
+        host.services = createFakeServices({
+          now,
+          entitlement,
+          locale: {
+            languageCodes: [settings.language],
+            regionCode: "DE",
+            currencyCode: "EUR",
+          },
+        });
         host.store = null;
         host.navigation = null;
         await seedStorage(host.services, {

@@ -27,6 +27,7 @@ async function openScenePage(browser, url, variant) {
   const page = await browser.newPage({
     viewport: { width: variant.width, height: variant.height },
     deviceScaleFactor: 2,
+    colorScheme: variant.theme,
     reducedMotion: "reduce",
     timezoneId: "Europe/Berlin",
   });
