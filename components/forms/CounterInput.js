@@ -132,7 +132,9 @@ export default function CounterInput({
           autoCorrect={false}
           keyboardAppearance={dark ? "dark" : "light"}
           maxLength={MAX_TEXT_LENGTH}
-          selectTextOnFocus
+          // Android also selects all text at the first layout after the focus,
+          // so the second digit could replace the first if this stayed on.
+          selectTextOnFocus={!isFocused}
           onChangeText={(newText) => setValue(newText)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -158,5 +160,11 @@ const styles = StyleSheet.create({
   },
   // iOS passes no touches to a view whose opacity is below 0.01. With the tiny
   // font, a tap anywhere on the cells puts the caret after the last digit.
-  input: { opacity: 0.02, fontSize: 1, padding: 0 },
+  input: {
+    opacity: 0.02,
+    fontSize: 1,
+    padding: 0,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
 });

@@ -1,11 +1,14 @@
 import { Decimal } from "../decimal";
 import { renumberMeter } from "./meterNumbers";
 import { getRegisters } from "./registers";
-import { calculateTransitionOffset } from "./transitions";
+import {
+  calculateTransitionOffset,
+  removeObsoleteRollover,
+  setTransition,
+} from "./transitions";
 
 /** Chooses the transition that represents both; a replacement keeps its meter numbers. */
-function combineTransitions(earlier, later) {
-  if (!earlier || !later) return earlier ?? later;
+function chooseTransition(earlier, later) {
   if (earlier.kind === "delivery" && later.kind === "delivery") {
     const deliveredAmount = Decimal.add(
       earlier.deliveredAmount,
@@ -17,20 +20,20 @@ function combineTransitions(earlier, later) {
 }
 
 /**
- * Returns the transition of `readings[index + 1]` once `readings[index]` is
- * deleted. Its `carriedOffset` keeps the usage of the two intervals unchanged.
+ * Returns one transition that stands for those of `readings[index]` and its
+ * successor. Its `carriedOffset` keeps the usage of both intervals unchanged.
  */
-function inheritTransition(meter, readings, index, register) {
+function mergeTransitions(meter, readings, index, register) {
   const { transitionKey } = register;
-  const next = readings[index + 1];
-  const combined = combineTransitions(
-    readings[index][transitionKey],
+  const [reading, next] = readings.slice(index, index + 2);
+  if (!next[transitionKey]) return reading[transitionKey];
+  if (index === 0) return next[transitionKey];
+
+  const { carriedOffset, ...transition } = chooseTransition(
+    reading[transitionKey],
     next[transitionKey],
   );
-  if (!combined || index === 0) return combined;
-
-  const { carriedOffset, ...transition } = combined;
-  const remainingReadings = [
+  const mergedReadings = [
     ...readings.slice(0, index),
     { ...next, [transitionKey]: transition },
   ];
@@ -41,9 +44,7 @@ function inheritTransition(meter, readings, index, register) {
     register,
   )
     .plus(calculateTransitionOffset(meter, readings, index + 1, register))
-    .minus(
-      calculateTransitionOffset(meter, remainingReadings, index, register),
-    );
+    .minus(calculateTransitionOffset(meter, mergedReadings, index, register));
 
   return missingOffset.isZero()
     ? transition
@@ -69,16 +70,28 @@ export function planReadingDeletion(meter, readings, readingId) {
     };
   }
 
-  const transitions = {};
+  let remainingReadings = readings.filter(({ id }) => id !== readingId);
   for (const register of getRegisters(meter)) {
-    const transition = inheritTransition(meter, readings, index, register);
-    if (transition) transitions[register.transitionKey] = transition;
+    if (reading[register.transitionKey]) {
+      const transition = mergeTransitions(meter, readings, index, register);
+      remainingReadings = setTransition(
+        remainingReadings,
+        index,
+        register,
+        transition,
+      );
+    }
+    remainingReadings = removeObsoleteRollover(
+      meter,
+      remainingReadings,
+      index,
+      register,
+    );
   }
-  const hasTransition = Object.keys(transitions).length > 0;
+
+  const next = remainingReadings[index];
   return {
-    upserts: hasTransition
-      ? { readings: [{ ...readings[index + 1], ...transitions }] }
-      : {},
+    upserts: next === readings[index + 1] ? {} : { readings: [next] },
     removals,
   };
 }

@@ -36,11 +36,6 @@ test("moves the transition to the next reading", () => {
 test.each([
   ["two rollovers", [["99990"], ["500", ROLLOVER], ["20", ROLLOVER]], "100030"],
   [
-    "a rollover and a full turn",
-    [["1000"], ["500", ROLLOVER], ["1500"]],
-    "100500",
-  ],
-  [
     "a rollover and a replacement",
     [["99990"], ["10", ROLLOVER], ["3", buildReplacement("20", "0")]],
     "33",
@@ -92,6 +87,14 @@ test.each([
     ...upserts.readings,
   ]);
   expect(interval.usage.toString()).toBe(expected);
+});
+
+test("removes a rollover that only explained the deleted, mistyped reading", () => {
+  const readings = buildReadings([["500"], ["5100"], ["520", ROLLOVER]]);
+
+  const { upserts } = planReadingDeletion(METER, readings, readings[1].id);
+
+  expect(upserts.readings[0]).not.toHaveProperty("transition");
 });
 
 test("adds up two deliveries", () => {

@@ -39,13 +39,13 @@ export function findDecimalShift({ meter, values }, register, readings, now) {
 }
 
 /**
- * Returns what saving one register of the form would give, or null while its
- * input is incomplete: `{ value, error }`, or `{ value, usage, durationMs }`
- * for a valid value that has a previous reading.
+ * Returns what saving one register of the form would give: `{ error }` or
+ * `{ usage, durationMs }`. All are undefined for incomplete input and for a
+ * first reading.
  */
 export function previewRegister(form, register, storedReadings, now) {
   const fields = parseRegisterFields(form, register);
-  if (!fields) return null;
+  if (!fields) return {};
 
   const { meter, values } = form;
   const reading = {
@@ -53,16 +53,14 @@ export function previewRegister(form, register, storedReadings, now) {
     takenAt: getTakenAt(values, now),
     ...fields,
   };
-  const value = reading[register.valueKey];
   const { error, readings, index } = validateReading(
     meter,
     storedReadings,
     reading,
     now,
   );
-  if (error || index === 0) return { value, error };
+  if (error || index === 0) return { error };
   return {
-    value,
     usage: calculateRegisterUsage(meter, readings, index, register),
     durationMs:
       Date.parse(reading.takenAt) - Date.parse(readings[index - 1].takenAt),

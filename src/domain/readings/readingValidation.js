@@ -3,7 +3,11 @@ import { startOfMinute } from "date-fns/startOfMinute";
 import { Decimal } from "../decimal";
 import { calculateSignedUsage } from "./intervals";
 import { getRegisters } from "./registers";
-import { calculateTransitionOffset } from "./transitions";
+import {
+  calculateTransitionOffset,
+  removeObsoleteRollover,
+  setTransition,
+} from "./transitions";
 
 /** Returns why `readings[index]` cannot follow its predecessor on `register`, or null. */
 export function findStepError(meter, readings, index, register) {
@@ -45,31 +49,14 @@ function findNeighbourError(meter, readings, index, register) {
   );
 }
 
-/** Returns a copy of `readings` with `transition` set at `index`; undefined removes it. */
-function setTransition(readings, index, { transitionKey }, transition) {
-  const { [transitionKey]: _replaced, ...reading } = readings[index];
-  const updatedReadings = [...readings];
-  updatedReadings[index] = transition
-    ? { ...reading, [transitionKey]: transition }
-    : reading;
-  return updatedReadings;
-}
-
 /** Validates one register of `readings[index]`. Returns `{ readings }` or `{ error }`. */
 function validateRegister(meter, readings, index, register) {
   const transition = readings[index][register.transitionKey];
   const error = findNeighbourError(meter, readings, index, register);
-  if (!error) {
-    const isObsoleteRollover =
-      index > 0 &&
-      transition?.kind === "rollover" &&
-      calculateTransitionOffset(meter, readings, index, register).isZero();
+  if (!error)
     return {
-      readings: isObsoleteRollover
-        ? setTransition(readings, index, register)
-        : readings,
+      readings: removeObsoleteRollover(meter, readings, index, register),
     };
-  }
 
   // A back-dated reading may lie after the event that the next reading records.
   const nextTransition = readings[index + 1]?.[register.transitionKey];

@@ -31,13 +31,20 @@ export function listTransitionChoices(meter, register, previous, value) {
     return [{ kind: "delivery", quantity: calculateUsage().negated() }];
 
   const finalValue = previous[register.valueKey];
-  const transitions = [
-    ...(getRoutineTransitionKind(meter) === "reset"
-      ? [{ kind: "reset", finalValue }]
-      : []),
-    { kind: "rollover" },
-    { kind: "replacement", oldFinalValue: finalValue, newInitialValue: "0" },
-  ];
+  const rollover = { kind: "rollover" };
+  const replacement = {
+    kind: "replacement",
+    oldFinalValue: finalValue,
+    newInitialValue: "0",
+  };
+  const wasNearMaximum = calculateUsage(rollover).lessThan(finalValue);
+  const transitions = wasNearMaximum
+    ? [rollover, replacement]
+    : [replacement, rollover];
+  if (getRoutineTransitionKind(meter) === "reset") {
+    transitions.unshift({ kind: "reset", finalValue });
+  }
+
   return transitions
     .map((transition) => ({
       kind: transition.kind,

@@ -19,6 +19,13 @@ test("offers a rollover and a replacement with their usage", () => {
   ]);
 });
 
+test("offers the replacement first when the counter was far from its maximum", () => {
+  expect(listChoices({ digits: 5 }, "5400", "8")).toEqual([
+    ["replacement", "8"],
+    ["rollover", "94608"],
+  ]);
+});
+
 test("offers no rollover when the previous value has more digits than the meter", () => {
   expect(listChoices({ digits: 4 }, "99990", "10")).toEqual([
     ["replacement", "10"],

@@ -77,3 +77,22 @@ export function calculateTransitionOffset(meter, readings, index, register) {
     : calculateEventOffset(meter, transition);
   return eventOffset.plus(transition.carriedOffset ?? 0);
 }
+
+/** Returns a copy of `readings` with `transition` set at `index`; undefined removes it. */
+export function setTransition(readings, index, { transitionKey }, transition) {
+  const { [transitionKey]: _replaced, ...reading } = readings[index];
+  const updatedReadings = [...readings];
+  updatedReadings[index] = transition
+    ? { ...reading, [transitionKey]: transition }
+    : reading;
+  return updatedReadings;
+}
+
+/** Returns `readings` without the rollover at `index` if the counter no longer decreases there. */
+export function removeObsoleteRollover(meter, readings, index, register) {
+  const isObsolete =
+    index > 0 &&
+    readings[index][register.transitionKey]?.kind === "rollover" &&
+    calculateTransitionOffset(meter, readings, index, register).isZero();
+  return isObsolete ? setTransition(readings, index, register) : readings;
+}

@@ -22,7 +22,7 @@ export default function AddReadingScreen({ navigation, route }) {
   );
   const title = storedReading
     ? t("readings.form.editTitle")
-    : t("common.addReading");
+    : t("readings.form.addTitle");
 
   if (!storedMeter || storedMeter.deletedAt) {
     return (

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import AppText from "../../../components/AppText";
@@ -14,10 +14,12 @@ import { getTextContext } from "./useReadingTexts";
 
 // Rounding a smaller amount, such as one day's cost, would hide most of it.
 const MIN_ROUNDED_AMOUNT = 10;
+const MIN_TILE_WIDTH = 130;
 
 function CostTile({ meter, label, cost }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { formatMoney, formatWholeMoney } = useFormatters();
   const amount = meter.isFeedIn ? cost.total.negated() : cost.total;
   const formatAmount = amount.abs().lessThan(MIN_ROUNDED_AMOUNT)
@@ -29,7 +31,11 @@ function CostTile({ meter, label, cost }) {
       accessible
       style={[
         styles.tile,
-        { backgroundColor: colors.background, borderColor: colors.border },
+        {
+          flexBasis: MIN_TILE_WIDTH * fontScale,
+          backgroundColor: colors.background,
+          borderColor: colors.border,
+        },
       ]}
     >
       <AppText variant="overline" color="secondaryText">
@@ -87,8 +93,7 @@ const styles = StyleSheet.create({
   },
   tile: {
     flexGrow: 1,
-    minWidth: "45%",
-    maxWidth: "100%",
+    flexShrink: 1,
     gap: 2,
     padding: 14,
     borderWidth: 1,

@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
+import Button from "../../../components/Button";
+import Divider from "../../../components/Divider";
 import Figure from "../../../components/Figure";
 import Notice from "../../../components/Notice";
 import Row from "../../../components/Row";
@@ -12,7 +14,7 @@ import TrendPill from "./TrendPill";
 import { getTextContext, useReadingTexts } from "./useReadingTexts";
 
 /** The usage up to a reading, compared with the previous interval. `summary.interval` must exist. */
-export default function IntervalUsage({ meter, summary }) {
+export default function IntervalUsage({ meter, summary, onEdit }) {
   const { t } = useTranslation();
   const { formatExactNumber, formatQuantity, formatUnit } = useFormatters();
   const { formatMeasuredUsage } = useReadingTexts(meter);
@@ -53,6 +55,7 @@ export default function IntervalUsage({ meter, summary }) {
           />
         </>
       )}
+      {(energy || meter.hasNightRegister) && <Divider color="border" />}
       <PeriodBars
         meter={meter}
         interval={interval}
@@ -63,7 +66,14 @@ export default function IntervalUsage({ meter, summary }) {
           tone="warning"
           title={t("readings.result.unusualTitle", { context })}
           message={t(`readings.result.unusual.${trend.direction}`, { context })}
-        />
+        >
+          <Button
+            label={t("readings.form.editTitle")}
+            variant="text"
+            isCompact
+            onPress={onEdit}
+          />
+        </Notice>
       )}
       {trend?.isSeasonal && (
         <Notice

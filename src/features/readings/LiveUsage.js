@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 
 import AppText from "../../../components/AppText";
 import { useServices } from "../../context/ServicesContext";
+import { parseCounterText } from "../../domain/readings/counterText";
 import {
   findDecimalShift,
   previewRegister,
@@ -27,6 +28,13 @@ export default function LiveUsage({ meter, register }) {
   );
   const form = { meter, values, storedReading, language };
 
+  const { value, error: inputError } = parseCounterText(
+    meter,
+    values[register.name].text,
+  );
+  // The counter shows every other input error itself.
+  if (inputError && inputError.code !== "required") return null;
+
   function getHint() {
     if (isTank(meter))
       return t(`readings.form.hintLevel.${getValueUnit(meter)}`);
@@ -36,6 +44,8 @@ export default function LiveUsage({ meter, register }) {
   }
 
   function describeInput() {
+    if (inputError) return { detail: getHint() };
+
     const shift = findDecimalShift(form, register, readings, now);
     if (shift?.fieldName === "text") {
       return {
@@ -46,10 +56,12 @@ export default function LiveUsage({ meter, register }) {
       };
     }
 
-    const preview = previewRegister(form, register, readings, now);
-    if (!preview) return { detail: getHint() };
-
-    const { value, usage, durationMs, error } = preview;
+    const { usage, durationMs, error } = previewRegister(
+      form,
+      register,
+      readings,
+      now,
+    );
     if (usage)
       return {
         figure: formatChange(usage),

@@ -46,9 +46,10 @@ export default function LowerValueSheet({
                 <IconCircle icon={ICONS_BY_TRANSITION_KIND[kind]} size={36} />
               }
               title={t(`readings.transitions.${kind}`)}
-              subtitle={t(`readings.prompt.descriptions.${kind}`, {
+              value={t(`readings.prompt.quantities.${kind}`, {
                 quantity: formatMeasuredUsage(quantity),
               })}
+              subtitle={t(`readings.prompt.descriptions.${kind}`)}
               onPress={() => onChoose(kind)}
             />
           ),

@@ -43,7 +43,12 @@ export default function ReadingForm({
   return (
     <Formik
       initialValues={initialValues}
-      validationSchema={createReadingSchema({ meter, t, language })}
+      validationSchema={createReadingSchema({
+        meter,
+        isInstallation,
+        t,
+        language,
+      })}
       // Validating on blur would clear the errors that `handleSubmit` sets.
       validateOnBlur={false}
       onSubmit={handleSubmit}

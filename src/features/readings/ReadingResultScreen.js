@@ -26,6 +26,7 @@ export default function ReadingResultScreen({ navigation, route }) {
     <ResultSheet
       meter={meter}
       summary={summary}
+      onEdit={() => navigation.replace("AddReading", { meterId, readingId })}
       onClose={() => navigation.goBack()}
     />
   );

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   content: { flex: 1, gap: 6 },
-  line: { rowGap: 0 },
+  line: { alignItems: "flex-end", rowGap: 0 },
 });

@@ -58,6 +58,7 @@ export default function ReadingSheet({
         <ListRow
           icon="pencil-outline"
           title={t("readings.form.editTitle")}
+          trailing={null}
           onPress={() => closeAndRun(onEdit)}
         />
         <ListRow

@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
-import Button from "../../../components/Button";
+import Card from "../../../components/Card";
 import EmptyState from "../../../components/EmptyState";
-import Notice from "../../../components/Notice";
+import Icon from "../../../components/Icon";
+import ListRow from "../../../components/ListRow";
 import { useColors } from "../../hooks/useColors";
 import {
   selectReadingsNewestFirst,
@@ -75,19 +76,15 @@ export default function ReadingsList({ meterId, header, footer }) {
           <View style={styles.header}>
             {header}
             {readingsToReview.length > 0 && (
-              <Notice
-                tone="warning"
-                title={t("readings.list.reviewCount", {
-                  count: readingsToReview.length,
-                })}
-              >
-                <Button
-                  label={t("readings.list.reviewAction")}
-                  variant="text"
-                  isCompact
+              <Card tone="warning" isUnpadded>
+                <ListRow
+                  leading={<Icon name="alert-outline" color="warning" />}
+                  title={t("readings.list.reviewCount", {
+                    count: readingsToReview.length,
+                  })}
                   onPress={() => setSelectedId(readingsToReview.at(-1).id)}
                 />
-              </Notice>
+              </Card>
             )}
           </View>
         }

@@ -21,11 +21,6 @@ export default function RegisterField({
   }
 
   const label = getLabel();
-  const scanButtonProps = {
-    label: t("readings.form.scan"),
-    icon: "camera-outline",
-    onPress: onScan,
-  };
 
   return (
     <>
@@ -37,7 +32,9 @@ export default function RegisterField({
               aria-label={t("readings.form.scanRegister", { register: label })}
               variant="text"
               isCompact
-              {...scanButtonProps}
+              label={t("readings.form.scanShort")}
+              icon="camera-outline"
+              onPress={onScan}
             />
           }
         />
@@ -50,7 +47,12 @@ export default function RegisterField({
       />
       <LiveUsage meter={meter} register={register} />
       {!meter.hasNightRegister && !isPercentTank(meter) && (
-        <Button variant="tonal" {...scanButtonProps} />
+        <Button
+          label={t("readings.form.scan")}
+          icon="camera-outline"
+          variant="tonal"
+          onPress={onScan}
+        />
       )}
     </>
   );

@@ -7,17 +7,20 @@ import IconCircle from "../../../components/IconCircle";
 import Sheet from "../../../components/Sheet";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectNow } from "../../redux/appSlice";
+import NotificationPermissionNotice from "../reminders/NotificationPermissionNotice";
+import { useNotificationPermission } from "../reminders/useNotificationPermission";
 import CostTiles from "./CostTiles";
 import FirstReadingResult from "./FirstReadingResult";
 import IntervalUsage from "./IntervalUsage";
 import { useShareReading } from "./useShareReading";
 
 /** `summary` is the result of `summarizeReading` for the saved reading. */
-export default function ResultSheet({ meter, summary, onClose }) {
+export default function ResultSheet({ meter, summary, onEdit, onClose }) {
   const { t } = useTranslation();
   const { formatDate, formatDateRange } = useFormatters();
   const now = useSelector(selectNow);
   const shareReading = useShareReading(meter);
+  const permission = useNotificationPermission();
   const { reading, interval } = summary;
   const period = interval
     ? formatDateRange(interval.startAt, interval.endAt, now)
@@ -45,11 +48,14 @@ export default function ResultSheet({ meter, summary, onClose }) {
       />
       {interval ? (
         <>
-          <IntervalUsage meter={meter} summary={summary} />
+          <IntervalUsage meter={meter} summary={summary} onEdit={onEdit} />
           <CostTiles meter={meter} reading={reading} />
         </>
       ) : (
         <FirstReadingResult meter={meter} reading={reading} />
+      )}
+      {!interval && permission.status === "undetermined" && (
+        <NotificationPermissionNotice {...permission} />
       )}
     </Sheet>
   );

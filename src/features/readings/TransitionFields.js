@@ -47,7 +47,7 @@ export default function TransitionFields({ meter, kind, autoFocus }) {
 
   return (
     <AppText variant="label" color="secondaryText">
-      {t("readings.form.rolloverDescription")}
+      {t("readings.prompt.descriptions.rollover")}
     </AppText>
   );
 }

@@ -10,7 +10,7 @@ import { getRegisters } from "../../domain/readings/registers";
 import { createCounterSchema } from "./counterSchema";
 
 /** The Yup schema of the values of `createFormValues`. Only the fields of a chosen transition apply. */
-export function createReadingSchema({ meter, t, language }) {
+export function createReadingSchema({ meter, isInstallation, t, language }) {
   const counter = createCounterSchema(meter, t);
 
   function createTextSchema(maxLength) {
@@ -21,7 +21,10 @@ export function createReadingSchema({ meter, t, language }) {
 
   const meterNumber = createTextSchema(MAX_METER_NUMBER_LENGTH);
   const registerFieldsByKind = {
-    replacement: { finalValue: counter, initialValue: counter },
+    replacement: {
+      finalValue: counter,
+      ...(!isInstallation && { initialValue: counter }),
+    },
     reset: { finalValue: counter },
     delivery: {
       deliveredAmount: createDecimalSchema({

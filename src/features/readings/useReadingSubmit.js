@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { useSaveHandler } from "../../../components/forms/useSaveHandler";
@@ -62,6 +63,7 @@ export function useReadingSubmit({ meter, storedReading, onSaved }) {
       .find(Boolean);
 
     if (error?.code === "proRequired") {
+      Keyboard.dismiss();
       navigation.navigate("Paywall", { reason: "reading" });
     } else if (shift) {
       formik.setStatus({ prompt: shift });
