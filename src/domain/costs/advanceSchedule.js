@@ -45,7 +45,10 @@ function groupPayments(advancePayments, payments) {
   });
 }
 
-/** Returns the advances due in the billing `period`. Those due by `now` count as paid. */
+/**
+ * Returns the advances due in the billing `period`. Those due by `now` count
+ * as paid. `isIncomplete` says that the first record starts after a due date.
+ */
 export function summarizeAdvances(advancePayments, period, now) {
   const payments = listPayments(advancePayments, period);
   const paidPayments = payments.filter(({ dueAt }) => dueAt <= now);
@@ -63,6 +66,8 @@ export function summarizeAdvances(advancePayments, period, now) {
     paymentCount: payments.length,
     remainingCount: payments.length - paidPayments.length,
     paymentsPerYear: getPaymentsPerYear(currentAdvance),
+    isIncomplete:
+      payments.length < getPaymentsPerYear(payments[0]?.advancePayment),
     currentAmount: currentAdvance
       ? new Decimal(currentAdvance.monthlyAmount)
       : null,

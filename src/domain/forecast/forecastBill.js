@@ -5,11 +5,10 @@ import { getBillingPeriod } from "../costs/billingPeriod";
 import { roundMoney } from "../costs/money";
 import { summarizeMeasuredRange, summarizeRange } from "../costs/rangeSummary";
 import { Decimal, ZERO } from "../decimal";
-import { countDays, toInclusiveDates } from "../usage/timeRange";
+import { toInclusiveDates } from "../usage/timeRange";
 import { createUsageModel } from "../usage/usageModel";
-import { findProjectionError } from "./projection";
+import { findProjectionError, hasShortWindow } from "./projection";
 
-const MINIMUM_DATA_DAYS = 60;
 const MARGIN = new Decimal("0.15");
 const EARLY_MARGIN = new Decimal("0.3");
 const STALE_READING_DAYS = 90;
@@ -23,13 +22,6 @@ const UNPRICED_BILL = {
   suggestedAdvance: null,
   amountPerRemainingPayment: null,
 };
-
-function hasLittleData({ window, weightedDays }) {
-  return (
-    countDays(window).lessThan(MINIMUM_DATA_DAYS) ||
-    weightedDays.lessThan(MINIMUM_DATA_DAYS)
-  );
-}
 
 function calculateUsageRange({ usage, measuredUsage }, margin) {
   const deviation = usage.times(margin);
@@ -112,7 +104,7 @@ export function forecastBill({
 
   const period = getBillingPeriod(meter.billingStart, now);
   const summary = summarizeRange(model, tariffs, period);
-  const isTooEarly = hasLittleData(model.estimator);
+  const isTooEarly = hasShortWindow(model.estimator);
   const margin = isTooEarly ? EARLY_MARGIN : MARGIN;
   const daysSinceReading = differenceInCalendarDays(
     now,

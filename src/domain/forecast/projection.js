@@ -1,8 +1,18 @@
 import { getBillingPeriod } from "../costs/billingPeriod";
 import { summarizeRange } from "../costs/rangeSummary";
 import { listMonthIndexes } from "../usage/months";
-import { toInclusiveDates } from "../usage/timeRange";
+import { countDays, toInclusiveDates } from "../usage/timeRange";
 import { summarizeMonth } from "./monthSummary";
+
+const MINIMUM_DATA_DAYS = 60;
+
+/** Whether an estimator rests on under 60 days, elapsed or weighted by season. */
+export function hasShortWindow({ window, weightedDays }) {
+  return (
+    countDays(window).lessThan(MINIMUM_DATA_DAYS) ||
+    weightedDays.lessThan(MINIMUM_DATA_DAYS)
+  );
+}
 
 /** Returns why a usage model cannot project a year, or null if it can. */
 export function findProjectionError(model) {

@@ -1,14 +1,29 @@
 import { getBillingPeriod } from "../costs/billingPeriod";
 import { Decimal } from "../decimal";
+import { getMonthRange, listMonthIndexes, toMonthKey } from "../usage/months";
 import {
   calculateDegreeDayShare,
   calculateWeightedDays,
   DAYS_PER_YEAR,
-  listMonthlyDegreeDayShares,
+  getMonthDegreeDayShare,
 } from "../usage/seasonalWeight";
-import { countDays } from "../usage/timeRange";
+import { countDays, intersectRanges } from "../usage/timeRange";
 import { calculateRangeUsage, splitAtReadings } from "../usage/usageModel";
 import { findReadingIndexAt } from "../usage/usageTimeline";
+import { hasShortWindow } from "./projection";
+
+/** Returns the months that `range` overlaps, each with the degree-day share of the whole month. */
+function listMonthParts(range, isSouthernHemisphere) {
+  return listMonthIndexes(range).map((monthIndex) => {
+    const monthRange = getMonthRange(monthIndex);
+    return {
+      month: toMonthKey(monthIndex),
+      monthShare: getMonthDegreeDayShare(monthIndex, isSouthernHemisphere),
+      monthDayCount: countDays(monthRange),
+      dayCount: countDays(intersectRanges(monthRange, range)),
+    };
+  });
+}
 
 /**
  * Returns every intermediate figure of the usage projected for the current
@@ -35,6 +50,7 @@ export function describeProjection({
       range,
       usage: rangeUsage,
       dayCount: countDays(range),
+      monthParts: listMonthParts(range, isSouthernHemisphere),
       degreeDayShare: calculateDegreeDayShare(range, isSouthernHemisphere),
       yearShare: calculateWeightedDays(
         meter,
@@ -56,7 +72,7 @@ export function describeProjection({
   return {
     method,
     readingsUsed: readings.slice(Math.max(firstReadingIndex, 0)),
-    monthlyDegreeDayShares: listMonthlyDegreeDayShares(isSouthernHemisphere),
+    isTooEarly: hasShortWindow(estimator),
     window,
     dailyUsage,
     lastBill: previousYearUsage && {

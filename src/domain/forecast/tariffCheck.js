@@ -2,6 +2,7 @@ import { getBillingPeriod } from "../costs/billingPeriod";
 import { roundMoney } from "../costs/money";
 import { calculateUsageCharges, sumAmounts } from "../costs/usageCharges";
 import { findTariff } from "../costs/validity";
+import { Decimal } from "../decimal";
 import { parseDecimalInput } from "../decimalInput";
 import { isGasVolumeMeter } from "../meters/meterTypes";
 import { parseTariffInput } from "../tariffs/tariffInput";
@@ -59,18 +60,28 @@ export function parseOfferInput(input, meter, language) {
 /**
  * `offer` has a tariff's prices and a first-year `bonus`. A `saving` is
  * negative if the offer costs more, and null without a current tariff.
+ * `costRatio` is a cost as a fraction of the highest one.
  */
 export function evaluateOffer({ meter, quantities, current }, offer) {
   const offerCost = calculateYearlyCost(meter, offer, quantities);
+  const firstYearCost = roundMoney(offerCost.total.minus(offer.bonus));
+  const highestCost = Decimal.max(offerCost.total, current?.total ?? 0);
 
   function compareCost(cost) {
-    return { cost, saving: current && current.total.minus(cost) };
+    return {
+      cost,
+      saving: current && current.total.minus(cost),
+      costRatio: highestCost.isZero()
+        ? 0
+        : cost.dividedBy(highestCost).toNumber(),
+    };
   }
 
   return {
     offerCost,
     bonus: offer.bonus,
-    firstYear: compareCost(roundMoney(offerCost.total.minus(offer.bonus))),
+    currentTariff: current && compareCost(current.total),
+    firstYear: compareCost(firstYearCost),
     laterYears: compareCost(offerCost.total),
   };
 }

@@ -33,15 +33,12 @@ function getCumulativeShares(instantMs, isSouthernHemisphere) {
     .plus(sharesBeforeMonth);
 }
 
-/** Returns the fraction of a year's heating that falls in each month, January to December. */
-export function listMonthlyDegreeDayShares(isSouthernHemisphere) {
-  return MONTH_SHARES.map((_shares, monthIndex) =>
-    Decimal.div(
-      MONTH_SHARES[
-        toSeasonIndex(monthIndex, isSouthernHemisphere) % MONTHS_PER_YEAR
-      ],
-      SHARES_PER_YEAR,
-    ),
+/** Returns the fraction of a year's heating that falls in a whole month. */
+export function getMonthDegreeDayShare(monthIndex, isSouthernHemisphere) {
+  const seasonIndex = toSeasonIndex(monthIndex, isSouthernHemisphere);
+  return Decimal.div(
+    MONTH_SHARES[seasonIndex % MONTHS_PER_YEAR],
+    SHARES_PER_YEAR,
   );
 }
 

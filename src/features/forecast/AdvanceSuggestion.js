@@ -18,7 +18,8 @@ export default function AdvanceSuggestion({ bill }) {
     currency,
     suggestedAdvance,
   } = bill.forecast;
-  const canSettleEarly =
+  const showsRemainingPayments =
+    !bill.forecast.isTooEarly &&
     amountPerRemainingPayment !== null &&
     getBalanceAppearance(balance).kind !== "settled";
 
@@ -33,7 +34,11 @@ export default function AdvanceSuggestion({ bill }) {
       <Row accessible>
         <View style={styles.titles}>
           <AppText variant="labelStrong">
-            {translate("suggestion.title")}
+            {translate(
+              bill.status === "ready"
+                ? "suggestion.title"
+                : "suggestion.titleWithoutAdvance",
+            )}
           </AppText>
           <AppText variant="caption" color="secondaryText">
             {bill.status === "ready"
@@ -48,7 +53,7 @@ export default function AdvanceSuggestion({ bill }) {
           {formatAmount(suggestedAdvance)}
         </AppText>
       </Row>
-      {canSettleEarly && (
+      {showsRemainingPayments && (
         <>
           <Divider color="border" />
           <AppText variant="caption" color="secondaryText">

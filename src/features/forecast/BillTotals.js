@@ -25,7 +25,8 @@ function TotalCard({
     <Card>
       {hasBalance ? (
         <Headline
-          label={t("forecast.bills.balance", { count: balanceCount })}
+          label={t("forecast.bills.balance")}
+          detail={t("forecast.bills.balanceCount", { count: balanceCount })}
           value={formatWholeMoney(balance.abs(), currency)}
           suffix={t(`forecast.bills.${kind}`)}
           color={tone}

@@ -32,9 +32,7 @@ function RadarContent({ meterId }) {
       <RadarSummaryCard bill={bill} />
       <RadarNotices bill={bill} />
       <RadarFiguresCard bill={bill} />
-      {forecast.cost && !forecast.isTooEarly && (
-        <AdvanceSuggestion bill={bill} />
-      )}
+      {forecast.cost && <AdvanceSuggestion bill={bill} />}
       <BillExplanation bill={bill} />
       <ListGroup>
         {supportsTariffCheck(meter) && (

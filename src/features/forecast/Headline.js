@@ -1,16 +1,25 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/AppText";
-import Figure from "../../../components/Figure";
+import { spacing } from "../../theme/metrics";
 
-/** The one large figure of a screen, read out as a single sentence. */
-export default function Headline({ label, detail, ...figureProps }) {
+/** The one large figure of a screen, read out as a single sentence. A long `suffix` wraps as a whole. */
+export default function Headline({ label, value, suffix, detail, color }) {
   return (
     <View accessible>
       <AppText variant="label" color="secondaryText">
         {label}
       </AppText>
-      <Figure variant="display" {...figureProps} />
+      <View style={styles.figure}>
+        <AppText variant="display" color={color}>
+          {value}
+        </AppText>
+        {Boolean(suffix) && (
+          <AppText variant="label" color="secondaryText">
+            {suffix}
+          </AppText>
+        )}
+      </View>
       {Boolean(detail) && (
         <AppText variant="caption" color="secondaryText">
           {detail}
@@ -19,3 +28,12 @@ export default function Headline({ label, detail, ...figureProps }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
+});

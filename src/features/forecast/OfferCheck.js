@@ -25,6 +25,7 @@ export default function OfferCheck({ meter, currency }) {
   const basis = useSelector((state) => selectTariffCheckBasis(state, meter.id));
   const [offerInput, setOfferInput] = useState({
     ...createEmptyTariffInput(meter, currency),
+    chargePeriod: "year",
     bonus: "",
   });
   const [isEditing, setIsEditing] = useState(true);
@@ -59,7 +60,7 @@ export default function OfferCheck({ meter, currency }) {
         />
       }
     >
-      <OfferResult basis={basis} evaluation={evaluation} />
+      <OfferResult meter={meter} evaluation={evaluation} />
       <YearlyUsageCard basis={basis} />
       <ReadingsUsed meter={meter} />
       <OfferExplanation basis={basis} evaluation={evaluation} />

@@ -8,6 +8,7 @@ import Notice from "../../../components/Notice";
 import ValueRow from "../../../components/ValueRow";
 import { getWholeAmountSign } from "../../domain/forecast/balanceScale";
 import { useFormatters } from "../../hooks/useFormatters";
+import CostBar from "./CostBar";
 import Headline from "./Headline";
 
 function getSavingAppearance(saving) {
@@ -19,11 +20,11 @@ function getSavingAppearance(saving) {
 }
 
 /** Sets the offer's first year and its later years against the current tariff. */
-export default function OfferResult({ basis: { meter, current }, evaluation }) {
+export default function OfferResult({ meter, evaluation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatWholeMoney } = useFormatters();
-  const { firstYear, laterYears, offerCost } = evaluation;
+  const { currentTariff, firstYear, laterYears, offerCost } = evaluation;
 
   function formatAmount(amount) {
     return formatWholeMoney(amount, offerCost.currency);
@@ -35,7 +36,7 @@ export default function OfferResult({ basis: { meter, current }, evaluation }) {
     });
   }
 
-  if (!current) {
+  if (!currentTariff) {
     return (
       <>
         <Card>
@@ -77,20 +78,21 @@ export default function OfferResult({ basis: { meter, current }, evaluation }) {
           color={tone}
         />
         <Divider color="border" />
-        <ValueRow
+        <CostBar
           label={t("forecast.check.currentTariff")}
-          value={formatAmount(current.total)}
+          value={formatAmount(currentTariff.cost)}
+          ratio={currentTariff.costRatio}
+          color={`${meter.type}Bar`}
         />
-        <ValueRow
-          label={t("forecast.check.firstYear")}
-          value={formatAmount(firstYear.cost)}
-          detail={formatSaving(firstYear.saving)}
-        />
-        <ValueRow
-          label={t("forecast.check.laterYears")}
-          value={formatAmount(laterYears.cost)}
-          detail={formatSaving(laterYears.saving)}
-        />
+        {["firstYear", "laterYears"].map((name) => (
+          <CostBar
+            key={name}
+            label={t(`forecast.check.${name}`)}
+            value={formatAmount(evaluation[name].cost)}
+            difference={formatSaving(evaluation[name].saving)}
+            ratio={evaluation[name].costRatio}
+          />
+        ))}
       </Card>
       {dependsOnBonus && (
         <Notice tone="warning" message={t("forecast.check.dependsOnBonus")} />

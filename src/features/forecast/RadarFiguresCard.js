@@ -1,9 +1,11 @@
 import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
 
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
 import ValueRow from "../../../components/ValueRow";
 import { useFormatters } from "../../hooks/useFormatters";
+import { selectProjectionBasis } from "../../redux/forecastSelectors";
 import { spacing } from "../../theme/metrics";
 import { getBalanceAppearance } from "./moneyDisplay";
 import { useBillTexts } from "./useBillTexts";
@@ -33,16 +35,25 @@ function BalanceRows({ bill }) {
 }
 
 export default function RadarFiguresCard({ bill }) {
-  const { formatQuantity } = useFormatters();
+  const { formatDate, formatQuantity } = useFormatters();
   const { translate, formatCost, formatCostRange } = useBillTexts(bill);
   const { unit } = bill.meter;
   const { cost, method, summary } = bill.forecast;
+  const { earlier } = useSelector((state) =>
+    selectProjectionBasis(state, bill.meter.id),
+  );
 
   return (
     <Card style={styles.card}>
       <ValueRow
         label={translate("figures.measured")}
         value={formatQuantity(summary.measuredUsage, unit)}
+        detail={
+          earlier?.dayCount.greaterThanOrEqualTo(1) &&
+          translate("figures.measuredSince", {
+            date: formatDate(earlier.range.endMs),
+          })
+        }
       />
       <ValueRow
         label={translate("figures.projected")}

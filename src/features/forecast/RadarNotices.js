@@ -82,16 +82,15 @@ export default function RadarNotices({ bill }) {
           routeName="AdvancePaymentEditor"
         />
       )}
-      {status === "ready" &&
-        advances.paymentCount < advances.paymentsPerYear && (
-          <RadarNotice
-            bill={bill}
-            name="lateAdvance"
-            values={{ date: formatDate(advances.groups[0].firstDate) }}
-            routeName="Tariffs"
-            tone="warning"
-          />
-        )}
+      {status === "ready" && advances.isIncomplete && (
+        <RadarNotice
+          bill={bill}
+          name="lateAdvance"
+          values={{ date: formatDate(advances.groups[0].firstDate) }}
+          routeName="Tariffs"
+          tone="warning"
+        />
+      )}
       {summary.cost?.isPriceAssumed && (
         <RadarNotice
           bill={bill}

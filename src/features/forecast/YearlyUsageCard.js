@@ -18,7 +18,7 @@ export default function YearlyUsageCard({
   const { t } = useTranslation();
   const { formatMoney, formatQuantity, formatWholeMoney } = useFormatters();
   const { formatPrice } = usePriceFormatters(meter);
-  const { method } = useSelector((state) =>
+  const { method, isTooEarly } = useSelector((state) =>
     selectProjectionBasis(state, meter.id),
   );
 
@@ -27,7 +27,13 @@ export default function YearlyUsageCard({
       <CardHeader
         leading={<MeterIcon meter={meter} />}
         title={meter.name}
-        trailing={<Pill label={t("common.estimate")} />}
+        trailing={
+          isTooEarly ? (
+            <Pill tone="warning" label={t("forecast.check.roughEstimate")} />
+          ) : (
+            <Pill label={t("common.estimate")} />
+          )
+        }
       />
       <ValueRow
         label={t("forecast.check.yearlyUsage")}

@@ -18,9 +18,7 @@ export default function BillExplanation({ bill }) {
     forecast.cost && explainCost(bill, formatters),
     explainRange(bill, formatters),
     status === "ready" && explainBalance(bill, formatters),
-    forecast.cost &&
-      !forecast.isTooEarly &&
-      explainSuggestion(bill, formatters),
+    forecast.cost && explainSuggestion(bill, formatters),
   ];
 
   return <ExplanationSteps steps={steps.filter(Boolean)} />;

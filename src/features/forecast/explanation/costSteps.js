@@ -4,12 +4,24 @@ import { toDisplayedCost } from "../moneyDisplay";
 
 // The steps that explain the cost of a bill and its range.
 
+function explainSegmentUsage(
+  { measuredUsage, estimatedUsage, usage },
+  { translate, formatOperand, formatPreciseQuantity },
+) {
+  return {
+    label: translate("cost.segmentUsage"),
+    formula: `${formatOperand(measuredUsage)} + ${formatOperand(estimatedUsage)}`,
+    result: formatPreciseQuantity(usage),
+  };
+}
+
 function listSegmentLines({ meter, forecast }, segment, formatters) {
   const { translate, formatDays, formatMoney, formatTimeRange } = formatters;
   const { currency, summary } = forecast;
   const yearlyCharge = formatMoney(segment.tariff.standingChargeYear, currency);
   const isSplit = summary.cost.segments.length > 1;
   const lines = [
+    isSplit && explainSegmentUsage(segment, formatters),
     segment.gasFactors &&
       explainGasEnergy(segment, segment.gasFactors, formatters),
     ...listChargeLines(
@@ -40,6 +52,7 @@ export function explainCost(bill, formatters) {
 
   return {
     title: translate("cost.title"),
+    note: bill.meter.hasNightRegister && translate("cost.nightNote"),
     lines: [
       ...segments.flatMap((segment) =>
         listSegmentLines(bill, segment, formatters),

@@ -1,59 +1,51 @@
 import {
   CONSTANT_SHARE,
-  DAYS_PER_YEAR,
   HEATING_SHARE,
 } from "../../../domain/usage/seasonalWeight";
+import { listYearShareLines } from "./seasonLines";
 
 // The steps that explain `basis`, a result of `describeProjection`.
 
-function explainYearShare(
-  { range, degreeDayShare, dayCount, yearShare },
-  formatters,
+function explainMeasuredUsage(
+  { range, usage },
+  { translate, formatPreciseQuantity, formatTimeRange },
 ) {
-  const { translate, formatDays, formatShare, formatTimeRange } = formatters;
-  const heatingTerm = `${formatShare(HEATING_SHARE)} × ${formatShare(degreeDayShare)}`;
-  const constantTerm = `${formatShare(CONSTANT_SHARE)} × ${formatDays(dayCount)} ÷ ${DAYS_PER_YEAR}`;
   return {
-    label: translate("yearShare", { dates: formatTimeRange(range) }),
-    formula: `${heatingTerm} + ${constantTerm}`,
-    result: formatShare(yearShare),
+    label: translate("measured", { dates: formatTimeRange(range) }),
+    result: formatPreciseQuantity(usage),
   };
 }
 
-function formatDegreeDayTable(shares, { formatDatePattern, formatPercent }) {
-  return shares
-    .map((share, monthIndex) => {
-      const monthName = formatDatePattern(new Date(2000, monthIndex), "LLL");
-      return `${monthName}\u00A0${formatPercent(share.times(100), { maxDecimals: 2 })}`;
-    })
-    .join(", ");
-}
+function listYearlyUsageLines({ window, lastBill, yearlyUsage }, formatters) {
+  if (window.yearShare.equals(1)) return [];
 
-function explainSeasonalBasis(
-  { window, lastBill, yearlyUsage, monthlyDegreeDayShares },
-  formatters,
-) {
   const { translate, formatPreciseQuantity, formatShare } = formatters;
   const windowUsage = formatPreciseQuantity(window.usage);
+  return [
+    ...listYearShareLines(window, formatters),
+    {
+      label: translate(
+        lastBill ? "seasonal.withLastBill" : "seasonal.wholeYear",
+      ),
+      formula: lastBill
+        ? `${windowUsage} + ${formatPreciseQuantity(lastBill.usage)} × ${formatShare(lastBill.yearShare)}`
+        : `${windowUsage} ÷ ${formatShare(window.yearShare)}`,
+      result: formatPreciseQuantity(yearlyUsage),
+    },
+  ];
+}
 
+function explainSeasonalBasis(basis, formatters) {
+  const { translate, formatShare } = formatters;
   return {
     title: translate("seasonal.title"),
     note: translate("seasonal.note", {
       heatingShare: formatShare(HEATING_SHARE),
       constantShare: formatShare(CONSTANT_SHARE),
-      table: formatDegreeDayTable(monthlyDegreeDayShares, formatters),
     }),
     lines: [
-      explainYearShare(window, formatters),
-      {
-        label: translate(
-          lastBill ? "seasonal.withLastBill" : "seasonal.wholeYear",
-        ),
-        formula: lastBill
-          ? `${windowUsage} + ${formatPreciseQuantity(lastBill.usage)} × ${formatShare(lastBill.yearShare)}`
-          : `${windowUsage} ÷ ${formatShare(window.yearShare)}`,
-        result: formatPreciseQuantity(yearlyUsage),
-      },
+      explainMeasuredUsage(basis.window, formatters),
+      ...listYearlyUsageLines(basis, formatters),
     ],
   };
 }
@@ -75,19 +67,11 @@ function explainLinearBasis({ window, dailyUsage }, formatters) {
   };
 }
 
-function explainPreviousYearBasis(
-  { window },
-  { translate, formatPreciseQuantity, formatTimeRange },
-) {
+function explainPreviousYearBasis({ window }, formatters) {
   return {
-    title: translate("previousYear.title"),
-    note: translate("previousYear.note"),
-    lines: [
-      {
-        label: translate("measured", { dates: formatTimeRange(window.range) }),
-        result: formatPreciseQuantity(window.usage),
-      },
-    ],
+    title: formatters.translate("previousYear.title"),
+    note: formatters.translate("previousYear.note"),
+    lines: [explainMeasuredUsage(window, formatters)],
   };
 }
 
@@ -116,7 +100,7 @@ function listEstimateLines(basis, partName, formatters) {
   };
   if (basis.method === "seasonal") {
     const formula = `${formatPreciseQuantity(basis.yearlyUsage)} × ${formatShare(part.yearShare)}`;
-    return [explainYearShare(part, formatters), { ...line, formula }];
+    return [...listYearShareLines(part, formatters), { ...line, formula }];
   }
   if (basis.method === "linear") {
     return [
@@ -130,8 +114,7 @@ function listEstimateLines(basis, partName, formatters) {
 }
 
 function explainPeriodUsage(basis, formatters) {
-  const { translate, formatOperand, formatPreciseQuantity, formatTimeRange } =
-    formatters;
+  const { translate, formatOperand, formatPreciseQuantity } = formatters;
   const { earlier, measured, later } = basis;
   const terms = [earlier, measured, later]
     .filter(Boolean)
@@ -141,12 +124,7 @@ function explainPeriodUsage(basis, formatters) {
     title: translate("period.title"),
     lines: [
       ...listEstimateLines(basis, "earlier", formatters),
-      measured && {
-        label: translate("measured", {
-          dates: formatTimeRange(measured.range),
-        }),
-        result: formatPreciseQuantity(measured.usage),
-      },
+      measured && explainMeasuredUsage(measured, formatters),
       ...listEstimateLines(basis, "later", formatters),
       terms.length > 1 && {
         label: translate("period.total"),
