@@ -1,6 +1,7 @@
 import { createFakeBackend } from "../dev/fakes/createFakeBackend";
 import { createFakeClock } from "../dev/fakes/createFakeClock";
 import { createFakeCrashReporter } from "../dev/fakes/createFakeCrashReporter";
+import { createFakeFiles } from "../dev/fakes/createFakeFiles";
 import { createFakeKeyStore } from "../dev/fakes/createFakeKeyStore";
 import { createFakeNetwork } from "../dev/fakes/createFakeNetwork";
 import { createFakeRandom } from "../dev/fakes/createFakeRandom";
@@ -45,6 +46,7 @@ export async function createDevice(serviceOverrides) {
     backend: createFakeBackend(),
     clock: createFakeClock(START_TIME),
     crashReporter: createFakeCrashReporter(),
+    files: createFakeFiles(),
     keyStore: createFakeKeyStore(),
     network: createFakeNetwork(),
     random: createFakeRandom(),

@@ -8,6 +8,8 @@ const { getAccountReference } = require("../sync/accountDocuments");
 const { emptySchema } = require("../sync/schemas");
 
 async function deleteDocuments(uid) {
+  // recursiveDelete removes the parent last, and until then syncPush would accept records.
+  await getAccountReference(uid).delete();
   await getFirestore().recursiveDelete(getAccountReference(uid));
   await deletePurchaseData(uid);
 }

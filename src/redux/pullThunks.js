@@ -1,63 +1,23 @@
 import { dropConflictingTombstones } from "../domain/sync/conflictingTombstones";
 import { mergeVersions } from "../domain/sync/mergeVersions";
-import { readEnvelope } from "../domain/sync/readEnvelope";
 import { isTombstone } from "../domain/sync/versions";
 import { commitActions } from "./commitThunks";
+import { downloadChanges, downloadWithQuarantine } from "./downloadThunks";
 import { recordsChanged } from "./recordActions";
 import { selectAllRecords } from "./recordSelectors";
 import { selectSettings, settingsChanged } from "./settingsSlice";
-import {
-  selectPendingChanges,
-  selectQuarantine,
-  selectRevision,
-  selectSyncStatus,
-} from "./syncSelectors";
+import { selectPendingChanges, selectRevision } from "./syncSelectors";
 import { accountLinked, pullApplied } from "./syncSlice";
-
-/**
- * Resolves to `{ entries, revision, serverTime }`. `entries` maps a record id to
- * `{ envelope, version }`, where `version` is null for an unreadable envelope.
- */
-function downloadChanges(run, sinceRevision) {
-  return async (dispatch, getState, { backend }) => {
-    const entries = new Map();
-    let page = { nextRevision: sinceRevision, hasMore: true };
-    while (page.hasMore) {
-      page = await backend.syncPull({
-        keyId: run.keys.keyId,
-        sinceRevision: page.nextRevision,
-      });
-      run.throwIfCancelled();
-      addEntries(entries, page.records, run.keys);
-      if (page.hasMore) {
-        const ratio =
-          (page.nextRevision - sinceRevision) /
-          (page.latestRevision - sinceRevision);
-        run.reportProgress({
-          direction: "download",
-          ratio,
-        });
-      }
-    }
-    return {
-      entries,
-      revision: page.nextRevision,
-      serverTime: page.serverTime,
-    };
-  };
-}
-
-function addEntries(entries, envelopes, keys) {
-  for (const envelope of envelopes) {
-    entries.set(envelope.id, {
-      envelope,
-      version: readEnvelope(envelope, keys),
-    });
-  }
-}
 
 function getVersions({ entries }) {
   return [...entries.values()].map(({ version }) => version).filter(Boolean);
+}
+
+function revertsLocalDeletion(download, pending) {
+  return (
+    dropConflictingTombstones(pending, getVersions(download)).length <
+    pending.length
+  );
 }
 
 /** Returns the actions that merge `download` into `records` and `pending`. */
@@ -94,29 +54,15 @@ function createMergeActions(state, download, { records, pending }) {
 export function pullChanges(run) {
   return async (dispatch, getState) => {
     let download = await dispatch(
-      downloadChanges(run, selectRevision(getState())),
+      downloadWithQuarantine(run, selectRevision(getState())),
     );
-
-    const queue = selectPendingChanges(getState());
-    if (
-      dropConflictingTombstones(queue, getVersions(download)).length <
-      queue.length
-    ) {
-      // The merge will undo a local deletion, and only the server still has those records.
-      download = await dispatch(downloadChanges(run, 0));
+    if (revertsLocalDeletion(download, selectPendingChanges(getState()))) {
+      // Only the server still has the deleted records.
+      download = await dispatch(downloadWithQuarantine(run, 0));
     }
 
-    const state = getState();
-    const { entries } = download;
-    // Only an app update or a new record can make a quarantined envelope applicable.
-    if (entries.size > 0 || !selectSyncStatus(state).hasSyncedSinceLaunch) {
-      addEntries(
-        entries,
-        selectQuarantine(state).filter(({ id }) => !entries.has(id)),
-        run.keys,
-      );
-    }
-    if (entries.size > 0) {
+    if (download.entries.size > 0) {
+      const state = getState();
       const local = {
         records: selectAllRecords(state),
         pending: selectPendingChanges(state),

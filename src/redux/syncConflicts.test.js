@@ -56,6 +56,23 @@ test("deletes a reading on the other device", async () => {
   expect(tablet.getIds("readings")).toEqual(["february"]);
 });
 
+test("moves a reading that a restore has assigned to another meter", async () => {
+  const { phone, tablet } = await createSyncedDevices();
+  const reading = phone.getRecord("readings", "january");
+  await phone.removeRecord("readings", "january");
+  await phone.saveRecords({
+    meters: [buildMeter({ id: "meter-2" })],
+    readings: [{ ...reading, meterId: "meter-2" }],
+  });
+
+  await syncInTurn(phone, tablet);
+
+  expect(tablet.getRecords().readings).toMatchObject([
+    { id: "february", meterId: "meter-1" },
+    { id: "january", meterId: "meter-2" },
+  ]);
+});
+
 test("keeps a re-created reading whose tombstone was sent without a response", async () => {
   const { phone, tablet } = await createSyncedDevices();
   const reading = phone.getRecord("readings", "january");

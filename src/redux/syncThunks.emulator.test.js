@@ -40,6 +40,19 @@ function dropNextPushResponse({ services: { backend } }) {
     .mockImplementationOnce((data) => dropResponse(() => syncPush(data)));
 }
 
+async function syncAtServerTime(device, serverTime) {
+  const { backend } = device.services;
+  const { syncPull } = backend;
+  const spy = jest
+    .spyOn(backend, "syncPull")
+    .mockImplementation(async (data) => ({
+      ...(await syncPull(data)),
+      serverTime,
+    }));
+  await device.runSync();
+  spy.mockRestore();
+}
+
 /** Overwrites fields of the stored record "january" and gives it a new revision. */
 async function tamperWithJanuary(getFields) {
   const { uid, keyId } = phone.readState(selectAccountLink);
@@ -109,19 +122,16 @@ test("converges after a lost response", async () => {
 });
 
 describe("a meter that has been in the bin for 31 days", () => {
-  // The lost response ends this sync before the phone can purge the meter.
   beforeEach(async () => {
     const deletedAt = subDays(Date.now(), 31).toISOString();
     await phone.editRecord("meters", "meter-1", { deletedAt });
-    await tablet.editRecord("meters", "meter-1", { deletedAt });
-    dropNextPushResponse(phone);
-    await phone.runSync();
+    // Both devices sync as of the day of the deletion.
+    for (const device of [phone, tablet])
+      await syncAtServerTime(device, deletedAt);
   });
 
   test("is purged on both devices", async () => {
-    dropNextPushResponse(tablet);
-
-    await syncInTurn(tablet, phone, tablet);
+    await syncInTurn(phone, tablet);
 
     expect(phone.getRecords()).toMatchObject({ meters: [], readings: [] });
     expect(tablet.getRecords()).toMatchObject({ meters: [], readings: [] });

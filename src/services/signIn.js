@@ -5,11 +5,7 @@ import * as Application from "expo-application";
 import Constants from "expo-constants";
 import * as Crypto from "expo-crypto";
 import { Platform } from "react-native";
-import {
-  GoogleOneTapSignIn,
-  isCancelledResponse,
-  isSuccessResponse,
-} from "react-native-nitro-google-signin";
+import { GoogleOneTapSignIn } from "react-native-nitro-google-signin";
 
 import { SyncError } from "../domain/sync/SyncError";
 
@@ -39,8 +35,8 @@ async function getGoogleCredential({ webClientId, iosClientId }) {
   GoogleOneTapSignIn.configure({ webClientId, iosClientId });
   await GoogleOneTapSignIn.checkPlayServices();
   const response = await GoogleOneTapSignIn.presentExplicitSignIn();
-  if (isCancelledResponse(response)) return null;
-  if (!isSuccessResponse(response))
+  if (response.type === "cancelled") return null;
+  if (response.type !== "success")
     throw new Error(`Google sign-in returned type "${response.type}"`);
   // Firebase keeps the session, so Google's own is not needed.
   await GoogleOneTapSignIn.signOut();

@@ -1,12 +1,13 @@
-import { isDueForPurge } from "../meters/bin";
 import { dropConflictingTombstones } from "./conflictingTombstones";
 import { findOrphanIds } from "./orphans";
-import { toPendingChange, toPendingTombstone } from "./pendingChanges";
-import { getPurgeTimestamp } from "./purge";
+import { toPendingChange } from "./pendingChanges";
 import {
-  addMilliseconds,
-  EDIT_STEP_MS,
-  getLatestTimestamp,
+  deleteRecordsOfDeletedMeters,
+  findConflictingMeterIds,
+  republishMeters,
+  republishPropertiesInUse,
+} from "./remoteDeletions";
+import {
   getMeterId,
   indexById,
   isRemoteWinner,
@@ -16,32 +17,17 @@ import {
 } from "./versions";
 
 /*
- * The steps below share one `merge` object of maps by record id: `local` and
+ * The steps of a merge share one `merge` object of maps by record id: `local` and
  * `remote` are the input versions, `result` and `pending` are updated in place.
  */
 
-/** A move to the bin that arrives after the retention period counts too: the purge would follow at once. */
-function isDeletion(remoteMeter, localMeter, serverTime) {
-  if (isTombstone(remoteMeter)) return true;
-  return (
-    !localMeter.data.deletedAt &&
-    isRemoteWinner(remoteMeter, localMeter) &&
-    isDueForPurge(remoteMeter.data, new Date(serverTime))
+/** Omits the readings that `remoteVersions` cannot affect, which are usually nearly all. */
+function indexLocalVersions(records, remoteVersions) {
+  const remoteIds = new Set(remoteVersions.map(({ id }) => id));
+  const readings = records.readings?.filter(
+    ({ id, meterId }) => remoteIds.has(id) || remoteIds.has(meterId),
   );
-}
-
-/** Returns the meters that have unsent edits and that another device has deleted. */
-function findConflictingMeterIds({ local, remote, pending }, serverTime) {
-  const editedMeterIds = new Set();
-  for (const change of pending.values()) {
-    if (!change.isTombstone) editedMeterIds.add(change.meterId);
-  }
-  return [...editedMeterIds].filter(
-    (id) =>
-      local.has(id) &&
-      remote.has(id) &&
-      isDeletion(remote.get(id), local.get(id), serverTime),
-  );
+  return indexById(toVersions({ ...records, readings }));
 }
 
 function applyLastWriteWins({ local, remote, pending, result }) {
@@ -56,77 +42,20 @@ function applyLastWriteWins({ local, remote, pending, result }) {
   }
 }
 
-/** Queues `version` as a new edit that wins against its own tombstone and against one at `deletedAt`. */
-function republishVersion({ result, pending }, version, deletedAt) {
-  const latest = getLatestTimestamp([
-    result.get(version.id).updatedAt,
-    deletedAt,
-  ]);
-  const updatedAt = addMilliseconds(latest, EDIT_STEP_MS);
-  const republished = {
-    ...version,
-    updatedAt,
-    data: { ...version.data, updatedAt },
-  };
-  result.set(version.id, republished);
-  pending.set(version.id, toPendingChange(republished));
-}
-
-function republishMeters(merge, meterIds) {
-  const { local, remote, result } = merge;
-  for (const [id, merged] of result) {
-    const version =
-      isTombstone(merged) || meterIds.has(id) ? local.get(id) : merged;
-    if (version && meterIds.has(getMeterId(version))) {
-      republishVersion(
-        merge,
-        version,
-        remote.get(getMeterId(version)).updatedAt,
-      );
-    }
-  }
-}
-
-/** Every meter needs its property, and a meter outside the bin needs one without `deletedAt`. */
-function republishPropertiesInUse(merge) {
-  const { local, result } = merge;
-  for (const { type, data: meter } of result.values()) {
-    if (type !== "meters" || meter === null) continue;
-    const merged = result.get(meter.propertyId);
-    const property = merged?.data ? merged : local.get(meter.propertyId);
-    if (!property) continue;
-
-    const { deletedAt, ...restored } = property.data;
-    if (deletedAt && !meter.deletedAt) {
-      republishVersion(
-        merge,
-        { ...property, data: restored },
-        merged.updatedAt,
-      );
-    } else if (isTombstone(merged)) {
-      republishVersion(merge, property, merged.updatedAt);
-    }
-  }
-}
-
-function deleteRecordsOfDeletedMeters({ result, pending }) {
-  for (const [id, version] of result) {
-    const meter = result.get(version.data?.meterId);
-    if (meter && isTombstone(meter)) {
-      const updatedAt = getPurgeTimestamp(version);
-      result.set(id, { ...version, updatedAt, data: null });
-      pending.set(id, toPendingTombstone({ ...version, updatedAt }));
-    }
-  }
-}
-
 function getRecordChanges({ local, result }) {
   const upserts = [];
   const removals = [];
   for (const [id, version] of result) {
-    if (version === local.get(id)) continue;
+    const previous = local.get(id);
+    if (version === previous) continue;
     if (!isTombstone(version)) upserts.push(version);
-    else if (local.has(id)) removals.push(local.get(id));
+    // Readings are stored per meter, so one that changes its meter is also removed there.
+    if (
+      previous &&
+      (isTombstone(version) || getMeterId(version) !== getMeterId(previous))
+    ) {
+      removals.push(previous);
+    }
   }
   return {
     upserts: toRecordsByType(upserts),
@@ -146,7 +75,7 @@ export function mergeVersions({
   remoteVersions,
   serverTime,
 }) {
-  const local = indexById(toVersions(records));
+  const local = indexLocalVersions(records, remoteVersions);
   const orphanIds = findOrphanIds(remoteVersions, [
     ...local.keys(),
     ...pending.map(({ id }) => id),

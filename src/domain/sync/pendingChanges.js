@@ -48,7 +48,9 @@ function getPushRank(change) {
 
 /** Returns the version to push for each pending change, in push order. */
 export function getPendingVersions(pending, records) {
-  const localById = indexById(toVersions(records));
+  const pendingById = indexById(pending);
+  const readings = records.readings.filter(({ id }) => pendingById.has(id));
+  const localById = indexById(toVersions({ ...records, readings }));
   return [...pending]
     .sort((left, right) => getPushRank(left) - getPushRank(right))
     .map(({ id, type, updatedAt, isTombstone }) =>

@@ -4,7 +4,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
-import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import FormSaveButton from "../../../components/forms/FormSaveButton";
@@ -12,13 +11,14 @@ import Screen from "../../../components/Screen";
 import { useConfirm } from "../../context/ConfirmContext";
 import { useServices } from "../../context/ServicesContext";
 import { useToast } from "../../context/ToastContext";
-import { useAndroidBack } from "../../hooks/useAndroidBack";
 import {
   matchesWord,
   pickConfirmationIndexes,
 } from "../../domain/sync/recoveryPhrase";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { resetSync } from "../../redux/accountThunks";
 import { registerPhrase } from "../../redux/phraseThunks";
+import PhraseIntro from "./PhraseIntro";
 import PhraseTextField from "./PhraseTextField";
 import { useErrorReporter } from "./useErrorReporter";
 
@@ -98,12 +98,10 @@ export default function ConfirmPhraseView({ phrase, isReset, onBack }) {
           />
         }
       >
-        <AppText role="heading" variant="heading">
-          {t("account.confirmPhrase.title")}
-        </AppText>
-        <AppText color="secondaryText">
-          {t("account.confirmPhrase.message")}
-        </AppText>
+        <PhraseIntro
+          title={t("account.confirmPhrase.title")}
+          message={t("account.confirmPhrase.message")}
+        />
         <Card>
           {wordIndexes.map((index) => (
             <PhraseTextField

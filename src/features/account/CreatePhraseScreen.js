@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
 import Notice from "../../../components/Notice";
 import Screen from "../../../components/Screen";
 import { useServices } from "../../context/ServicesContext";
 import { generatePhrase } from "../../domain/sync/recoveryPhrase";
 import ConfirmPhraseView from "./ConfirmPhraseView";
+import PhraseIntro from "./PhraseIntro";
 import PhraseWords from "./PhraseWords";
 
 /** With the route parameter `isReset`, the new phrase replaces a lost one. */
@@ -38,12 +38,10 @@ export default function CreatePhraseScreen({ route }) {
         />
       }
     >
-      <AppText role="heading" variant="heading">
-        {t("account.createPhrase.title")}
-      </AppText>
-      <AppText color="secondaryText">
-        {t("account.createPhrase.message")}
-      </AppText>
+      <PhraseIntro
+        title={t("account.createPhrase.title")}
+        message={t("account.createPhrase.message")}
+      />
       <PhraseWords phrase={phrase} />
       <Notice tone="warning" message={t("account.createPhrase.warning")} />
     </Screen>

@@ -3,7 +3,6 @@ import { Formik } from "formik";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
-import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import FormSaveButton from "../../../components/forms/FormSaveButton";
@@ -12,6 +11,7 @@ import Screen from "../../../components/Screen";
 import { useServices } from "../../context/ServicesContext";
 import { parseWords, validateWords } from "../../domain/sync/recoveryPhrase";
 import { unlockWithPhrase } from "../../redux/phraseThunks";
+import PhraseIntro from "./PhraseIntro";
 import PhraseTextField from "./PhraseTextField";
 import { useErrorReporter } from "./useErrorReporter";
 
@@ -57,12 +57,10 @@ export default function EnterPhraseScreen({ navigation }) {
           footer={<FormSaveButton label={t("account.enterPhrase.action")} />}
         >
           {isFocused && <UnsavedChangesGuard />}
-          <AppText role="heading" variant="heading">
-            {t("account.enterPhrase.title")}
-          </AppText>
-          <AppText color="secondaryText">
-            {t("account.enterPhrase.message")}
-          </AppText>
+          <PhraseIntro
+            title={t("account.enterPhrase.title")}
+            message={t("account.enterPhrase.message")}
+          />
           <Card>
             <PhraseTextField
               name="text"

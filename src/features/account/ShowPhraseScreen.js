@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 import { useDispatch } from "react-redux";
 
-import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
 import Notice from "../../../components/Notice";
 import Screen from "../../../components/Screen";
 import { useToast } from "../../context/ToastContext";
 import { readPhrase } from "../../redux/phraseThunks";
+import PhraseIntro from "./PhraseIntro";
 import PhraseWords from "./PhraseWords";
 import { useErrorReporter } from "./useErrorReporter";
 
@@ -54,10 +54,10 @@ export default function ShowPhraseScreen({ navigation }) {
 
   return (
     <Screen title={t("account.phrase.title")} footer={footer}>
-      <AppText role="heading" variant="heading">
-        {t("account.showPhrase.title")}
-      </AppText>
-      <AppText color="secondaryText">{t("account.showPhrase.message")}</AppText>
+      <PhraseIntro
+        title={t("account.showPhrase.title")}
+        message={t("account.showPhrase.message")}
+      />
       <PhraseWords phrase={phrase} />
       <Notice tone="warning" message={t("account.showPhrase.warning")} />
     </Screen>
