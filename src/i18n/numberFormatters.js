@@ -24,6 +24,7 @@ function getUsageDecimals(value) {
 export function createNumberFormatters(language) {
   const t = getTranslator(language);
   const { decimalMark, groupMark } = SEPARATORS[language];
+  const unitNames = t("common.units", { returnObjects: true });
 
   function formatNumber(
     value,
@@ -61,7 +62,7 @@ export function createNumberFormatters(language) {
   }
 
   function formatUnit(unit) {
-    return t(`common.units.${unit}`);
+    return unitNames[unit];
   }
 
   function appendUnit(text, unit) {
