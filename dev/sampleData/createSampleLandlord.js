@@ -1,3 +1,5 @@
+import { addMinutes } from "date-fns/addMinutes";
+
 import {
   createCounterReadings,
   createSampleMeter,
@@ -74,7 +76,12 @@ function createFlatRecords(name, flatNumber, now) {
       advancePayments: [{ validFrom, monthlyAmount: template.monthlyAmount }],
     };
   });
-  return createSampleRecords({ id: `flat-${flatNumber}`, name }, series, now);
+  // Properties are listed by `createdAt`, so each flat needs its own.
+  return createSampleRecords(
+    { id: `flat-${flatNumber}`, name },
+    series,
+    addMinutes(now, flatNumber),
+  );
 }
 
 /** Returns 16 flats with three meters each, shaped like the `upserts` of a commit. */

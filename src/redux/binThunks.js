@@ -3,6 +3,7 @@ import { findUnusedDeletedProperties, stampPurge } from "../domain/sync/purge";
 import { commitActions, commitRecords } from "./commitThunks";
 import { recordsChanged } from "./recordActions";
 import {
+  selectActiveMeters,
   selectBinnedMeters,
   selectMeter,
   selectMeterRecords,
@@ -71,9 +72,12 @@ export function purgeExpiredRecords() {
     const expiredMeters = selectBinnedMeters(state).filter((meter) =>
       isDueForPurge(meter, now),
     );
-    const keptMeters = Object.values(state.meters).filter(
-      (meter) => !isDueForPurge(meter, now),
-    );
+    const keptMeters = [
+      ...selectActiveMeters(state),
+      ...selectBinnedMeters(state).filter(
+        (meter) => !isDueForPurge(meter, now),
+      ),
+    ];
     const properties = findUnusedDeletedProperties(
       Object.values(state.properties),
       keptMeters,

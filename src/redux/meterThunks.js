@@ -2,13 +2,18 @@ import { createMeter } from "../domain/meters/createMeter";
 import { getNextSortIndex } from "../domain/meters/meterOrder";
 import { updateMeter } from "../domain/meters/updateMeter";
 import { DEFAULT_REMINDER } from "../domain/reminders/defaultReminder";
-import { getDefaultValidFrom } from "../domain/tariffs/validity";
+import {
+  alignFirstRecord,
+  getDefaultValidFrom,
+} from "../domain/tariffs/validity";
 import { commitRecords } from "./commitThunks";
 import {
   selectActiveMeters,
+  selectAdvancePayments,
   selectMeter,
   selectReadings,
   selectReminders,
+  selectTariffs,
 } from "./recordSelectors";
 import { selectSettings, settingsChanged } from "./settingsSlice";
 
@@ -65,14 +70,26 @@ export function addMeter({ fields, property, tariff, advancePayment }) {
 
 /** `fields` are the `changes` of `updateMeter`. */
 export function editMeter(meterId, { fields, property }) {
-  return (dispatch, getState, { random }) => {
+  return (dispatch, getState, { clock, random }) => {
     const state = getState();
+    const meter = selectMeter(state, meterId);
     const { propertyId, properties } = resolveProperty(property, random);
-    const upserts = updateMeter(
-      selectMeter(state, meterId),
+    const { meters, readings } = updateMeter(
+      meter,
       selectReadings(state, meterId),
       { ...fields, propertyId },
     );
-    return dispatch(commitRecords({ upserts: { properties, ...upserts } }));
+
+    const change = { meter, updatedMeter: meters[0], now: clock.getNow() };
+    const tariffs = alignFirstRecord(selectTariffs(state, meterId), change);
+    const advancePayments = alignFirstRecord(
+      selectAdvancePayments(state, meterId),
+      change,
+    );
+    return dispatch(
+      commitRecords({
+        upserts: { properties, meters, readings, tariffs, advancePayments },
+      }),
+    );
   };
 }

@@ -48,7 +48,7 @@ module.exports = [
     name: "meter-editor-options",
     sample: "household",
     route: ["MeterEditor"],
-    height: 1900,
+    height: 2500,
     run: ({ press, t }) => press(t("common.moreOptions")),
   },
   {
@@ -71,7 +71,16 @@ module.exports = [
     name: "meter-editor-contract",
     sample: "house",
     route: ["MeterEditor", { meterId: "day-night" }],
-    run: ({ fill, t }) => fill(t("meters.notice.label"), "2"),
+    beforeStart: ({ services }) =>
+      services.notifier.setPermission("undetermined"),
+    run: ({ page, t }) =>
+      page
+        .getByText(t("meters.notice.permissionMissing"))
+        .scrollIntoViewIfNeeded(),
+  },
+  {
+    name: "meter-editor-missing",
+    route: ["MeterEditor", { meterId: "deleted" }],
   },
   { name: "properties-list", sample: "landlord", route: ["Properties"] },
   { name: "properties-empty", route: ["Properties"] },

@@ -14,13 +14,15 @@ export function findTariffCurrency(tariffs, localDate) {
   return (findValidRecord(tariffs, localDate) ?? tariffs[0])?.currency;
 }
 
+function getPeriodStartDate(meter, instant) {
+  return toLocalDate(getBillingPeriod(meter.billingStart, instant).startMs);
+}
+
 /** A meter's first record covers the current billing period; a later one starts today. */
 export function getDefaultValidFrom(meter, records, now) {
-  return toLocalDate(
-    records.length === 0
-      ? getBillingPeriod(meter.billingStart, now).startMs
-      : now,
-  );
+  return records.length === 0
+    ? getPeriodStartDate(meter, now)
+    : toLocalDate(now);
 }
 
 /**
@@ -43,4 +45,19 @@ export function listValidityPeriods(records, now) {
       };
     })
     .reverse();
+}
+
+/**
+ * Returns the records to update after `billingStart` was corrected. A first
+ * record that started with the current billing period must still cover all of it,
+ * or the forecast would miss the advances that were due before it.
+ */
+export function alignFirstRecord(records, { meter, updatedMeter, now }) {
+  const [firstRecord] = records;
+  if (firstRecord?.validFrom !== getPeriodStartDate(meter, now)) return [];
+
+  const validFrom = getPeriodStartDate(updatedMeter, now);
+  return validFrom < firstRecord.validFrom
+    ? [{ ...firstRecord, validFrom }]
+    : [];
 }

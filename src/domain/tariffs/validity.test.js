@@ -1,5 +1,9 @@
 import { buildMeter, buildTariff } from "../../../testing/builders";
-import { getDefaultValidFrom, listValidityPeriods } from "./validity";
+import {
+  alignFirstRecord,
+  getDefaultValidFrom,
+  listValidityPeriods,
+} from "./validity";
 
 const NOW = new Date("2025-04-20T12:00:00Z");
 
@@ -35,4 +39,28 @@ test("marks the upcoming and the current period", () => {
     { isUpcoming: false, isCurrent: true },
     { isUpcoming: false, isCurrent: false },
   ]);
+});
+
+describe("after a billing start of 1 January is corrected", () => {
+  function alignTariff(validFrom, billingStart) {
+    return alignFirstRecord([buildTariff({ validFrom })], {
+      meter: buildMeter({ billingStart: "2025-01-01" }),
+      updatedMeter: buildMeter({ billingStart }),
+      now: NOW,
+    });
+  }
+
+  test("a record from 1 January moves to the earlier start", () => {
+    expect(alignTariff("2025-01-01", "2024-10-01")).toMatchObject([
+      { validFrom: "2024-10-01" },
+    ]);
+  });
+
+  test("a record that covers the new period stays", () => {
+    expect(alignTariff("2025-01-01", "2025-03-01")).toEqual([]);
+  });
+
+  test("a record with a date of the user's choice stays", () => {
+    expect(alignTariff("2025-02-15", "2024-10-01")).toEqual([]);
+  });
 });

@@ -5,16 +5,16 @@ import FormDateField from "../../../components/forms/FormDateField";
 import FormDecimalField from "../../../components/forms/FormDecimalField";
 import FormSection from "../../../components/forms/FormSection";
 import FormSegmentedField from "../../../components/forms/FormSegmentedField";
-import Notice from "../../../components/Notice";
 import { parseMeterInput } from "../../domain/meters/meterInput";
 import { calculateLastCancellationDate } from "../../domain/reminders/contractNotice";
 import { useFormatters } from "../../hooks/useFormatters";
+import CancellationDeadline from "./CancellationDeadline";
 
 const NOTICE_UNITS = ["weeks", "months"];
 
 export default function ContractFields() {
   const { t } = useTranslation();
-  const { language, formatDate } = useFormatters();
+  const { language } = useFormatters();
   const { values, errors } = useFormikContext();
   const lastCancellationDate = calculateLastCancellationDate(
     parseMeterInput(values, language),
@@ -46,12 +46,7 @@ export default function ContractFields() {
             }))}
           />
           {!errors.noticeCount && (
-            <Notice
-              icon="calendar-alert-outline"
-              message={t("meters.notice.lastDay", {
-                date: formatDate(lastCancellationDate),
-              })}
-            />
+            <CancellationDeadline date={lastCancellationDate} />
           )}
         </>
       )}

@@ -1,29 +1,20 @@
 import { useFormikContext } from "formik";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import CounterCells, {
-  listCounterCells,
-} from "../../../components/CounterCells";
 import FormSection from "../../../components/forms/FormSection";
 import FormSegmentedField from "../../../components/forms/FormSegmentedField";
+import FormStepperField from "../../../components/forms/FormStepperField";
 import FormTextField from "../../../components/forms/FormTextField";
 import { DECIMALS_RANGE, DIGITS_RANGE } from "../../domain/meters/limits";
 import { UNITS_BY_TYPE } from "../../domain/meters/meterTypes";
+import CounterPreview from "./CounterPreview";
 import { changeUnit } from "./meterFormValues";
 import VariantField from "./VariantField";
-
-function listCountOptions({ min, max }) {
-  return Array.from({ length: max - min + 1 }, (_, index) => ({
-    value: min + index,
-    label: String(min + index),
-  }));
-}
 
 export default function CounterFields({ hasReadings }) {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext();
-  const { type, variant, digits, decimals } = values;
+  const { type, variant } = values;
   const unitOptions = UNITS_BY_TYPE[type].map((unit) => ({
     value: unit,
     label: t(`common.units.${unit}`),
@@ -51,32 +42,21 @@ export default function CounterFields({ hasReadings }) {
       )}
       {variant !== "tank" && (
         <>
-          <View style={styles.preview}>
-            <CounterCells
-              cells={listCounterCells({ digits, decimals }, "", "")}
-              cellWidth={19}
-              cellHeight={30}
-              gap={2}
-            />
-          </View>
-          <FormSegmentedField
+          <CounterPreview />
+          <FormStepperField
             name="digits"
             label={t("meters.digits.label")}
             hint={t("meters.digits.hint")}
-            options={listCountOptions(DIGITS_RANGE)}
+            {...DIGITS_RANGE}
           />
         </>
       )}
-      <FormSegmentedField
+      <FormStepperField
         name="decimals"
         label={t("meters.decimals.label")}
         hint={t("meters.decimals.hint", { context: variant })}
-        options={listCountOptions(DECIMALS_RANGE)}
+        {...DECIMALS_RANGE}
       />
     </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { alignItems: "center" },
-});

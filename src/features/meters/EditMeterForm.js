@@ -17,6 +17,7 @@ import MeterForm from "./MeterForm";
 import { parseEditedMeterValues } from "./meterFormValues";
 import MeterOptions from "./MeterOptions";
 import MeterTypePicker from "./MeterTypePicker";
+import TariffMismatchNotice from "./TariffMismatchNotice";
 
 /** Once `meter` has readings, the fields that give them their meaning are locked. */
 export default function EditMeterForm({ meter, ...formProps }) {
@@ -55,6 +56,7 @@ export default function EditMeterForm({ meter, ...formProps }) {
       ) : (
         <MeterTypePicker />
       )}
+      <TariffMismatchNotice meterId={meter.id} />
       <BasicFields hasReadings={hasReadings} />
       <SectionTitle title={t("meters.sections.billing")} />
       <ListGroup>

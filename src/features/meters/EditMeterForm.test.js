@@ -1,9 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 
 import {
+  buildAdvancePayment,
   buildMeter,
   buildProperty,
   buildReading,
+  buildTariff,
 } from "../../../testing/builders";
 import { renderApp } from "../../../testing/renderApp";
 import { saveForm } from "../../../testing/saveForm";
@@ -72,9 +74,9 @@ test("offers no type, unit or variant once the meter has readings", async () => 
 });
 
 test("refuses fewer digits than the last reading has", async () => {
-  await openEditor({ digits: 6 }, "48080.4");
+  await openEditor({ digits: 5 }, "48080.4");
 
-  await pressControl("4", "radio");
+  await pressControl("Decrease Digits, now 5");
   await pressControl("Save meter");
 
   expect(await screen.findByRole("alert")).toHaveTextContent(
@@ -150,4 +152,36 @@ test("says so when another device deletes the meter", async () => {
   );
 
   expect(screen.getByText("This meter is gone")).toBeOnTheScreen();
+});
+
+test("warns about saved tariffs when the type changes", async () => {
+  await renderApp({
+    records: {
+      properties: [buildProperty()],
+      meters: [buildMeter()],
+      tariffs: [buildTariff()],
+    },
+    route: ["MeterEditor", { meterId: "meter-1" }],
+  });
+
+  await pressControl("Water", "radio");
+
+  expect(screen.getByText(/prices are not converted/)).toBeOnTheScreen();
+});
+
+test("moves the first advance with an earlier billing start", async () => {
+  const { store } = await renderApp({
+    records: {
+      properties: [buildProperty()],
+      meters: [buildMeter({ billingStart: "2025-01-01" })],
+      advancePayments: [buildAdvancePayment({ validFrom: "2025-01-01" })],
+    },
+    route: ["MeterEditor", { meterId: "meter-1" }],
+  });
+
+  await pressControl(/^Billing year starts/);
+  await pickDate("2024-10-01");
+  const { advancePayments } = await saveForm(store, "Save meter");
+
+  expect(advancePayments).toMatchObject([{ validFrom: "2024-10-01" }]);
 });

@@ -26,7 +26,7 @@ export default function HeatingOilFields({ hasReadings }) {
               ? "meters.tankCapacity.lockedHint"
               : "meters.tankCapacity.hint",
           )}
-          suffix={t("common.units.l")}
+          suffix={t("meters.tankCapacity.unit")}
           isDisabled={isCapacityLocked}
         />
       )}

@@ -1,14 +1,16 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/AppText";
 import IconButton from "../../../components/IconButton";
 import MeterIcon from "../../../components/MeterIcon";
+import Row from "../../../components/Row";
 import { useCommit } from "../../hooks/useCommit";
 import { moveMeterInProperty } from "../../redux/propertyThunks";
 import { spacing } from "../../theme/metrics";
 
-export default function OrderedMeterRow({ meter, index, meterCount }) {
+function OrderedMeterRow({ meter, index, meterCount }) {
   const { t } = useTranslation();
   const commit = useCommit();
 
@@ -17,13 +19,15 @@ export default function OrderedMeterRow({ meter, index, meterCount }) {
   }
 
   return (
-    <View style={styles.row}>
-      <MeterIcon meter={meter} size={32} />
-      <AppText variant="labelStrong" style={styles.name}>
-        {meter.name}
-      </AppText>
+    <Row style={styles.row}>
+      <View style={styles.meter}>
+        <MeterIcon meter={meter} size={32} />
+        <AppText variant="labelStrong" style={styles.name}>
+          {meter.name}
+        </AppText>
+      </View>
       {meterCount > 1 && (
-        <>
+        <View style={styles.buttons}>
           <IconButton
             icon="arrow-up"
             color="secondaryText"
@@ -38,20 +42,22 @@ export default function OrderedMeterRow({ meter, index, meterCount }) {
             isDisabled={index === meterCount - 1}
             onPress={() => handleMove(index + 1)}
           />
-        </>
+        </View>
       )}
-    </View>
+    </Row>
   );
 }
 
+export default memo(OrderedMeterRow);
+
 const styles = StyleSheet.create({
   row: {
-    flexDirection: "row",
-    alignItems: "center",
     minHeight: 52,
     paddingLeft: 22,
     paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  name: { flex: 1, marginLeft: 18 },
+  meter: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: 18 },
+  name: { flexShrink: 1 },
+  buttons: { flexDirection: "row", marginLeft: "auto" },
 });

@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import ListGroup from "../../../components/ListGroup";
-import ListRow from "../../../components/ListRow";
-import Sheet from "../../../components/Sheet";
+import ActionSheet from "../../../components/ActionSheet";
 import { useConfirm } from "../../context/ConfirmContext";
 import { BIN_RETENTION_DAYS } from "../../domain/meters/bin";
 import { useCommit } from "../../hooks/useCommit";
@@ -17,12 +15,10 @@ export default function PropertyActionSheet({ property, meters, onClose }) {
   const hasMeters = meters.length > 0;
 
   function handleNavigate(routeName) {
-    onClose();
     navigation.navigate(routeName, { propertyId: property.id });
   }
 
   async function handleDelete() {
-    onClose();
     const isConfirmed = await confirm({
       title: t("properties.deleteTitle", { name: property.name }),
       message: t("properties.deleteMessage", {
@@ -35,38 +31,33 @@ export default function PropertyActionSheet({ property, meters, onClose }) {
     if (isConfirmed) await commit(deleteProperty(property.id));
   }
 
+  const actions = [
+    {
+      icon: "pencil-outline",
+      title: t("properties.rename"),
+      onPress: () => handleNavigate("PropertyEditor"),
+    },
+    hasMeters && {
+      icon: "file-document-outline",
+      title: t("properties.report.title"),
+      subtitle: t("properties.report.subtitle"),
+      onPress: () => handleNavigate("PropertyReport"),
+    },
+    hasMeters && {
+      icon: "qrcode",
+      title: t("properties.labels.title"),
+      subtitle: t("properties.labels.subtitle"),
+      onPress: () => handleNavigate("QrLabel"),
+    },
+    {
+      icon: "trash-can-outline",
+      title: t("properties.delete"),
+      isDestructive: true,
+      onPress: handleDelete,
+    },
+  ];
+
   return (
-    <Sheet title={property.name} onClose={onClose}>
-      <ListGroup>
-        <ListRow
-          icon="pencil-outline"
-          title={t("properties.rename")}
-          onPress={() => handleNavigate("PropertyEditor")}
-        />
-        {hasMeters && (
-          <ListRow
-            icon="file-document-outline"
-            title={t("properties.report.title")}
-            subtitle={t("properties.report.subtitle")}
-            onPress={() => handleNavigate("PropertyReport")}
-          />
-        )}
-        {hasMeters && (
-          <ListRow
-            icon="qrcode"
-            title={t("properties.labels.title")}
-            subtitle={t("properties.labels.subtitle")}
-            onPress={() => handleNavigate("QrLabel")}
-          />
-        )}
-        <ListRow
-          icon="trash-can-outline"
-          title={t("properties.delete")}
-          isDestructive
-          trailing={null}
-          onPress={handleDelete}
-        />
-      </ListGroup>
-    </Sheet>
+    <ActionSheet title={property.name} actions={actions} onClose={onClose} />
   );
 }

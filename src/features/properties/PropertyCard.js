@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import Button from "../../../components/Button";
 import CardHeader from "../../../components/CardHeader";
@@ -10,16 +10,20 @@ import ListGroup from "../../../components/ListGroup";
 import { spacing } from "../../theme/metrics";
 import OrderedMeterRow from "./OrderedMeterRow";
 
+// At a larger text size the name needs the width of the icon.
+const MAX_ICON_FONT_SCALE = 1.3;
+
 export default function PropertyCard({ property, meters, onOpenActions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
 
   return (
     <ListGroup>
       <View style={styles.header}>
         <View style={styles.title}>
           <CardHeader
-            leading={<IconCircle icon="home-outline" />}
+            leading={hasIcon && <IconCircle icon="home-outline" />}
             title={property.name}
             subtitle={t("properties.meterCount", { count: meters.length })}
           />

@@ -47,7 +47,10 @@ export default function AdvancePaymentEditorScreen({ route }) {
   if (!meter) return <MissingMeterScreen />;
 
   const initialValues = {
-    ...formatAdvancePaymentInput(advancePayment, formatters.formatInputNumber),
+    ...formatAdvancePaymentInput(
+      advancePayment ?? advancePayments.at(-1),
+      formatters.formatInputNumber,
+    ),
     validFrom:
       advancePayment?.validFrom ??
       getDefaultValidFrom(meter, advancePayments, now),

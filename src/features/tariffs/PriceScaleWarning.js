@@ -14,11 +14,11 @@ export default function PriceScaleWarning({ meter }) {
   const { t } = useTranslation();
   const { language, formatExactNumber } = useFormatters();
   const { formatPriceUnit } = usePriceFormatters(meter);
-  const { values, touched, setFieldValue } = useFormikContext();
+  const { values, setFieldValue } = useFormikContext();
   const { currency, priceScale } = values;
 
   const { value: price } = parseDecimalInput(values.unitPrice, language);
-  if (!price || !touched.unitPrice) return null;
+  if (!price) return null;
 
   const suggestedScale = suggestPriceScale(price, {
     priceScale,

@@ -14,7 +14,6 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { selectNow } from "../../redux/appSlice";
 import { selectMeter, selectTariffs } from "../../redux/recordSelectors";
 import { selectSettings } from "../../redux/settingsSlice";
-import { selectTariffCurrency } from "../../redux/tariffSelectors";
 import { deleteTariff, saveTariff } from "../../redux/tariffThunks";
 import MissingMeterScreen from "../meters/MissingMeterScreen";
 import DatedRecordForm from "./DatedRecordForm";
@@ -31,21 +30,17 @@ export default function TariffEditorScreen({ route }) {
   const settings = useSelector(selectSettings);
   const meter = useSelector((state) => selectMeter(state, meterId));
   const tariffs = useSelector((state) => selectTariffs(state, meterId));
-  const meterCurrency = useSelector((state) =>
-    selectTariffCurrency(state, meterId),
-  );
   if (!meter) return <MissingMeterScreen />;
 
   const tariff = tariffs.find(({ id }) => id === tariffId);
-  const initialValues = tariff
-    ? {
-        ...formatTariffInput(tariff, meter, formatters.formatInputNumber),
-        validFrom: tariff.validFrom,
-      }
-    : {
-        ...createEmptyTariffInput(meter, meterCurrency),
-        validFrom: getDefaultValidFrom(meter, tariffs, now),
-      };
+  // A new tariff starts as a copy of the latest, because often only one price changes.
+  const sourceTariff = tariff ?? tariffs.at(-1);
+  const initialValues = {
+    ...(sourceTariff
+      ? formatTariffInput(sourceTariff, meter, formatters.formatInputNumber)
+      : createEmptyTariffInput(meter, settings.currency)),
+    validFrom: tariff?.validFrom ?? getDefaultValidFrom(meter, tariffs, now),
+  };
   const validationSchema = object({
     ...createTariffShape({ t, formatters, meter, isRequired: true }),
     validFrom: createValidFromSchema({

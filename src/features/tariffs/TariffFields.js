@@ -16,13 +16,19 @@ import {
   usePriceFormatters,
 } from "./usePriceFormatters";
 
+function getPriceContext(meter) {
+  if (meter.hasNightRegister) return "day";
+  if (meter.type === "water" && meter.unit === "l") return "waterLitres";
+  return getMoneyContext(meter) ?? meter.type;
+}
+
 /** The fields for the values of `createEmptyTariffInput`. */
 export default function TariffFields({ meter }) {
   const { t } = useTranslation();
   const { values } = useFormikContext();
   const { formatPriceUnit } = usePriceFormatters(meter);
   const { currency, priceScale, chargePeriod } = values;
-  const context = meter.hasNightRegister ? "day" : getMoneyContext(meter);
+  const context = getPriceContext(meter);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildAdvancePayment,
@@ -45,6 +45,21 @@ test("a new tariff ends the previous one", async () => {
   );
 });
 
+test("a new tariff keeps the standing charge unless it is edited", async () => {
+  const { store } = await openTariffs({
+    tariffs: [buildTariff({ standingChargeYear: "120" })],
+  });
+
+  await pressControl("Add tariff");
+  await fillField("Unit price", "40");
+  const { tariffs } = await saveForm(store);
+
+  expect(tariffs[1]).toMatchObject({
+    unitPrice: "0.4",
+    standingChargeYear: "120",
+  });
+});
+
 test("refuses a second tariff from the same date", async () => {
   await openTariffs(
     { tariffs: [buildTariff({ validFrom: "2025-06-01" })] },
@@ -89,7 +104,6 @@ test("offers whole units for a price of less than a cent", async () => {
   const { store } = await openTariffs();
   await pressControl("Add tariff");
   await fillField("Unit price", "0.3");
-  await fireEventAsync(screen.getByLabelText("Unit price"), "blur");
 
   await pressControl("I meant €/kWh");
   const { tariffs } = await saveForm(store);
