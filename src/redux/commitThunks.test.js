@@ -7,6 +7,7 @@ import { firstReadingUsed } from "./entitlementSlice";
 import { selectMeter, selectProperty, selectReadings } from "./recordSelectors";
 import { selectSettings, settingsChanged } from "./settingsSlice";
 import { createStore } from "./store";
+import { accountLinked } from "./syncSlice";
 
 const clock = { getNow: () => new Date("2025-06-01T12:00:00Z") };
 
@@ -66,6 +67,21 @@ describe("timestamps", () => {
     );
   });
 
+  test("stamps a re-created record later than its tombstone", async () => {
+    const store = await createLoadedStore({ clock });
+    store.dispatch(
+      accountLinked({ link: { uid: "alice", keyId: "key" }, pending: [] }),
+    );
+    await store.dispatch(commitReading());
+    await store.dispatch(
+      commitRecords({ removals: { readings: [buildReading()] } }),
+    );
+
+    const { upserts } = await store.dispatch(commitReading());
+
+    expect(upserts.readings[0].updatedAt).toBe("2025-06-01T12:00:00.004Z");
+  });
+
   test("stamps a removal later than the stored version", async () => {
     const store = await createLoadedStore({ clock });
     await store.dispatch(commitReading());
@@ -98,6 +114,16 @@ describe("durability", () => {
 
     const restartedStore = await createLoadedStore({ storage });
     expect(selectSettings(restartedStore.getState()).currency).toBe("CHF");
+  });
+
+  test("rejects a commit from a store that a later one has superseded", async () => {
+    const storage = createFakeStorage();
+    const previousStore = await createLoadedStore({ storage });
+    await createLoadedStore({ storage });
+
+    await expect(previousStore.dispatch(commitReading())).rejects.toThrow(
+      "Another store",
+    );
   });
 
   test("rejects a commit before the load", async () => {

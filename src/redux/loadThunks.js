@@ -41,16 +41,20 @@ export function exportRawData() {
   };
 }
 
-/** Replaces a stored state that failed to load with a parsed backup, in one commit, and loads it. */
-export function recoverFromBackup({ records, settings }) {
+/** Replaces a stored state that failed to load with the initial state after `actions`. */
+export function replaceStoredState(actions) {
   return async (dispatch, getState, { persistence }) => {
-    const actions = [
-      recordsChanged({ upserts: records }),
-      settingsChanged({ ...settings, isOnboarded: true }),
-    ];
-    if (records.readings.length > 0) actions.push(firstReadingUsed());
-
     persistence.overwriteState(actions.reduce(rootReducer, getState()));
     await dispatch(loadStoredState());
   };
+}
+
+/** Takes the `backup` of `parseBackup`. */
+export function recoverFromBackup({ records, settings }) {
+  const actions = [
+    recordsChanged({ upserts: records }),
+    settingsChanged({ ...settings, isOnboarded: true }),
+  ];
+  if (records.readings.length > 0) actions.push(firstReadingUsed());
+  return replaceStoredState(actions);
 }

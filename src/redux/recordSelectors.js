@@ -4,6 +4,11 @@ import { groupByMeterId } from "./groupByMeterId";
 
 const NO_RECORDS = Object.freeze([]);
 
+// An id can come from a link, so "constructor" must not find an inherited property.
+function getOwnValue(valuesById, id) {
+  return Object.hasOwn(valuesById, id) ? valuesById[id] : undefined;
+}
+
 /** Sorts in place, ascending by `field`. `id` breaks a tie, so every device agrees. */
 function sortByField(records, field) {
   return records.sort((left, right) => {
@@ -55,7 +60,7 @@ export const selectProperties = createSelector(
 );
 
 export function selectProperty(state, propertyId) {
-  return state.properties[propertyId];
+  return getOwnValue(state.properties, propertyId);
 }
 
 /** The meters outside the bin, by `sortIndex`. */
@@ -81,12 +86,12 @@ export const selectBinnedMeters = createSelector([selectMetersById], (meters) =>
 );
 
 export function selectMeter(state, meterId) {
-  return state.meters[meterId];
+  return getOwnValue(state.meters, meterId);
 }
 
 /** Sorted by `takenAt`. */
 export function selectReadings(state, meterId) {
-  return state.readings[meterId] ?? NO_RECORDS;
+  return getOwnValue(state.readings, meterId) ?? NO_RECORDS;
 }
 
 /** Sorted by `validFrom`. */

@@ -1,5 +1,6 @@
 import {
   buildMeter,
+  buildProperty,
   buildReading,
   buildReminder,
   buildTariff,
@@ -9,7 +10,9 @@ import {
   selectActiveMeters,
   selectAllRecords,
   selectBinnedMeters,
+  selectMeter,
   selectMeterRecords,
+  selectProperties,
   selectTariffs,
 } from "./recordSelectors";
 import { rootReducer } from "./rootReducer";
@@ -21,6 +24,22 @@ function upsertRecords(upserts, state) {
 function getIds(records) {
   return records.map((record) => record.id);
 }
+
+test("lists a deleted property only while it has an active meter", () => {
+  const deletedAt = "2025-03-01T00:00:00.000Z";
+  const state = upsertRecords({
+    properties: [
+      buildProperty({ id: "loft", deletedAt }),
+      buildProperty({ id: "barn", deletedAt }),
+    ],
+    meters: [
+      buildMeter({ id: "gas", propertyId: "loft" }),
+      buildMeter({ id: "oil", propertyId: "barn", deletedAt }),
+    ],
+  });
+
+  expect(getIds(selectProperties(state))).toEqual(["loft"]);
+});
 
 test("lists the meters outside the bin by sortIndex", () => {
   const state = upsertRecords({
@@ -95,4 +114,8 @@ test("includes a binned meter and its readings in all records", () => {
     meters: [{ id: "meter-1" }],
     readings: [{ id: "january" }],
   });
+});
+
+test("finds no meter under the name of an inherited property", () => {
+  expect(selectMeter(upsertRecords({}), "constructor")).toBeUndefined();
 });

@@ -8,7 +8,7 @@ module.exports = [
     name: "recovery-newer-version",
     beforeStart: ({ services }) =>
       services.storage.set("manifest", '{"schemaVersion":99}'),
-    run: ({ press, t }) => press(t("recovery.commands.retry")),
+    run: ({ press, t }) => press(t("common.retry")),
   },
   {
     name: "recovery-restore",
@@ -19,7 +19,7 @@ module.exports = [
           services.files.setPickedFile({ name: "backup.json", content }),
         JSON.stringify(backup),
       );
-      await press(t("recovery.commands.restore"));
+      await press(t("backup.restore.title"));
     },
   },
 ];

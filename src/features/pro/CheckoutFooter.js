@@ -11,6 +11,15 @@ const NOTICE_TONES = {
   nothingToRestore: "neutral",
 };
 
+function isRetryable(status) {
+  return status === "slow" || status === "failed";
+}
+
+function getPurchaseLabelKey({ command, selectedOffer, status }) {
+  if (command === "purchase" && isRetryable(status)) return "common.retry";
+  return selectedOffer?.hasTrial ? "pro.startTrial" : "pro.subscribe";
+}
+
 /** The result of the latest store call, and the purchase button with its terms. */
 export default function CheckoutFooter({ checkout }) {
   const { t } = useTranslation();
@@ -22,34 +31,24 @@ export default function CheckoutFooter({ checkout }) {
     selectedOffer,
     status,
   } = checkout;
-  const hasCommandNotice = status in NOTICE_TONES;
-  const noticeStatus = hasCommandNotice ? status : offersStatus;
+  const noticeStatus = [status, offersStatus].find(
+    (candidate) => candidate in NOTICE_TONES,
+  );
 
   return (
     <>
-      {noticeStatus in NOTICE_TONES && (
+      {noticeStatus && (
         <Notice
           tone={NOTICE_TONES[noticeStatus]}
           message={t(`pro.notices.${noticeStatus}`)}
-        >
-          {(noticeStatus === "slow" || noticeStatus === "failed") && (
-            <Button
-              label={t("common.retry")}
-              variant="text"
-              isCompact
-              onPress={
-                hasCommandNotice ? () => runCommand(command) : loadOffers
-              }
-            />
-          )}
-        </Notice>
+        />
       )}
-      {selectedOffer && (
+      {isRetryable(offersStatus) ? (
+        <Button label={t("common.retry")} onPress={loadOffers} />
+      ) : (
         <Button
-          label={
-            selectedOffer.hasTrial ? t("pro.startTrial") : t("pro.subscribe")
-          }
-          isDisabled={status === "loading"}
+          label={t(getPurchaseLabelKey(checkout))}
+          isDisabled={!selectedOffer || status === "loading"}
           isLoading={status === "loading" && command === "purchase"}
           onPress={() => runCommand("purchase")}
         />

@@ -3,62 +3,78 @@ import { useSelector } from "react-redux";
 
 import Button from "../../../components/Button";
 import EmptyState from "../../../components/EmptyState";
+import ListGroup from "../../../components/ListGroup";
+import ListRow from "../../../components/ListRow";
 import Notice from "../../../components/Notice";
 import ScreenLayout from "../../../components/ScreenLayout";
 import { selectLoadFailureReason } from "../../redux/loadSlice";
+import TaskProgressSheet from "../files/TaskProgressSheet";
 import { useRecovery } from "./useRecovery";
 
 /** Replaces the navigator while the stored state cannot be loaded. */
 export default function RecoveryScreen() {
   const { t } = useTranslation();
   const reason = useSelector(selectLoadFailureReason);
-  const {
-    errorMessage,
-    runningCommand,
-    handleRetry,
-    handleExport,
-    handleRestore,
-  } = useRecovery();
+  const { task, handleRetry, handleExport, handleRestore, handleReset } =
+    useRecovery();
+  const { error, isRunning } = task;
 
-  function renderButton(command, buttonProps) {
-    return (
+  const footer = (
+    <>
+      {error && (
+        <Notice
+          tone="error"
+          message={t(
+            [`recovery.errors.${error.code}`, `backup.errors.${error.code}`],
+            error,
+          )}
+        />
+      )}
       <Button
-        label={t(`recovery.commands.${command}`)}
-        isLoading={runningCommand === command}
-        isDisabled={runningCommand !== null}
-        {...buttonProps}
+        label={t("common.retry")}
+        isLoading={isRunning}
+        onPress={handleRetry}
       />
-    );
-  }
+    </>
+  );
 
   return (
-    <ScreenLayout>
+    <ScreenLayout footer={footer}>
       <EmptyState
         icon={reason === "newerVersion" ? "update" : "database-alert-outline"}
         tone="warning"
         title={t(`recovery.reasons.${reason}.title`)}
         message={t(`recovery.reasons.${reason}.message`)}
       />
-      {errorMessage ? (
-        <Notice tone="error" message={errorMessage} />
-      ) : (
-        <Notice
-          tone="success"
-          icon="shield-check-outline"
-          message={t("recovery.untouched")}
+      <Notice
+        tone="success"
+        icon="shield-check-outline"
+        message={t("recovery.untouched")}
+      />
+      <ListGroup>
+        <ListRow
+          icon="export-variant"
+          title={t("recovery.export")}
+          isDisabled={isRunning}
+          onPress={handleExport}
         />
-      )}
-      {renderButton("retry", { onPress: handleRetry })}
-      {renderButton("export", {
-        onPress: handleExport,
-        variant: "tonal",
-        icon: "export-variant",
-      })}
-      {renderButton("restore", {
-        onPress: handleRestore,
-        variant: "tonal",
-        icon: "backup-restore",
-      })}
+        <ListRow
+          icon="backup-restore"
+          title={t("backup.restore.title")}
+          isDisabled={isRunning}
+          onPress={handleRestore}
+        />
+        {reason === "corrupt" && (
+          <ListRow
+            icon="delete-outline"
+            title={t("recovery.reset")}
+            isDestructive
+            isDisabled={isRunning}
+            onPress={handleReset}
+          />
+        )}
+      </ListGroup>
+      <TaskProgressSheet task={task} title={t("backup.restore.checking")} />
     </ScreenLayout>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
@@ -9,63 +8,62 @@ import {
   exportRawData,
   loadStoredState,
   recoverFromBackup,
+  replaceStoredState,
 } from "../../redux/loadThunks";
 import { readBackupFile } from "../../utils/readBackupFile";
+import { useFileTask } from "../files/useFileTask";
 
-/** The recovery screen's handlers. `runningCommand` is "retry", "export", "restore" or null. */
+/** The recovery screen's handlers, and the `task` that holds their progress and error. */
 export function useRecovery() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const { crashReporter, files } = useServices();
+  const task = useFileTask();
+  const { files } = useServices();
   const { formatDateTime } = useFormatters();
-  const [runningCommand, setRunningCommand] = useState(null);
-  const [errorMessage, setErrorMessage] = useState(null);
 
-  async function runCommand(command, operation) {
-    setRunningCommand(command);
-    setErrorMessage(null);
-    try {
-      await operation();
-    } catch (error) {
-      crashReporter.captureException(error);
-      setErrorMessage(t(`recovery.errors.${command}`));
-    }
-    setRunningCommand(null);
+  function handleRetry() {
+    return task.run(async () => {
+      const isLoaded = await dispatch(loadStoredState());
+      return isLoaded ? {} : { error: { code: "retryFailed" } };
+    });
   }
 
-  async function retryLoad() {
-    const isLoaded = await dispatch(loadStoredState());
-    if (!isLoaded) setErrorMessage(t("recovery.errors.retry"));
+  function handleExport() {
+    return task.run(() => dispatch(exportRawData()), "exportFailed");
   }
 
-  async function restoreBackup() {
-    const file = await files.pickFile();
-    if (!file) return;
+  async function handleRestore() {
+    const result = await task.run(async (taskOptions) => {
+      const file = await files.pickFile();
+      return file && readBackupFile(file, taskOptions);
+    }, "readFailed");
+    if (!result) return;
 
-    const { backup, error } = await readBackupFile(file);
-    if (error) {
-      setErrorMessage(t(`backup.errors.${error.code}`, error));
-      return;
-    }
-
+    const { backup } = result;
     const isConfirmed = await confirm({
-      title: t("recovery.confirm.title"),
-      message: t("recovery.confirm.message", {
+      title: t("recovery.confirmRestore.title"),
+      message: t("recovery.confirmRestore.message", {
         date: formatDateTime(backup.createdAt),
         count: backup.records.meters.length,
       }),
-      confirmLabel: t("recovery.confirm.action"),
+      confirmLabel: t("recovery.confirmRestore.action"),
       isDestructive: true,
     });
-    if (isConfirmed) await dispatch(recoverFromBackup(backup));
+    if (isConfirmed)
+      await task.run(() => dispatch(recoverFromBackup(backup)), "commitFailed");
   }
 
-  return {
-    errorMessage,
-    runningCommand,
-    handleRetry: () => runCommand("retry", retryLoad),
-    handleExport: () => runCommand("export", () => dispatch(exportRawData())),
-    handleRestore: () => runCommand("restore", restoreBackup),
-  };
+  async function handleReset() {
+    const isConfirmed = await confirm({
+      title: t("recovery.confirmReset.title"),
+      message: t("recovery.confirmReset.message"),
+      confirmLabel: t("recovery.confirmReset.action"),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      await task.run(() => dispatch(replaceStoredState([])), "commitFailed");
+  }
+
+  return { task, handleRetry, handleExport, handleRestore, handleReset };
 }
