@@ -12,8 +12,8 @@ import { selectQuarantine, selectSyncPhase } from "./syncSelectors";
 
 const DEVICE_COUNT = 3;
 const RUN_OPTIONS = {
-  seed: Number(process.env.SEED ?? 20250601),
-  numRuns: Number(process.env.RUNS ?? 60),
+  seed: Number(process.env.SYNC_SEED ?? 20250601),
+  numRuns: Number(process.env.SYNC_RUN_COUNT ?? 60),
 };
 
 const historyArbitrary = fc.array(

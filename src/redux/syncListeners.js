@@ -45,7 +45,9 @@ export function startSyncListeners({ store, services }) {
 
   function scheduleSync(delayMs) {
     clearTimeout(timer);
-    timer = setTimeout(() => store.dispatch(runSync()), delayMs);
+    timer = setTimeout(() => {
+      if (canSyncAutomatically(store.getState())) store.dispatch(runSync());
+    }, delayMs);
   }
 
   const removeListener = store.dispatch(

@@ -83,6 +83,7 @@ test("doubles the retry delay up to 5 minutes", async () => {
 });
 
 test("stops syncing until the user signs in again", async () => {
+  await phone.saveRecords({ readings: [buildMarchReading()] });
   phone.services.backend.failNextRequest("syncPull", "signInRequired");
   await phone.runSync();
 
