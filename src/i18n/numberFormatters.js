@@ -1,6 +1,6 @@
 import { CURRENCIES, MINOR_UNIT_DECIMALS } from "../domain/currencies";
 import { Decimal } from "../domain/decimal";
-import { getTranslator } from "./i18n";
+import { getI18n, getTranslator } from "./i18n";
 
 const NO_BREAK_SPACE = "\u00A0";
 const MINUS_SIGN = "−";
@@ -24,7 +24,11 @@ function getUsageDecimals(value) {
 export function createNumberFormatters(language) {
   const t = getTranslator(language);
   const { decimalMark, groupMark } = SEPARATORS[language];
-  const unitNames = t("common.units", { returnObjects: true });
+  const unitNames = getI18n(language).getResource(
+    language,
+    "translation",
+    "common.units",
+  );
 
   function formatNumber(
     value,
