@@ -17,13 +17,18 @@ function fillsCounter(number, meter) {
   return number.text.replace(/\D/g, "").length >= meter.digits;
 }
 
-/** A display omits leading zeros, but a short number can also be a fragment or small print. */
+/**
+ * A counter fills its digits, has its unit beside it, or is in large print. A
+ * first reading needs two of these, because any value is in its range.
+ */
 function resemblesCounter(number, { frame, meter, range }) {
-  if (fillsCounter(number, meter) || number.unit) return true;
-
-  const hasShortDisplay = isTank(meter) || meter.type === "heatCostAllocator";
   const isLarge = number.box.height >= frame.height * LARGE_DIGIT_HEIGHT;
-  return isLarge && (hasShortDisplay || range.expectedValue !== null);
+  const traitCount = [fillsCounter(number, meter), number.unit, isLarge].filter(
+    Boolean,
+  ).length;
+  // These displays show neither leading zeros nor, usually, a unit.
+  const hasShortDisplay = isTank(meter) || meter.type === "heatCostAllocator";
+  return traitCount >= (range.expectedValue || hasShortDisplay ? 1 : 2);
 }
 
 function isCounterNumber(number, context) {

@@ -13,6 +13,7 @@ describe("digits", () => {
     ["accepts a decimal comma", "00286,412", "286.412"],
     ["corrects O, I and l", "OO28l4I2", "281.412"],
     ["removes drum edges", "0|0|2|8|6|4|1|2", "286.412"],
+    ["removes the edges of the counter window", "[00286412]—m³", "286.412"],
     ["does not read the 3 of m3 as a digit", "0028641m3", "286.41"],
     ["accepts the black digits alone", "00286", "286"],
     [
@@ -56,6 +57,12 @@ describe("digits", () => {
       expect(getProposal(text, { meter: GAS_METER })).toBeNull();
     },
   );
+
+  test("ignores a full-length number in small print for a first reading", () => {
+    expect(
+      getProposal(buildWords("55512345", { height: 40 }), { meter: GAS_METER }),
+    ).toBeNull();
+  });
 
   test("ignores a number outside the frame", () => {
     expect(

@@ -13,7 +13,7 @@ const UNIT_PATTERN = [
 
 // B, D, G, Q, S and Z are misread digits without a safe correction. They stay in
 // the number and invalidate it, so that its remainder is not taken for a value.
-const DIGITS_PATTERN = "[\\dOIl|.,BDGQSZ]*?";
+const DIGITS_PATTERN = "[\\dOIl|[\\]'—.,BDGQSZ]*?";
 
 function createWordPattern(unitPattern) {
   return new RegExp(
@@ -44,7 +44,10 @@ export function tokenizeWord({ text, box }, meter) {
   ].filter((token) => token.text);
 }
 
-/** Corrects O to 0 and I or l to 1, and removes drum edges that were read as "|". */
+/** Corrects O to 0 and I or l to 1, and removes drum edges that were read as punctuation. */
 export function correctDigits(text) {
-  return text.replace(/o/gi, "0").replace(/[il]/gi, "1").replaceAll("|", "");
+  return text
+    .replace(/o/gi, "0")
+    .replace(/[il]/gi, "1")
+    .replace(/[|[\]'—]/g, "");
 }

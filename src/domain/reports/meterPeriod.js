@@ -7,6 +7,7 @@ import { listMonthIndexes } from "../usage/months";
 import { countDays, fromInclusiveDates, toTimeRange } from "../usage/timeRange";
 import { createUsageModel } from "../usage/usageModel";
 import { findReadingIndexAt } from "../usage/usageTimeline";
+import { mapItems } from "./mapItems";
 
 /**
  * Returns the instants that bound `dates`, limited to the time that `readings`
@@ -76,6 +77,14 @@ function getBoundary(meter, readings, instantMs, date) {
   };
 }
 
+/** `meter.number` is today's; a later replacement holds the number at `readings[index]`. */
+function findMeterNumber(meter, readings, index) {
+  const replacement = readings
+    .slice(index + 1)
+    .find(({ transition }) => transition?.kind === "replacement");
+  return replacement ? replacement.transition.oldNumber : meter.number;
+}
+
 /**
  * Returns what a report says about one meter for the inclusive `dates`, or null
  * if no reading covers them. Nothing is extrapolated beyond the readings.
@@ -98,6 +107,7 @@ export function summarizeMeterPeriod({ meter, readings, tariffs }, dates) {
     end,
     firstIndex: start.index,
     lastIndex,
+    meterNumber: findMeterNumber(meter, readings, lastIndex),
     transitionReadings: readings
       .slice(start.index + 1, lastIndex + 1)
       .filter((reading) => reading.transition || reading.nightTransition),
@@ -109,9 +119,9 @@ export function summarizeMeterPeriod({ meter, readings, tariffs }, dates) {
   };
 }
 
-/** Returns the summary of each month of a `period` that has a `summary`. */
+/** A task that returns the summary of each month of a `period` that has a `summary`. */
 export function summarizePeriodMonths({ model, summary: { range } }, tariffs) {
-  return listMonthIndexes(range).map((monthIndex) =>
+  return mapItems(listMonthIndexes(range), (monthIndex) =>
     summarizeMonth(model, tariffs, monthIndex, range),
   );
 }

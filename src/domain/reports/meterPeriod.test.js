@@ -3,6 +3,7 @@ import * as fc from "fast-check";
 import { buildMeter, buildReading } from "../../../testing/builders";
 import { toLocalDate } from "../dates";
 import { sumDecimals } from "../decimal";
+import { runTask } from "../tasks";
 import { summarizeMeterPeriod, summarizePeriodMonths } from "./meterPeriod";
 
 const TEN_A_DAY = [
@@ -97,6 +98,27 @@ test("has no value for a date in the interval of a replacement", () => {
   ]);
 });
 
+test("has the old meter's number for a period before a replacement", () => {
+  const rows = [
+    ...TEN_A_DAY,
+    [
+      "2026-02-01",
+      "8",
+      {
+        kind: "replacement",
+        oldFinalValue: "3900",
+        newInitialValue: "0",
+        oldNumber: "A1",
+        newNumber: "B2",
+      },
+    ],
+  ];
+
+  expect(summarizeRows(rows, "2025-01-01", "2025-12-31").meterNumber).toBe(
+    "A1",
+  );
+});
+
 test.each([
   ["no readings", [], "2025-01-01", "2025-12-31"],
   ["dates before the first reading", TEN_A_DAY, "2024-01-01", "2024-12-31"],
@@ -136,7 +158,9 @@ test("the months add up to the end value minus the start value", () => {
         fc.pre(Boolean(period?.summary));
 
         const monthTotal = sumDecimals(
-          summarizePeriodMonths(period, []).map((month) => month.usage),
+          runTask(summarizePeriodMonths(period, [])).map(
+            (month) => month.usage,
+          ),
         );
         const roundingError = monthTotal
           .minus(period.end.values[0])

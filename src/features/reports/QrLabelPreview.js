@@ -13,9 +13,10 @@ import { describeMeterNumber } from "./documents/meterTexts";
 export default function QrLabelPreview({ meter, property, isLarge }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const details = [property?.name, describeMeterNumber(meter, { t })].filter(
-    Boolean,
-  );
+  const details = [
+    property?.name,
+    describeMeterNumber(meter.number, { t }),
+  ].filter(Boolean);
 
   return (
     <Card style={isLarge ? styles.large : styles.compact}>

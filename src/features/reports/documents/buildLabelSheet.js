@@ -15,7 +15,7 @@ function renderLabel(meter, property, locale) {
     <div>
       <h3>${meter.name}</h3>
       <p>${property?.name}</p>
-      <p>${describeMeterNumber(meter, locale)}</p>
+      <p>${describeMeterNumber(meter.number, locale)}</p>
       <small>${locale.t("reports.label.caption")}</small>
     </div>
   </div>`;

@@ -1,9 +1,25 @@
 import { buildMeter, buildProperty } from "../../../../testing/builders";
+import { decodeQrCodes } from "../../../../testing/decodeQrCodes";
 import {
   getDocumentText,
   runDocumentTask,
 } from "../../../../testing/documents";
 import { buildLabelSheet } from "./buildLabelSheet";
+
+test("encodes each meter's own link", () => {
+  const meters = ["a", "b", "c"].map((id) => buildMeter({ id, qrToken: id }));
+
+  const sheet = runDocumentTask(buildLabelSheet, {
+    property: buildProperty(),
+    meters,
+  });
+
+  expect(decodeQrCodes(sheet)).toEqual([
+    "meterblick://meter/a",
+    "meterblick://meter/b",
+    "meterblick://meter/c",
+  ]);
+});
 
 test("names the meter, its property and its number", () => {
   const sheet = runDocumentTask(buildLabelSheet, {

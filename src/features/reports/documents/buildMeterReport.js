@@ -3,6 +3,7 @@ import {
   summarizeMeterPeriod,
   summarizePeriodMonths,
 } from "../../../domain/reports/meterPeriod";
+import { scaleProgress } from "../../../domain/tasks";
 import { createCostTable } from "./costTable";
 import { createMeterOverview } from "./meterOverview";
 import { createMonthlyChart } from "./monthlyChart";
@@ -12,11 +13,13 @@ import { renderDocument } from "./renderDocument";
 import { createReportNotes } from "./reportNotes";
 import { createTitle } from "./sections";
 
-function createUsageSections({ meter, tariffs }, period, locale) {
+const MONTHS_PROGRESS = 0.1;
+
+function* createUsageSections({ meter, tariffs }, period, locale) {
   if (!period.summary) return [];
 
   const { cost } = period.summary;
-  const months = summarizePeriodMonths(period, tariffs);
+  const months = yield* summarizePeriodMonths(period, tariffs);
   return [
     createMonthlyChart(meter, months, locale),
     createMonthsTable(meter, months, locale),
@@ -33,14 +36,25 @@ export function* buildMeterReport(source, locale) {
   const period = summarizeMeterPeriod(source, dates);
   const reportName = locale.t("reports.document.meterReport");
 
+  const usageSections = yield* scaleProgress(
+    createUsageSections(source, period, locale),
+    0,
+    MONTHS_PROGRESS,
+  );
+  const readingsTable = yield* scaleProgress(
+    createReadingsTable(source, period, locale),
+    MONTHS_PROGRESS,
+    1,
+  );
+
   const sections = [
     createTitle(
       meter.name,
       locale.formatDateRange(dates.firstDate, dates.lastDate),
     ),
     ...createMeterOverview(source, period, locale),
-    ...createUsageSections(source, period, locale),
-    yield* createReadingsTable(source, period, locale),
+    ...usageSections,
+    readingsTable,
     createReportNotes([period], locale),
   ];
   return renderDocument(

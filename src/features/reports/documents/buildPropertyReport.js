@@ -1,5 +1,6 @@
 import { buildFileName } from "../../../domain/fileNames";
 import { html } from "../../../domain/reports/html";
+import { mapItems } from "../../../domain/reports/mapItems";
 import { summarizeMeterPeriod } from "../../../domain/reports/meterPeriod";
 import {
   createMeterRows,
@@ -30,15 +31,15 @@ export function* buildPropertyReport(
 ) {
   const { t, formatDate, formatDateRange } = locale;
   const columns = listPropertyColumns(locale);
-  const periods = [];
-  const meterRows = [];
-
-  for (const [index, source] of meterSources.entries()) {
+  const results = yield* mapItems(meterSources, (source) => {
     const period = summarizeMeterPeriod(source, dates);
-    if (period) periods.push(period);
-    meterRows.push(...createMeterRows(columns, source.meter, period, locale));
-    yield (index + 1) / meterSources.length;
-  }
+    return {
+      period,
+      rows: createMeterRows(columns, source.meter, period, locale),
+    };
+  });
+  const periods = results.map(({ period }) => period).filter(Boolean);
+  const meterRows = results.flatMap(({ rows }) => rows);
 
   const reportName = t("reports.document.propertyReport");
   const subtitle = `${formatDateRange(dates.firstDate, dates.lastDate)} · ${t("reports.document.createdOn")} ${formatDate(now)}`;

@@ -16,12 +16,12 @@ const ROW_GAP = 10;
 const CARD_PADDING_HEIGHT = 22;
 const FIGURE_HEIGHT = 30;
 
-function createDetails({ meter, property, now }, locale) {
+function createDetails({ meter, property, now }, { meterNumber }, locale) {
   const { t, formatDate, formatQuantity } = locale;
   const details = [
     [t("reports.document.property"), property?.name ?? MISSING_VALUE],
     [t("reports.document.meterType"), describeMeterType(meter, locale)],
-    meter.number && [t("reports.document.meterNumber"), meter.number],
+    meterNumber && [t("reports.document.meterNumber"), meterNumber],
     isTank(meter) && [
       t("reports.document.capacity"),
       formatQuantity(meter.tankCapacity, meter.unit),
@@ -119,7 +119,7 @@ export function createMeterOverview(source, period, locale) {
   ].filter(Boolean);
 
   return [
-    createDetails(source, locale),
+    createDetails(source, period, locale),
     createCardRow([
       buildBoundaryCard(
         t("reports.document.start"),

@@ -13,7 +13,7 @@ export function describeMeterType(meter, { t }) {
   return t(`common.meterTypes.${meter.type}`);
 }
 
-export function describeMeterNumber({ number }, { t }) {
+export function describeMeterNumber(number, { t }) {
   return number && t("reports.document.meterNumberShort", { number });
 }
 
@@ -73,7 +73,7 @@ function describeTransition(transition, meter, locale) {
   const formatValue = (value) => formatMeterValue(value, meter, locale);
   const formatNumberedValue = (value, number) =>
     number
-      ? `${formatValue(value)} (${describeMeterNumber({ number }, locale)})`
+      ? `${formatValue(value)} (${describeMeterNumber(number, locale)})`
       : formatValue(value);
 
   switch (transition.kind) {

@@ -43,16 +43,15 @@ function listRemarks(meter, period, locale) {
   ].filter(Boolean);
 }
 
-function describeMeter(name, meter, locale) {
-  return [
-    name,
-    describeMeterNumber(meter, locale) || describeMeterType(meter, locale),
-  ];
+function identifyMeter(meter, meterNumber, locale) {
+  return (
+    describeMeterNumber(meterNumber, locale) || describeMeterType(meter, locale)
+  );
 }
 
 function buildRegisterCells(
   meter,
-  { start, end, summary },
+  { start, end, summary, meterNumber },
   registerIndex,
   locale,
 ) {
@@ -64,7 +63,7 @@ function buildRegisterCells(
     describeBoundary(boundary, locale),
   ];
   const cells = {
-    meter: describeMeter(name, meter, locale),
+    meter: [name, identifyMeter(meter, meterNumber, locale)],
     start: describeValue(start),
   };
   if (!summary) return cells;
@@ -91,7 +90,9 @@ function describeCost(meter, { summary }, { t, formatMoney }) {
 /** Returns one row per register. The last one holds the meter's cost and remarks. */
 export function createMeterRows(columns, meter, period, locale) {
   if (!period) {
-    const cells = { meter: describeMeter(meter.name, meter, locale) };
+    const cells = {
+      meter: [meter.name, identifyMeter(meter, meter.number, locale)],
+    };
     return [
       createTableRow(columns, cells, {
         remarks: [locale.t("reports.document.noReadings")],

@@ -1,6 +1,6 @@
 import { calculateInterval } from "../../../domain/readings/intervals";
 import { isTank } from "../../../domain/readings/registers";
-import { forEachItem } from "../../../domain/tasks";
+import { mapItems } from "../../../domain/reports/mapItems";
 import {
   describeTransitions,
   formatMeterUsage,
@@ -31,44 +31,48 @@ function listColumns(meter, locale) {
   ].filter(Boolean);
 }
 
+function buildUsageCells({ usage, dailyUsage }, meter, locale) {
+  const dailyText = locale.formatNumber(dailyUsage, {
+    minDecimals: Math.max(meter.decimals, 2),
+  });
+  return {
+    usage: formatMeterUsage(usage, meter, locale),
+    dailyUsage: locale.appendUnit(dailyText, meter.unit),
+  };
+}
+
 /** A task that returns the table of the readings that the `period` rests on. */
 export function* createReadingsTable(
   { meter, readings, includesNotes },
-  period,
+  { firstIndex, lastIndex },
   locale,
 ) {
-  const { t, appendUnit, formatDateTime, formatNumber } = locale;
+  const { t, formatDateTime } = locale;
   const columns = listColumns(meter, locale);
-  const dailyDecimals = { minDecimals: Math.max(meter.decimals, 2) };
-  const rows = [];
 
-  yield* forEachItem(
-    readings.slice(period.firstIndex, period.lastIndex + 1),
-    (reading) => {
-      // The interval that ends at the first row lies before the period.
-      const interval =
-        rows.length > 0
-          ? calculateInterval(meter, readings, period.firstIndex + rows.length)
-          : null;
-      const cells = {
-        date: formatDateTime(Date.parse(reading.takenAt)),
-        value: formatMeterValue(reading.value, meter, locale),
-        nightValue: formatMeterValue(reading.nightValue, meter, locale),
-        usage: interval && formatMeterUsage(interval.usage, meter, locale),
-        dailyUsage:
-          interval &&
-          appendUnit(
-            formatNumber(interval.dailyUsage, dailyDecimals),
-            meter.unit,
-          ),
-      };
-      const remarks = [
-        ...describeTransitions(reading, meter, locale),
-        interval?.needsReview && t("reports.events.needsReview"),
-        includesNotes && reading.note,
-      ].filter(Boolean);
-      rows.push(createTableRow(columns, cells, { remarks }));
-    },
+  function createReadingRow(reading, rowIndex) {
+    // The interval that ends at the first row lies before the period.
+    const interval =
+      rowIndex > 0
+        ? calculateInterval(meter, readings, firstIndex + rowIndex)
+        : null;
+    const cells = {
+      date: formatDateTime(Date.parse(reading.takenAt)),
+      value: formatMeterValue(reading.value, meter, locale),
+      nightValue: formatMeterValue(reading.nightValue, meter, locale),
+      ...(interval && buildUsageCells(interval, meter, locale)),
+    };
+    const remarks = [
+      ...describeTransitions(reading, meter, locale),
+      interval?.needsReview && t("reports.events.needsReview"),
+      includesNotes && reading.note,
+    ].filter(Boolean);
+    return createTableRow(columns, cells, { remarks });
+  }
+
+  const rows = yield* mapItems(
+    readings.slice(firstIndex, lastIndex + 1),
+    createReadingRow,
   );
   return createTable(t("reports.document.readings"), columns, rows);
 }
