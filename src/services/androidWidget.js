@@ -1,14 +1,15 @@
-import { getLocales } from "expo-localization";
 import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
 } from "react-native-android-widget";
 
+import { getDeviceSettings } from "../domain/deviceSettings";
 import AndroidWidget from "../features/widget/AndroidWidget";
 import { createWidgetPalettes } from "../features/widget/widgetPalettes";
 import { LANGUAGES } from "../i18n/i18n";
 import { createEmptyWidgetContent } from "../redux/widgetSelectors";
 import { openMmkv } from "../storage/openMmkv";
+import { createLocale } from "./locale";
 
 const TIMELINE_KEY = "timeline";
 
@@ -16,11 +17,11 @@ function readCurrentContent(storage) {
   const json = storage.getString(TIMELINE_KEY);
   if (!json) {
     // The widget was added before the app's first start.
-    const [{ languageCode }] = getLocales();
-    return createEmptyWidgetContent({
-      language: LANGUAGES.includes(languageCode) ? languageCode : "en",
-      hasMeters: false,
-    });
+    const { language } = getDeviceSettings(
+      createLocale().getLocale(),
+      LANGUAGES,
+    );
+    return createEmptyWidgetContent({ language, hasMeters: false });
   }
 
   const timeline = JSON.parse(json);

@@ -5,6 +5,8 @@ import { createCrashReporter } from "./crashReporter";
 
 // The SDK's JavaScript runs unchanged; only the native module that uploads is replaced.
 jest.mock("@sentry/react-native/dist/js/wrapper", () => {
+  // The SDK starts an interval on import, which would keep the Jest worker alive.
+  jest.spyOn(globalThis, "setInterval").mockImplementation(() => 0);
   require("react-native").NativeModules.RNSentry = {
     initNativeSdk: jest.fn(async () => true),
     captureEnvelope: jest.fn(async () => true),
@@ -33,6 +35,9 @@ async function readEnvelopes() {
   );
 }
 
+// Sentry calls the previous handler, and the preset's handler throws.
+beforeAll(() => globalThis.ErrorUtils.setGlobalHandler(() => {}));
+
 beforeEach(() => {
   // In development, the SDK asks the Metro server to symbolicate each stack trace.
   jest.replaceProperty(globalThis, "__DEV__", false);
@@ -49,6 +54,19 @@ test("sends the type and the stack trace of an error", async () => {
 
   expect(envelope).toContain('"type":"RangeError"');
   expect(envelope).toContain('"stacktrace":{"frames":[{');
+});
+
+test("sends an unhandled error", async () => {
+  createCrashReporter(DSN);
+
+  await globalThis.ErrorUtils.getGlobalHandler()(
+    new TypeError("Unhandled"),
+    false,
+  );
+
+  expect(await readEnvelopes()).toEqual([
+    expect.stringContaining('"type":"TypeError"'),
+  ]);
 });
 
 test.each([

@@ -51,7 +51,7 @@ function Header({ content, palette }) {
 }
 
 /** Rendered outside React, so it can use no hooks. `height` is in dp. */
-export default function AndroidWidget({ content, palette }) {
+export default function AndroidWidget({ content, palette, height }) {
   const { title, caption, headline, summary, url } = content;
 
   return (
