@@ -6,19 +6,6 @@ import { createUsageTimeline, findReadingIndexAt } from "./usageTimeline";
 // A usage model is `{ meter, timeline, estimator }`. It gives the usage of any
 // time range: measured between the readings, estimated before and after them.
 
-function getTrailingWindow({ startMs, endMs }) {
-  return { startMs: Math.max(startMs, endMs - FULL_WINDOW_MS), endMs };
-}
-
-function getHistoryWindow(meter, readings, measuredRange) {
-  const { startMs, endMs } = measuredRange;
-  if (meter.isUsedForHeating || endMs - startMs >= FULL_WINDOW_MS) {
-    return getTrailingWindow(measuredRange);
-  }
-  const previousReading = readings[findReadingIndexAt(readings, endMs - 1)];
-  return { startMs: Date.parse(previousReading.takenAt), endMs };
-}
-
 /**
  * Returns the model that estimates from up to 365 days before the latest
  * reading, or null without two readings at different instants.
@@ -31,7 +18,8 @@ export function createUsageModel(
   const timeline = createUsageTimeline(meter, readings);
   if (!timeline) return null;
 
-  const window = getTrailingWindow(timeline.range);
+  const { startMs, endMs } = timeline.range;
+  const window = { startMs: Math.max(startMs, endMs - FULL_WINDOW_MS), endMs };
   const estimator = createUsageEstimator({
     meter,
     timeline,
@@ -45,22 +33,20 @@ export function createUsageModel(
  * Returns the model of the monthly history. With under 365 days of data, a
  * meter that is not used for heating continues its latest interval.
  */
-export function createHistoryModel(
-  meter,
-  readings,
-  isSouthernHemisphere = false,
-) {
-  const timeline = createUsageTimeline(meter, readings);
-  if (!timeline) return null;
+export function createHistoryModel(meter, readings, isSouthernHemisphere) {
+  const model = createUsageModel(meter, readings, isSouthernHemisphere);
+  if (!model || meter.isUsedForHeating) return model;
 
-  const window = getHistoryWindow(meter, readings, timeline.range);
-  const estimator = createUsageEstimator({
-    meter,
-    timeline,
-    window,
-    isSouthernHemisphere,
-  });
-  return { meter, timeline, estimator };
+  const { timeline } = model;
+  const { startMs, endMs } = timeline.range;
+  if (endMs - startMs >= FULL_WINDOW_MS) return model;
+
+  const previousReading = readings[findReadingIndexAt(readings, endMs - 1)];
+  const window = { startMs: Date.parse(previousReading.takenAt), endMs };
+  return {
+    ...model,
+    estimator: createUsageEstimator({ meter, timeline, window }),
+  };
 }
 
 /** Splits `range` at the first and the latest reading. An empty part is null. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/AppText";
 import Row from "../../../components/Row";
-import { calculateBalancePositions } from "../../domain/forecast/balanceScale";
+import { calculateBalancePositions } from "../../domain/forecast/balanceDisplay";
 import { useColors } from "../../hooks/useColors";
 import { radii, spacing } from "../../theme/metrics";
 import { getBalanceAppearance } from "./moneyDisplay";

@@ -3,7 +3,7 @@ import { getBalanceAppearance } from "./moneyDisplay";
 import { useBillTexts } from "./useBillTexts";
 
 export default function BillPill({ bill }) {
-  const { translate, formatBalance } = useBillTexts(bill);
+  const { translate, formatBalance, formatCost } = useBillTexts(bill);
   const { status, forecast } = bill;
 
   if (status === "ready") {
@@ -11,6 +11,15 @@ export default function BillPill({ bill }) {
       <Pill
         tone={getBalanceAppearance(forecast.balance).tone}
         label={formatBalance(forecast.balance)}
+      />
+    );
+  }
+  if (status === "noAdvance") {
+    return (
+      <Pill
+        label={translate("pill.noAdvance", {
+          cost: formatCost(forecast.cost.expected),
+        })}
       />
     );
   }

@@ -62,6 +62,16 @@ describe("forecast", () => {
     expectTexts("You can expect a credit of", "€105");
   });
 
+  test("shows cents where whole amounts would not add up", async () => {
+    await renderRadar({
+      advancePayments: [
+        buildAdvancePayment({ monthlyAmount: "90.5", paymentsPerYear: 11 }),
+      ],
+    });
+
+    expectTexts("€1,215.00", "−€995.50", "€219.50");
+  });
+
   test("shows feed-in as positive earnings", async () => {
     await renderRadar({
       meters: [buildMeter({ isFeedIn: true })],

@@ -13,7 +13,7 @@ import { fillField, pressControl } from "../../../testing/userActions";
 function renderBills(recordOverrides, options) {
   return renderApp({
     records: buildBillRecords(recordOverrides),
-    route: ["Tabs", { screen: "Bills" }],
+    initialUrl: "meterblick://bills",
     ...options,
   });
 }

@@ -6,7 +6,7 @@ import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
 import Notice from "../../../components/Notice";
 import ValueRow from "../../../components/ValueRow";
-import { getWholeAmountSign } from "../../domain/forecast/balanceScale";
+import { getWholeAmountSign } from "../../domain/forecast/balanceDisplay";
 import { useFormatters } from "../../hooks/useFormatters";
 import CostBar from "./CostBar";
 import Headline from "./Headline";

@@ -4,39 +4,57 @@ import { useSelector } from "react-redux";
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
 import ValueRow from "../../../components/ValueRow";
+import { MINOR_UNIT_DECIMALS } from "../../domain/currencies";
+import { isExactInWholeUnits } from "../../domain/forecast/balanceDisplay";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectProjectionBasis } from "../../redux/forecastSelectors";
 import { spacing } from "../../theme/metrics";
-import { getBalanceAppearance } from "./moneyDisplay";
+import { getBalanceAppearance, toDisplayedCost } from "./moneyDisplay";
 import { useBillTexts } from "./useBillTexts";
 
-function BalanceRows({ bill }) {
-  const { translate, formatAmount } = useBillTexts(bill);
-  const { advances, balance } = bill.forecast;
+function MoneyRows({ bill }) {
+  const { formatMoney } = useFormatters();
+  const { translate, formatCostRange } = useBillTexts(bill);
+  const { advances, balance, cost, currency } = bill.forecast;
+  const decimals = isExactInWholeUnits(bill.forecast) ? 0 : MINOR_UNIT_DECIMALS;
+
+  function formatAmount(amount) {
+    return formatMoney(amount, currency, { decimals });
+  }
 
   return (
     <>
-      <ValueRow
-        label={translate("figures.advances")}
-        value={formatAmount(advances.total.negated())}
-        detail={translate("figures.advanceProgress", {
-          paid: formatAmount(advances.paid),
-          outstanding: formatAmount(advances.outstanding),
-        })}
-      />
       <Divider color="border" />
       <ValueRow
-        isStrong
-        label={translate(`figures.${getBalanceAppearance(balance).kind}`)}
-        value={formatAmount(balance.abs())}
+        label={translate("figures.cost")}
+        value={formatAmount(toDisplayedCost(bill.meter, cost.expected))}
+        detail={formatCostRange()}
       />
+      {bill.status === "ready" && (
+        <>
+          <ValueRow
+            label={translate("figures.advances")}
+            value={formatAmount(advances.total.negated())}
+            detail={translate("figures.advanceProgress", {
+              paid: formatAmount(advances.paid),
+              outstanding: formatAmount(advances.outstanding),
+            })}
+          />
+          <Divider color="border" />
+          <ValueRow
+            isStrong
+            label={translate(`figures.${getBalanceAppearance(balance).kind}`)}
+            value={formatAmount(balance.abs())}
+          />
+        </>
+      )}
     </>
   );
 }
 
 export default function RadarFiguresCard({ bill }) {
   const { formatDate, formatQuantity } = useFormatters();
-  const { translate, formatCost, formatCostRange } = useBillTexts(bill);
+  const { translate } = useBillTexts(bill);
   const { unit } = bill.meter;
   const { cost, method, summary } = bill.forecast;
   const { earlier } = useSelector((state) =>
@@ -72,17 +90,7 @@ export default function RadarFiguresCard({ bill }) {
           value={formatQuantity(summary.nightUsage, unit)}
         />
       )}
-      {cost && (
-        <>
-          <Divider color="border" />
-          <ValueRow
-            label={translate("figures.cost")}
-            value={formatCost(cost.expected)}
-            detail={formatCostRange()}
-          />
-        </>
-      )}
-      {bill.status === "ready" && <BalanceRows bill={bill} />}
+      {cost && <MoneyRows bill={bill} />}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { getWholeAmountSign } from "../../domain/forecast/balanceScale";
+import { getWholeAmountSign } from "../../domain/forecast/balanceDisplay";
 
 /** Returns the translation key and the tone of a balance. */
 export function getBalanceAppearance(balance) {

@@ -28,7 +28,7 @@ function listSegmentLines({ meter, forecast }, segment, formatters) {
       { meter, charges: segment.charges, currency },
       formatters,
     ),
-    {
+    !segment.standingCharge.isZero() && {
       label: translate("charges.standing"),
       formula: isSplit
         ? `${yearlyCharge} × ${formatDays(countCalendarDays(segment.range))} ÷ ${formatDays(countCalendarDays(summary.range))}`

@@ -5,6 +5,15 @@ export function getWholeAmountSign(amount) {
   return amount.round().comparedTo(0);
 }
 
+/** Whether cost, advances and balance still add up when cost and balance are rounded to whole units. */
+export function isExactInWholeUnits({ cost, advances, balance }) {
+  return cost.expected
+    .round()
+    .minus(balance.round())
+    .abs()
+    .equals(advances.total);
+}
+
 /** Returns the positions, from 0 to 1, of a forecast's balances on an axis that includes zero. */
 export function calculateBalancePositions({
   balance,

@@ -1,4 +1,4 @@
-import { calculateBalancePositions } from "./balanceScale";
+import { calculateBalancePositions } from "./balanceDisplay";
 
 test.each([
   [[-25, 25, 75], { low: 0, zero: 0.25, expected: 0.5, high: 1 }],
