@@ -30,7 +30,7 @@ function setPickedFile({ evaluate }, name, content) {
 function createImportScene(
   name,
   content,
-  { listButtons = () => [], ...options } = {},
+  { listButtons = () => [], finish, ...options } = {},
 ) {
   return {
     name: `files-import-${name}`,
@@ -45,6 +45,7 @@ function createImportScene(
       ]) {
         await driver.press(button);
       }
+      await finish?.(driver);
     },
   };
 }
@@ -81,7 +82,17 @@ module.exports = [
   createImportScene("tank", TANK_LOG, {
     listButtons: (t) => [t("common.continue")],
   }),
-  createImportScene("meter", TANK_LOG, {
+  createImportScene("meter", SPREADSHEET, {
+    listButtons: (t) => [t("common.continue"), t("csv.newMeter.title")],
+  }),
+  createImportScene("deliveries", TANK_LOG, {
+    listButtons: (t) => [t("common.continue"), t("csv.newMeter.enterCapacity")],
+    async finish({ t, fill, press }) {
+      await fill(t("meters.tankCapacity.label"), "4000");
+      await press(t("common.done"));
+    },
+  }),
+  createImportScene("capacity", TANK_LOG, {
     listButtons: (t) => [t("common.continue"), t("csv.newMeter.enterCapacity")],
   }),
   createImportScene("done", SPREADSHEET, {

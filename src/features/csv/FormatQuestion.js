@@ -52,7 +52,7 @@ export default function FormatQuestion({ question, answer, onAnswer }) {
     kind === "dateOrder"
       ? listDateOptions(text, t, formatters)
       : listMarkOptions(text, t);
-  const title = t("csv.questions.title", { text, line });
+  const title = t("csv.questions.title", { text });
 
   return (
     <Card tone={answer ? undefined : "warning"}>
@@ -79,7 +79,7 @@ export default function FormatQuestion({ question, answer, onAnswer }) {
         ))}
       </ListGroup>
       <AppText variant="caption" color="secondaryText">
-        {t("csv.questions.hint")}
+        {t("csv.questions.hint", { line })}
       </AppText>
     </Card>
   );

@@ -11,11 +11,12 @@ import { TANK_CAPACITY_RANGE } from "../../domain/meters/limits";
 import { formatMeterInput } from "../../domain/meters/meterInput";
 import { useFormatters } from "../../hooks/useFormatters";
 import BasicFields from "../meters/BasicFields";
+import HeatingOilFields from "../meters/HeatingOilFields";
 import { NEW_PROPERTY_ID } from "../meters/meterFormValues";
 import { createNameSchema } from "../meters/nameSchema";
 import MeterKindFields from "./MeterKindFields";
 
-function createSchema(t, language) {
+function createSchema(t, formatters) {
   return lazy(({ propertyId, variant }) =>
     object({
       name: createNameSchema(t),
@@ -24,7 +25,7 @@ function createSchema(t, language) {
       }),
       ...(variant === "tank" && {
         tankCapacity: createRangeSchema(
-          { t, language },
+          { t, formatters },
           { ...TANK_CAPACITY_RANGE, isRequired: true },
         ),
       }),
@@ -32,10 +33,11 @@ function createSchema(t, language) {
   );
 }
 
-/** Edits the `fields` of a meter that the import will create. */
-export default function NewMeterSheet({ fields, onSave, onClose }) {
+/** Edits the `fields` of a meter that the import will create. `isTankOnly` shows only those of a tank. */
+export default function NewMeterSheet({ fields, isTankOnly, onSave, onClose }) {
   const { t } = useTranslation();
-  const { formatInputNumber, language } = useFormatters();
+  const formatters = useFormatters();
+  const { formatInputNumber, language } = formatters;
   const initialValues = {
     ...formatMeterInput(fields, formatInputNumber),
     propertyId: fields.propertyId ?? NEW_PROPERTY_ID,
@@ -71,12 +73,18 @@ export default function NewMeterSheet({ fields, onSave, onClose }) {
     <Sheet title={t("csv.newMeter.title")} onClose={onClose}>
       <Formik
         initialValues={initialValues}
-        validationSchema={createSchema(t, language)}
+        validationSchema={createSchema(t, formatters)}
         onSubmit={handleSubmit}
       >
         <>
-          <BasicFields />
-          <MeterKindFields />
+          {isTankOnly ? (
+            <HeatingOilFields />
+          ) : (
+            <>
+              <MeterKindFields />
+              <BasicFields />
+            </>
+          )}
           <FormSaveButton label={t("common.done")} />
         </>
       </Formik>

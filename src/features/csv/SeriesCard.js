@@ -15,7 +15,7 @@ const EVENTS_PER_PAGE = 8;
 export default function SeriesCard({ draft, index, onChange }) {
   const { t } = useTranslation();
   const { formatQuantity, formatUnit } = useFormatters();
-  const [isEditing, setIsEditing] = useState(false);
+  const [openSheet, setOpenSheet] = useState(null);
   const [eventLimit, setEventLimit] = useState(EVENTS_PER_PAGE);
   const target = draft.targets[index];
   const entry = draft.plan.entries[index];
@@ -47,7 +47,7 @@ export default function SeriesCard({ draft, index, onChange }) {
   }
 
   function handleMeterSave(fields) {
-    setIsEditing(false);
+    setOpenSheet(null);
     onChange({ kind: "new", newMeter: fields });
   }
 
@@ -58,7 +58,7 @@ export default function SeriesCard({ draft, index, onChange }) {
           series={draft.series[index]}
           target={target}
           entry={entry}
-          onEdit={() => setIsEditing(true)}
+          onEnterCapacity={() => setOpenSheet("tank")}
         />
         <TargetRow draft={draft} index={index} onChange={onChange} />
         {target.kind === "new" && (
@@ -66,7 +66,7 @@ export default function SeriesCard({ draft, index, onChange }) {
             icon="pencil-outline"
             title={t("csv.newMeter.title")}
             subtitle={describeNewMeter()}
-            onPress={() => setIsEditing(true)}
+            onPress={() => setOpenSheet("meter")}
           />
         )}
         {entry.events.slice(0, eventLimit).map((event) => (
@@ -86,11 +86,12 @@ export default function SeriesCard({ draft, index, onChange }) {
           />
         )}
       </ListGroup>
-      {isEditing && (
+      {openSheet && (
         <NewMeterSheet
           fields={newMeter}
+          isTankOnly={openSheet === "tank"}
           onSave={handleMeterSave}
-          onClose={() => setIsEditing(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </>

@@ -13,7 +13,12 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { spacing } from "../../theme/metrics";
 import { useCountTexts } from "../files/useCountTexts";
 
-export default function SeriesOverview({ series, target, entry, onEdit }) {
+export default function SeriesOverview({
+  series,
+  target,
+  entry,
+  onEnterCapacity,
+}) {
   const { t } = useTranslation();
   const { formatDateRange, formatExactNumber, formatQuantity } =
     useFormatters();
@@ -75,7 +80,8 @@ export default function SeriesOverview({ series, target, entry, onEdit }) {
             <Button
               isCompact
               label={t("csv.newMeter.enterCapacity")}
-              onPress={onEdit}
+              onPress={onEnterCapacity}
+              style={styles.action}
             />
           )}
         </Notice>
@@ -86,4 +92,5 @@ export default function SeriesOverview({ series, target, entry, onEdit }) {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, padding: spacing.lg },
+  action: { marginTop: spacing.sm },
 });

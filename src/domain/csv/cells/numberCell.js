@@ -9,6 +9,7 @@ const PLAIN_NUMBER = /^0*(\d+)(?:[.,](\d{0,2}[1-9])?0*)?$/;
 const LEADING_NUMBER =
   /^\+?([\d.,]*\d(?:[\s'’]\d{3}(?!\d))*(?:[.,]\d+)?)(e[+-]?\d\d?(?!\d))?/i;
 const LEADING_UNIT = /^\s*(kwh|mwh|m3|m³|cbm|l|liter|litres?|%)(?![a-zäöü\d])/i;
+const NEGATIVE_NUMBER = /^([-−]\d|\([\d.,]+\)$|[\d.,]*\d-$)/;
 const COMMENT = /^(\s+[^\d\s.,]|[(*?!])/;
 
 // Bounds the backtracking of the patterns above.
@@ -43,9 +44,9 @@ export function getOtherMark(mark) {
 }
 
 function parseAnnotatedNumber(text) {
+  if (NEGATIVE_NUMBER.test(text)) return { code: "negativeValue" };
   const match = LEADING_NUMBER.exec(text);
-  if (!match)
-    return { code: /^[-−]\d/.test(text) ? "negativeValue" : "invalidValue" };
+  if (!match) return { code: "invalidValue" };
 
   const [numberText, mantissa, exponent = ""] = match;
   const suffix = text.slice(numberText.length);

@@ -11,6 +11,7 @@ import { getFullLevel } from "../../readings/valueValidation";
 const MIN_DELIVERY_SHARE = 0.02;
 const MAX_RESTART_SHARE = 0.5;
 const MIN_ROLLOVER_SHARE = 0.9;
+const MAX_ROLLOVER_STEP_RATIO = 4;
 
 /** A smaller rise is an imprecise gauge. */
 function inferDelivery(meter, levelBefore, level) {
@@ -20,6 +21,32 @@ function inferDelivery(meter, levelBefore, level) {
     convertLevelToLitres(meter, levelBefore),
   );
   return { kind: "delivery", deliveredAmount: amount.toString() };
+}
+
+/** Returns the last value that continues an earlier one, which skips a mistyped low value. */
+function findFinalValue(values) {
+  const continuesEarlier = (value, index) =>
+    values.slice(0, index).some((earlier) => Number(earlier) <= Number(value));
+  return values.findLast(continuesEarlier) ?? values[0];
+}
+
+/** The counter must be nearly full, and the implied usage near that of the steps between `values`. */
+function isPlausibleRollover(valueBefore, value, values) {
+  const digits = countIntegerDigits(valueBefore);
+  if (
+    digits < DIGITS_RANGE.min ||
+    Number(valueBefore) < 10 ** digits * MIN_ROLLOVER_SHARE
+  )
+    return false;
+
+  const largestStep = Math.max(
+    ...values.slice(1).map((later, index) => later - values[index]),
+  );
+  return (
+    largestStep <= 0 ||
+    10 ** digits - valueBefore + Number(value) <=
+      largestStep * MAX_ROLLOVER_STEP_RATIO
+  );
 }
 
 /** Returns the event between two values at one instant, or null. */
@@ -50,9 +77,7 @@ export function inferStepTransition(meter, earlierValues, value, laterValues) {
     return transition && { valueBefore, transition };
   }
 
-  const valueBefore = earlierValues.reduce((highest, other) =>
-    Number(other) > Number(highest) ? other : highest,
-  );
+  const valueBefore = findFinalValue(earlierValues);
   if (Number(value) > valueBefore * MAX_RESTART_SHARE) return null;
   if (meter.type === "heatCostAllocator") {
     return {
@@ -69,11 +94,14 @@ export function inferStepTransition(meter, earlierValues, value, laterValues) {
     );
   if (!isRestart) return null;
 
-  const digits = countIntegerDigits(valueBefore);
   if (
-    digits >= DIGITS_RANGE.min &&
-    Number(valueBefore) >= 10 ** digits * MIN_ROLLOVER_SHARE
+    isPlausibleRollover(valueBefore, value, [
+      ...earlierValues,
+      value,
+      ...laterValues,
+    ])
   ) {
+    const digits = countIntegerDigits(valueBefore);
     return { valueBefore, transition: { kind: "rollover", digits } };
   }
   if (laterValues.length === 0) return null;

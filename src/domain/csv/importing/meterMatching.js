@@ -2,13 +2,13 @@ import { isPercentTank } from "../../readings/registers";
 import { findMeterType } from "../mapping/meterKeywords";
 import { findStatedUnit } from "./newMeterFields";
 
-/** Returns whether the type and unit that the file states, if any, are those of `meter`. */
-export function isCompatibleMeter(series, meter) {
-  const type = findMeterType(series.meterFields.type ?? "") ?? meter.type;
-  const valueUnit = isPercentTank(meter) ? "percent" : meter.unit;
-  return (
-    type === meter.type && (findStatedUnit(series) ?? valueUnit) === valueUnit
-  );
+/** Returns a predicate for the meters that have the type and the unit that `series` states, if any. */
+export function createCompatibilityCheck(series) {
+  const type = findMeterType(series.meterFields.type ?? "");
+  const unit = findStatedUnit(series);
+  return (meter) =>
+    (!type || type === meter.type) &&
+    (!unit || unit === (isPercentTank(meter) ? "percent" : meter.unit));
 }
 
 export function normalizeName(name) {

@@ -4,9 +4,9 @@ import {
 } from "../mapping/meterKeywords";
 import { isUsageSeries } from "../parseReadingsCsv";
 import {
+  createCompatibilityCheck,
   createMeterLookup,
   findOverlappingRegisters,
-  isCompatibleMeter,
   normalizeName,
 } from "./meterMatching";
 import { findStatedType, suggestMeterFields } from "./newMeterFields";
@@ -63,6 +63,27 @@ function findDayIndex(index, seriesList, targets, overlap) {
   );
 }
 
+/** Makes each night series the register of its day series, whose new meter loses the "HT" in its name. */
+function pairRegisters(targets, seriesList, overlaps) {
+  const pairedTargets = [...targets];
+  targets.forEach(({ kind, newMeter }, index) => {
+    const dayIndex =
+      kind === "new"
+        ? findDayIndex(index, seriesList, targets, overlaps[index])
+        : -1;
+    if (dayIndex === -1) return;
+
+    const dayMeter = targets[dayIndex].newMeter;
+    const name = getDayRegisterStem(dayMeter.name) || dayMeter.name;
+    pairedTargets[dayIndex] = {
+      ...targets[dayIndex],
+      newMeter: { ...dayMeter, name },
+    };
+    pairedTargets[index] = { kind: "night", dayIndex, newMeter };
+  });
+  return pairedTargets;
+}
+
 /**
  * Returns one target per series. `stored` is `{ properties, meters,
  * readingsByMeterId }` without the bin; `fileTitle` is the file's name without
@@ -81,12 +102,15 @@ export function suggestTargets(seriesList, stored, fileTitle) {
     if (!meter || usedMeters.has(meter)) return false;
     const belongsToOtherSeries =
       statedIds.has(meter.id) && series.meterFields.id !== meter.id;
-    return !belongsToOtherSeries && isCompatibleMeter(series, meter);
+    return !belongsToOtherSeries && createCompatibilityCheck(series)(meter);
   }
 
   const targets = seriesList.map((series, index) => {
     const newMeter = {
-      ...suggestMeterFields(series, fileTitle),
+      ...suggestMeterFields(
+        series,
+        seriesList.length === 1 ? fileTitle : `${fileTitle} ${index + 1}`,
+      ),
       ...findProperty(series.meterFields),
     };
     if (isUsageSeries(series)) return { kind: "skip", newMeter };
@@ -101,13 +125,5 @@ export function suggestTargets(seriesList, stored, fileTitle) {
     return { kind: "existing", meterId: meter.id, newMeter };
   });
 
-  return targets.map((target, index) => {
-    const dayIndex =
-      target.kind === "new"
-        ? findDayIndex(index, seriesList, targets, overlaps[index])
-        : -1;
-    return dayIndex === -1
-      ? target
-      : { kind: "night", dayIndex, newMeter: target.newMeter };
-  });
+  return pairRegisters(targets, seriesList, overlaps);
 }

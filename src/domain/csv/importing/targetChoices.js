@@ -1,4 +1,4 @@
-import { isCompatibleMeter } from "./meterMatching";
+import { createCompatibilityCheck } from "./meterMatching";
 
 /**
  * Returns where else the series at `index` can go: the stored `meters` that no
@@ -28,10 +28,9 @@ export function listTargetChoices(
   }
 
   return {
-    meters: storedMeters.filter(
-      (meter) =>
-        !usedMeterIds.has(meter.id) && isCompatibleMeter(series[index], meter),
-    ),
+    meters: storedMeters
+      .filter(({ id }) => !usedMeterIds.has(id))
+      .filter(createCompatibilityCheck(series[index])),
     dayIndexes: [...targets.keys()].filter(acceptsNightSeries),
   };
 }

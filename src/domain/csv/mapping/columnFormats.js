@@ -1,5 +1,5 @@
 import { forEachItem, mapTasks, scaleProgress } from "../../tasks";
-import { detectDateOrder } from "../cells/dateCell";
+import { detectDateOrder, parseDateCell } from "../cells/dateCell";
 import {
   detectDecimalMark,
   findAmbiguousMark,
@@ -7,6 +7,9 @@ import {
   parseNumberCell,
 } from "../cells/numberCell";
 import { isOwnFormat, listValueColumns } from "./columnRoles";
+
+const GUESS_ROW_COUNT = 500;
+const WHOLE_NUMBER = /^\s*[1-9]\d*\s*$/;
 
 /** A task that returns the formats that cells of `column` prove, most frequent first, and an example of the rest. */
 function* surveyColumn(rows, column, detectFormat) {
@@ -33,48 +36,68 @@ function buildQuestion(kind, column, { formats, ambiguousRow }) {
   };
 }
 
+/** Files are usually sorted by date, in either direction. */
+function countUnsortedRows(rows, column, dateOrder) {
+  const dates = rows
+    .map(({ cells }) => parseDateCell(cells[column], dateOrder))
+    .filter(Boolean);
+  const countSteps = (sign) =>
+    dates.filter((date, index) => Math.sign(date - dates[index - 1]) === sign)
+      .length;
+  return Math.min(countSteps(1), countSteps(-1));
+}
+
+function guessDateOrder(rows, column) {
+  const isMonthFirst =
+    countUnsortedRows(rows, column, "monthFirst") <
+    countUnsortedRows(rows, column, "dayFirst");
+  return isMonthFirst ? "monthFirst" : "dayFirst";
+}
+
 function* detectDateFormat({ rows }, column) {
   const survey = yield* surveyColumn(rows, column, detectDateOrder);
   return {
     column,
-    format: survey.formats[0] ?? "dayFirst",
+    format:
+      survey.formats[0] ??
+      (survey.ambiguousRow &&
+        guessDateOrder(rows.slice(0, GUESS_ROW_COUNT), column)),
     question: buildQuestion("dateOrder", column, survey),
   };
 }
 
-/** Prefers the interpretation that is nearer to a whole number in the column, then the delimiter's convention. */
-function guessDecimalMark(
-  { rows, delimiter },
-  column,
-  ambiguousCell,
-  language,
-) {
-  const mark = findAmbiguousMark(ambiguousCell);
-  const wholeNumberRow = rows.findLast(({ cells }) =>
-    /^\s*[1-9]\d*\s*$/.test(cells[column]),
-  );
-  if (wholeNumberRow) {
-    const ratio =
-      wholeNumberRow.cells[column] / parseNumberCell(ambiguousCell, mark).value;
+/** Returns the mark that brings an ambiguous cell closest to a whole number in an adjacent row, or undefined. */
+function findContinuousMark(rows, column) {
+  for (let index = 1; index < rows.length; index += 1) {
+    const pair = [rows[index - 1].cells[column], rows[index].cells[column]];
+    const wholeNumber = pair.find((cell) => WHOLE_NUMBER.test(cell));
+    const ambiguousCell = wholeNumber && pair.find(findAmbiguousMark);
+    if (!ambiguousCell) continue;
+
+    const mark = findAmbiguousMark(ambiguousCell);
+    const ratio = wholeNumber / parseNumberCell(ambiguousCell, mark).value;
     return ratio < Math.sqrt(1000) ? mark : getOtherMark(mark);
   }
+  return undefined;
+}
+
+function getConventionalMark(delimiter, language) {
   if (delimiter === "\t") return language === "de" ? "," : ".";
   return delimiter === ";" ? "," : ".";
 }
 
 function* detectNumberFormat(table, column, roles, language) {
-  const ambiguousCell = table.rows.find(({ cells }) =>
-    findAmbiguousMark(cells[column]),
-  )?.cells[column];
+  const isAmbiguous = ({ cells }) => findAmbiguousMark(cells[column]);
   // Without a format, a single mark is a decimal mark. The export never groups thousands.
-  if (!ambiguousCell || isOwnFormat(roles)) return { column };
+  if (isOwnFormat(roles) || !table.rows.some(isAmbiguous)) return { column };
 
   const survey = yield* surveyColumn(table.rows, column, detectDecimalMark);
   return {
     column,
     format:
       survey.formats[0] ??
-      guessDecimalMark(table, column, ambiguousCell, language),
+      findContinuousMark(table.rows.slice(0, GUESS_ROW_COUNT), column) ??
+      getConventionalMark(table.delimiter, language),
     question: buildQuestion("decimalMark", column, survey),
   };
 }

@@ -4,18 +4,22 @@ const MIN_ROWS = 3;
 const MAX_ROWS = 12;
 // The sums only classify columns, so doubles with a tolerance are enough.
 const TOLERANCE = 0.0005;
+const TOTAL_LABEL = /total|sum|gesamt|saldo|balance|net|minus|plus/i;
 
-/** Returns whether `remainder` is a sum of at least two of `vectors`, each multiplied by one of `signs`. */
-function isCombination(remainder, vectors, signs, termCount = 0) {
+function hasTotalLabel({ label }) {
+  return TOTAL_LABEL.test(label);
+}
+
+/** Returns whether `remainder` is a sum of at least two of `vectors`, each added or subtracted. */
+function isCombination(remainder, vectors, termCount = 0) {
   if (termCount >= 2 && remainder.every((value) => Math.abs(value) < TOLERANCE))
     return true;
 
   return vectors.some((vector, index) =>
-    signs.some((sign) =>
+    [1, -1].some((sign) =>
       isCombination(
         remainder.map((value, row) => value - sign * vector.values[row]),
         vectors.slice(index + 1),
-        signs,
         termCount + 1,
       ),
     ),
@@ -34,28 +38,30 @@ function alignSeries(seriesList) {
   if (instants.length < MIN_ROWS) return [];
 
   return seriesList
-    .map(({ column }, index) => ({
+    .map(({ column, label }, index) => ({
       column,
+      label,
       values: instants.map((takenAt) => valuesByInstant[index].get(takenAt)),
     }))
     .filter(({ values }) => values.some((value) => value !== 0));
 }
 
-/** Returns the columns that are a total of other series, or a balance of those to their left. */
+/**
+ * Returns the columns that are a sum or a difference of other series. Any term
+ * of such an equation follows from the others, so the label must say "total" too.
+ */
 export function findDerivedColumns(seriesList) {
-  if (seriesList.length < 3 || seriesList.length > MAX_COLUMNS) return [];
+  if (seriesList.length > MAX_COLUMNS || !seriesList.some(hasTotalLabel))
+    return [];
 
   const vectors = alignSeries(seriesList);
-  const totals = vectors.filter((vector) =>
+  const isDerived = (vector) =>
     isCombination(
       vector.values,
       vectors.filter((other) => other !== vector),
-      [1],
-    ),
-  );
-  const parts = vectors.filter((vector) => !totals.includes(vector));
-  const balances = parts.filter((vector, index) =>
-    isCombination(vector.values, parts.slice(0, index), [1, -1]),
-  );
-  return [...totals, ...balances].map(({ column }) => column);
+    );
+  return vectors
+    .filter(hasTotalLabel)
+    .filter(isDerived)
+    .map(({ column }) => column);
 }

@@ -47,7 +47,9 @@ export function mentionsFeedIn(text) {
 
 function removeKeyword(name, pattern) {
   const stem = name.replace(pattern, "");
-  return stem === name ? null : stem.trim().toLowerCase();
+  return stem === name
+    ? null
+    : stem.replace(/\(\)|^[\s-]+|[\s-]+$/g, "").trim();
 }
 
 /** Returns "strom" for "Strom NT", or null if `name` is not that of a night register. */

@@ -1,11 +1,13 @@
 import { runTask } from "../../tasks";
+import { parseNumberCell } from "../cells/numberCell";
 import { collectSeries } from "../parsing/series";
 import { createMapping } from "./columnFormats";
-import { listValueColumns, suggestRoles } from "./columnRoles";
+import { listValueColumns, sampleColumn, suggestRoles } from "./columnRoles";
 import { findDerivedColumns } from "./derivedColumns";
 import { classifyQuantityLabel, findHeaderRole } from "./headerNames";
 
 const SAMPLE_ROW_COUNT = 40;
+const MIN_NEGATIVE_CELLS = 2;
 
 /** Applies `predicate` unless it would leave no column. */
 function narrowColumns(columns, predicate) {
@@ -43,8 +45,13 @@ function isConstantColumn(rows, column) {
   );
 }
 
+/** Differences and balances are often negative, which no reading is. */
 function hasNegativeValues(rows, column) {
-  return rows.filter(({ cells }) => /^\s*-\d/.test(cells[column])).length > 1;
+  const cells = sampleColumn(rows, column);
+  const negativeCount = cells.filter(
+    (cell) => parseNumberCell(cell).code === "negativeValue",
+  ).length;
+  return negativeCount >= MIN_NEGATIVE_CELLS;
 }
 
 function narrowByContent(table, roles, { language, now }) {

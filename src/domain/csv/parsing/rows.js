@@ -6,6 +6,7 @@ import {
   MAX_CSV_READINGS,
   TOO_MANY_READINGS,
 } from "../limits";
+import { findHeaderRole } from "../mapping/headerNames";
 
 const DELIMITERS = [";", "\t", ","];
 const SAMPLE_SIZE = 12;
@@ -26,11 +27,24 @@ export function pickSample(items) {
   );
 }
 
+function isolatesDateLabel(line, delimiter) {
+  const cells = line.split(delimiter, MAX_CSV_COLUMNS);
+  return (
+    cells.length > 1 && cells.some((cell) => findHeaderRole(cell) === "date")
+  );
+}
+
 /**
- * Chooses the delimiter that isolates a date on the most lines. Counting
- * fields, as Papa Parse does, mistakes decimal commas for delimiters.
+ * Chooses the delimiter that isolates the date label on the first line, or a
+ * date on the most lines. Counting fields, as Papa Parse does, mistakes decimal
+ * commas for delimiters.
  */
 function detectDelimiter(lines) {
+  const headerDelimiter = DELIMITERS.find((delimiter) =>
+    isolatesDateLabel(lines[0], delimiter),
+  );
+  if (headerDelimiter) return headerDelimiter;
+
   const sample = pickSample(
     lines.slice(0, BATCH_LINE_COUNT).filter((line) => /\d/.test(line)),
   );

@@ -29,11 +29,15 @@ function classifySeries({ readings, meterFields }, name, label, roles) {
     return meterFields.tankCapacity ? "falling" : "rising";
 
   const trend = detectTrend(readings, label);
-  if (trend !== "fluctuating" || classifyQuantityLabel(label) === "usage")
-    return trend;
+  if (classifyQuantityLabel(label) === "usage") return trend;
+
   const type = findMeterType(meterFields.type ?? name);
   if (type === "heatCostAllocator") return "rising";
-  return type === "heatingOil" || mentionsTank(name) ? "falling" : trend;
+  if (type === "heatingOil" && (mentionsTank(name) || trend === "fluctuating"))
+    return "falling";
+  return !type && mentionsTank(name) && trend === "fluctuating"
+    ? "falling"
+    : trend;
 }
 
 /**

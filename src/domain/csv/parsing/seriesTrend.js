@@ -14,7 +14,11 @@ export function detectTrend(readings, label) {
   for (let index = 1; index < readings.length; index += 1) {
     const previous = readings[index - 1];
     const reading = readings[index];
-    if (reading.transition || reading.takenAt === previous.takenAt) continue;
+    // Readings at one instant have no reliable order.
+    const followsTie =
+      previous.takenAt === reading.takenAt ||
+      previous.takenAt === readings[index - 2]?.takenAt;
+    if (reading.transition || followsTie) continue;
     const difference = reading.value - previous.value;
     if (difference > 0) riseCount += 1;
     if (difference < 0) fallCount += 1;

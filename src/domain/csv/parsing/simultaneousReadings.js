@@ -1,6 +1,6 @@
 /**
  * Returns `[before, after]` if the two readings at one instant enclose an
- * event: a counter that restarts lower, or a tank that is refilled. The
+ * event: a counter that restarts lower, or a tank that is refilled. A counter's
  * neighbours must agree, or they are merely two readings of one day.
  */
 function orderAroundEvent([first, second], previous, next, trend) {
@@ -16,13 +16,12 @@ function orderAroundEvent([first, second], previous, next, trend) {
   const [before, after] = isAhead(first, second)
     ? [first, second]
     : [second, first];
-  const fitsPrevious = !previous || !isAhead(previous, before);
-  const isDiscontinuous = next
+  if (trend === "falling") return [before, after];
+  if (previous && isAhead(after, previous)) return null;
+  const isRestart = next
     ? isAhead(before, next) && !isAhead(after, next)
     : isAhead(previous, after);
-  return fitsPrevious && (trend === "falling" || isDiscontinuous)
-    ? [before, after]
-    : null;
+  return isRestart ? [before, after] : null;
 }
 
 /**

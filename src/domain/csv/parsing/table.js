@@ -87,12 +87,11 @@ export function* readTable(text) {
 
   const { rows, delimiter, error } = yield* splitRows(text);
   if (error) return { error };
-  if (rows.length === 0) return { error: { code: "noReadings" } };
 
   const dateColumn = findDateColumn(rows);
   if (dateColumn === -1) {
     return {
-      error: { code: rows.every(isNamedHeader) ? "noReadings" : "noDates" },
+      error: { code: /\d/.test(text) ? "noDates" : "noReadings" },
     };
   }
 

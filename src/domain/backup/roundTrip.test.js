@@ -1,0 +1,74 @@
+import fc from "fast-check";
+
+import { buildProperty } from "../../../testing/builders";
+import { seriesListArbitrary } from "../../../testing/seriesArbitrary";
+import { runTask } from "../tasks";
+import version1 from "./fixtures/version1.json";
+import { parseBackup } from "./parseBackup";
+import { serializeBackup } from "./serializeBackup";
+
+const RUN_OPTIONS = { seed: 4, numRuns: 150 };
+const FIXTURE_TEXT = JSON.stringify(version1);
+
+/** Returns the fixture's text with its n-th string, number or boolean replaced. */
+function replaceLeaf(leafNumber, replacement) {
+  const leaves = [...FIXTURE_TEXT.matchAll(/(?<=":)("[^"]*"|\d+|true)/g)];
+  const { 0: leaf, index } = leaves[leafNumber % leaves.length];
+  return (
+    FIXTURE_TEXT.slice(0, index) +
+    replacement +
+    FIXTURE_TEXT.slice(index + leaf.length)
+  );
+}
+
+test("restores every backup unchanged", () => {
+  fc.assert(
+    fc.property(seriesListArbitrary, (series) => {
+      const records = {
+        properties: [buildProperty()],
+        meters: series.map(({ meter }) => meter),
+        readings: series.flatMap(({ readings }) => readings),
+        tariffs: [],
+        advancePayments: [],
+        reminders: [],
+      };
+
+      const text = runTask(
+        serializeBackup({
+          records,
+          settings: version1.settings,
+          now: new Date(0),
+        }),
+      );
+
+      expect(runTask(parseBackup(text)).backup.records).toEqual(records);
+    }),
+    RUN_OPTIONS,
+  );
+});
+
+test("refuses a backup that is cut off at any length", () => {
+  fc.assert(
+    fc.property(fc.nat(FIXTURE_TEXT.length - 1), (length) => {
+      expect(
+        runTask(parseBackup(FIXTURE_TEXT.slice(0, length))),
+      ).toHaveProperty("error.code");
+    }),
+    RUN_OPTIONS,
+  );
+});
+
+test("refuses a backup in which any field has the wrong type", () => {
+  fc.assert(
+    fc.property(
+      fc.nat(),
+      fc.constantFrom("null", "[]", "{}", "0.5"),
+      (leafNumber, replacement) => {
+        expect(
+          runTask(parseBackup(replaceLeaf(leafNumber, replacement))),
+        ).toHaveProperty("error.code");
+      },
+    ),
+    RUN_OPTIONS,
+  );
+});
