@@ -10,6 +10,9 @@ import { buildReadingSeries } from "../../../testing/buildReadingSeries";
 import { renderApp } from "../../../testing/renderApp";
 import { fillField, pressControl } from "../../../testing/userActions";
 
+// The tab navigator sets state from a timeout, which must not fire outside act().
+jest.useFakeTimers();
+
 function renderBills(recordOverrides, options) {
   return renderApp({
     records: buildBillRecords(recordOverrides),
@@ -52,7 +55,7 @@ test("totals more meters than one batch holds", async () => {
 test("updates the total after an advance is added in the radar", async () => {
   await renderBills({ advancePayments: [] });
 
-  await pressControl("No advance");
+  await pressControl("€1,215 a year");
   await pressControl("Add advance");
   await fillField(/^Monthly advance/, "100");
   await pressControl("Save");
