@@ -61,8 +61,8 @@ export default function SubscriptionDetails({ isNew }) {
         <Notice tone="warning" message={t("pro.details.linkedElsewhere")} />
       )}
       {status === "trial" && !isInGracePeriod && <TrialReminderSwitch />}
-      <ProBenefits />
       <SubscriptionLinks />
+      <ProBenefits />
     </>
   );
 }

@@ -46,11 +46,13 @@ export default function RecoveryScreen() {
         title={t(`recovery.reasons.${reason}.title`)}
         message={t(`recovery.reasons.${reason}.message`)}
       />
-      <Notice
-        tone="success"
-        icon="shield-check-outline"
-        message={t("recovery.untouched")}
-      />
+      {!error && (
+        <Notice
+          tone="success"
+          icon="shield-check-outline"
+          message={t("recovery.untouched")}
+        />
+      )}
       <ListGroup>
         <ListRow
           icon="export-variant"
