@@ -76,6 +76,17 @@ export default function CounterInput({
   // A digit too many shows its error at once; only a missing value waits for the submit.
   const isBlank = parts !== null && cells.every(({ isEmpty }) => isEmpty);
 
+  function handleFocus() {
+    setIsFocused(true);
+    // `selectTextOnFocus` does not always fire `onSelectionChange`.
+    setHasSelection(true);
+  }
+
+  function handleChangeText(newText) {
+    setHasSelection(false);
+    setValue(newText);
+  }
+
   function handleSelectionChange({ nativeEvent: { selection } }) {
     setHasSelection(selection.start !== selection.end);
   }
@@ -135,8 +146,8 @@ export default function CounterInput({
           // Android also selects all text at the first layout after the focus,
           // so the second digit could replace the first if this stayed on.
           selectTextOnFocus={!isFocused}
-          onChangeText={(newText) => setValue(newText)}
-          onFocus={() => setIsFocused(true)}
+          onChangeText={handleChangeText}
+          onFocus={handleFocus}
           onBlur={() => setIsFocused(false)}
           onSelectionChange={handleSelectionChange}
           style={[StyleSheet.absoluteFill, styles.input]}

@@ -12,10 +12,17 @@ import { calculateTransitionOffset } from "./transitions";
  * `readings[index]`. It is negative when the two readings contradict each other.
  */
 export function calculateSignedUsage(meter, readings, index, register) {
-  const { valueKey } = register;
-  return convertToUsageScale(meter, readings[index][valueKey])
-    .minus(convertToUsageScale(meter, readings[index - 1][valueKey]))
-    .plus(calculateTransitionOffset(meter, readings, index, register));
+  const { valueKey, transitionKey } = register;
+  const value = convertToUsageScale(meter, readings[index][valueKey]);
+  const previousValue = convertToUsageScale(
+    meter,
+    readings[index - 1][valueKey],
+  );
+  const difference = value.minus(previousValue);
+  if (!readings[index][transitionKey]) return difference;
+  return difference.plus(
+    calculateTransitionOffset(meter, readings, index, register),
+  );
 }
 
 /**
@@ -30,7 +37,7 @@ export function calculateRegisterUsage(meter, readings, index, register) {
   if (reading[register.valueKey] == null) return null;
 
   const usage = calculateSignedUsage(meter, readings, index, register);
-  return usage.lessThan(0) ? null : usage;
+  return usage.isNegative() ? null : usage;
 }
 
 /**

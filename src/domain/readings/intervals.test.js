@@ -98,6 +98,16 @@ describe("tank", () => {
     ).toEqual(["250"]);
   });
 
+  test("does not mark a tank that stays empty for review", () => {
+    const readings = ["2025-01-01", "2025-02-01"].map((takenAt) =>
+      buildReading({ takenAt, value: "0" }),
+    );
+
+    expect(
+      calculateIntervals(buildMeter(LITRE_TANK), readings)[0].needsReview,
+    ).toBe(false);
+  });
+
   test("adds a delivery", () => {
     const transition = { kind: "delivery", deliveredAmount: "500" };
 

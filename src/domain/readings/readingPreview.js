@@ -1,7 +1,8 @@
 import { parseCounterText } from "./counterText";
 import { suggestDecimalShift } from "./decimalShift";
 import { calculateRegisterUsage, findPreviousIndex } from "./intervals";
-import { getTakenAt, parseRegisterFields } from "./readingForm";
+import { getTakenAt } from "./readingForm";
+import { parseRegisterFields } from "./readingFormParser";
 import { validateReading } from "./readingValidation";
 
 /**

@@ -109,6 +109,7 @@ test("saves a blocked reading after the purchase without retyping", async () => 
   expect(getReadings()).toEqual([]);
 
   await pressControl("Start free month");
+  await pressControl("Back to your reading");
   await pressControl("Save reading");
 
   expect(getReadings()).toMatchObject([{ value: "120" }]);

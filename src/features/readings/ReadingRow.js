@@ -5,8 +5,6 @@ import { useSelector } from "react-redux";
 import AppText from "../../../components/AppText";
 import Icon from "../../../components/Icon";
 import Row from "../../../components/Row";
-import Touchable from "../../../components/Touchable";
-import { useColors } from "../../hooks/useColors";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectNow } from "../../redux/appSlice";
 import { selectReadingSummary } from "../../redux/readingSelectors";
@@ -15,9 +13,8 @@ import ReadingFigures from "./ReadingFigures";
 import ReadingMarks from "./ReadingMarks";
 import { useReadingTexts } from "./useReadingTexts";
 
-export default function ReadingRow({ meter, reading, onPress }) {
+export default function ReadingRow({ meter, reading }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { formatDateTime } = useFormatters();
   const { formatChange, formatDailyUsage } = useReadingTexts(meter);
   const now = useSelector(selectNow);
@@ -28,48 +25,41 @@ export default function ReadingRow({ meter, reading, onPress }) {
   if (!summary) return null;
   const { interval } = summary;
 
-  // The opaque background covers the swipe actions while the row is pressed.
   return (
-    <View style={{ backgroundColor: colors.surface }}>
-      <Touchable
-        accessibilityHint={t("readings.list.rowHint")}
-        onPress={onPress}
-        style={styles.row}
-      >
-        <View style={styles.content}>
-          <View>
-            <Row style={styles.line}>
-              <ReadingFigures
-                meter={meter}
-                reading={reading}
-                variant="bodyStrong"
-              />
-              {interval && (
-                <AppText variant="labelStrong" isTabular>
-                  {formatChange(interval.usage)}
-                </AppText>
-              )}
-            </Row>
-            <Row style={styles.line}>
-              <AppText variant="caption" color="secondaryText">
-                {formatDateTime(reading.takenAt, now)}
+    <View style={styles.row}>
+      <View style={styles.content}>
+        <View>
+          <Row style={styles.line}>
+            <ReadingFigures
+              meter={meter}
+              reading={reading}
+              variant="bodyStrong"
+            />
+            {interval && (
+              <AppText variant="labelStrong" isTabular>
+                {formatChange(interval.usage)}
               </AppText>
-              <AppText variant="caption" color="secondaryText" isTabular>
-                {interval
-                  ? formatDailyUsage(interval.dailyUsage)
-                  : t("readings.list.first")}
-              </AppText>
-            </Row>
-          </View>
-          <ReadingMarks meter={meter} summary={summary} />
-          {Boolean(reading.note) && (
-            <AppText variant="caption" numberOfLines={2}>
-              {reading.note}
+            )}
+          </Row>
+          <Row style={styles.line}>
+            <AppText variant="caption" color="secondaryText">
+              {formatDateTime(reading.takenAt, now)}
             </AppText>
-          )}
+            <AppText variant="caption" color="secondaryText" isTabular>
+              {interval
+                ? formatDailyUsage(interval.dailyUsage)
+                : t("readings.list.first")}
+            </AppText>
+          </Row>
         </View>
-        <Icon name="dots-vertical" size={20} />
-      </Touchable>
+        <ReadingMarks meter={meter} summary={summary} />
+        {Boolean(reading.note) && (
+          <AppText variant="caption" numberOfLines={2}>
+            {reading.note}
+          </AppText>
+        )}
+      </View>
+      <Icon name="dots-vertical" size={20} />
     </View>
   );
 }

@@ -18,7 +18,7 @@ import { selectMeter } from "../../redux/recordSelectors";
 import { radii, spacing } from "../../theme/metrics";
 import ReadingRow from "./ReadingRow";
 import ReadingSheet from "./ReadingSheet";
-import SwipeActions from "./SwipeActions";
+import SwipeableRow from "./SwipeableRow";
 import { useReadingActions } from "./useReadingActions";
 
 /** The readings of a meter, newest first. `header` and `footer` scroll with them. */
@@ -48,17 +48,14 @@ export default function ReadingsList({ meterId, header, footer }) {
           { borderColor: colors.border },
         ]}
       >
-        <SwipeActions
+        <SwipeableRow
           itemKey={reading.id}
+          onPress={() => setSelectedId(reading.id)}
           onEdit={() => editReading(reading)}
           onDelete={() => confirmDeletion(reading)}
         >
-          <ReadingRow
-            meter={meter}
-            reading={reading}
-            onPress={() => setSelectedId(reading.id)}
-          />
-        </SwipeActions>
+          <ReadingRow meter={meter} reading={reading} />
+        </SwipeableRow>
       </View>
     );
   }

@@ -110,9 +110,7 @@ test("keeps the usage when a reading with a rollover is deleted", async () => {
 test("asks before the swipe action deletes", async () => {
   await renderReadingsList({ readings: { "2025-04-01": "100" } });
 
-  fireEvent.press(
-    screen.getByRole("button", { name: "Delete", includeHiddenElements: true }),
-  );
+  fireEvent.press(screen.getByText("Delete", { includeHiddenElements: true }));
 
   expect(
     await screen.findByText(

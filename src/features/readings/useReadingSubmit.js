@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { useSaveHandler } from "../../../components/forms/useSaveHandler";
 import { useServices } from "../../context/ServicesContext";
 import { parseDecimalInput } from "../../domain/decimalInput";
-import { parseReadingForm } from "../../domain/readings/readingForm";
+import { parseReadingForm } from "../../domain/readings/readingFormParser";
 import { findDecimalShift } from "../../domain/readings/readingPreview";
 import { getRegisters } from "../../domain/readings/registers";
 import { useFormatters } from "../../hooks/useFormatters";

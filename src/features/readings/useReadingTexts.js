@@ -2,11 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../context/ServicesContext";
 import { MILLISECONDS_PER_DAY } from "../../domain/dates";
-import {
-  getValueUnit,
-  isTank,
-  MAIN_REGISTER,
-} from "../../domain/readings/registers";
+import { getValueUnit, isTank } from "../../domain/readings/registers";
 import { useFormatters } from "../../hooks/useFormatters";
 
 const HOURS_PER_DAY = 24;
@@ -69,9 +65,9 @@ export function useReadingTexts(meter) {
   }
 
   /** Returns the `value` and `date` that a text about a neighbouring reading interpolates. */
-  function describeNeighbour(reading, register = MAIN_REGISTER) {
+  function describeNeighbour(reading, { valueKey }) {
     return {
-      value: formatValue(reading[register.valueKey]),
+      value: reading[valueKey] && formatValue(reading[valueKey]),
       date: formatDate(reading.takenAt, clock.getNow()),
     };
   }

@@ -23,15 +23,29 @@ function SwipeAction({ icon, label, tone, onPress }) {
   );
 }
 
-/** Reveals Edit and Delete behind `children`. A new `itemKey` closes a row that the list recycles. */
-export default function SwipeActions({ itemKey, onEdit, onDelete, children }) {
+/** A pressable row with Edit and Delete behind it. A new `itemKey` closes a row that the list recycles. */
+export default function SwipeableRow({
+  itemKey,
+  onPress,
+  onEdit,
+  onDelete,
+  children,
+}) {
   const { t } = useTranslation();
+  const colors = useColors();
   const swipeableRef = useRef(null);
   const [openKey, setOpenKey] = useState(null);
+  const isOpen = openKey === itemKey;
+  if (openKey !== null && !isOpen) setOpenKey(null);
 
   useEffect(() => {
     swipeableRef.current?.reset();
   }, [itemKey]);
+
+  // Neither the end of the swipe nor the tap that closes the row counts as a press.
+  function handlePress() {
+    if (!isOpen) onPress();
+  }
 
   function closeAndRun(action) {
     swipeableRef.current?.close();
@@ -40,7 +54,7 @@ export default function SwipeActions({ itemKey, onEdit, onDelete, children }) {
 
   function renderActions() {
     return (
-      <View aria-hidden={openKey !== itemKey} style={styles.actions}>
+      <View aria-hidden={!isOpen} style={styles.actions}>
         <SwipeAction
           icon="pencil-outline"
           label={t("common.edit")}
@@ -62,10 +76,18 @@ export default function SwipeActions({ itemKey, onEdit, onDelete, children }) {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpen={() => setOpenKey(itemKey)}
+      onSwipeableOpenStartDrag={() => setOpenKey(itemKey)}
       onSwipeableClose={() => setOpenKey(null)}
     >
-      {children}
+      {/* The opaque background covers the actions while the row is pressed. */}
+      <View style={{ backgroundColor: colors.surface }}>
+        <Touchable
+          accessibilityHint={t("readings.list.rowHint")}
+          onPress={handlePress}
+        >
+          {children}
+        </Touchable>
+      </View>
     </Swipeable>
   );
 }
