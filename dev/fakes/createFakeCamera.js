@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 
 import MeterDrawing from "./MeterDrawing";
 
+const COUNTER = { digits: "0482136", decimalCount: 1, unit: "kWh" };
 const PORTRAIT_PHOTO_SIZE = { width: 3024, height: 4032 };
 
 export function createFakeCamera() {
@@ -9,7 +10,6 @@ export function createFakeCamera() {
   let permissionResponse = "granted";
   let isAvailable = true;
   let photoSize = PORTRAIT_PHOTO_SIZE;
-  let counter = { digits: "0482136", decimalCount: 1, unit: "kWh" };
   let previewProps = null;
   let unreleasedPhotoCount = 0;
 
@@ -42,7 +42,7 @@ export function createFakeCamera() {
     }, []);
 
     return (
-      <MeterDrawing {...counter} hasLabel={Boolean(props.onCodeScanned)} />
+      <MeterDrawing {...COUNTER} hasLabel={Boolean(props.onCodeScanned)} />
     );
   }
 
@@ -67,10 +67,6 @@ export function createFakeCamera() {
     },
     setPhotoSize(size) {
       photoSize = size;
-    },
-    /** Sets the `{ digits, decimalCount, unit }` that the next preview draws. */
-    setCounter(value) {
-      counter = value;
     },
     scanCode(text) {
       if (!previewProps)

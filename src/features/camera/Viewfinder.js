@@ -94,6 +94,7 @@ export default function Viewfinder({
             color="onCamera"
             isCentered
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             style={styles.title}
           >
             {title}

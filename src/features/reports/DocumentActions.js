@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
 import ProgressBar from "../../../components/ProgressBar";
 import { spacing } from "../../theme/metrics";
@@ -20,6 +21,9 @@ export default function DocumentActions({
   if (progress !== null) {
     return (
       <>
+        <AppText variant="label" color="secondaryText" isCentered>
+          {t("reports.actions.preparing")}
+        </AppText>
         <ProgressBar ratio={progress} label={t("reports.actions.preparing")} />
         <Button
           variant="neutral"

@@ -9,7 +9,7 @@ import {
 } from "./propertyTable";
 import { renderDocument } from "./renderDocument";
 import { createReportNotes } from "./reportNotes";
-import { createBlock, createTitle } from "./sections";
+import { createBlock, createParagraph, createTitle } from "./sections";
 
 const SIGNATURES_HEIGHT = 90;
 
@@ -52,6 +52,8 @@ export function* buildPropertyReport(
       ),
       sections: [
         createTitle(property.name, subtitle),
+        periods.some(({ isPartial }) => isPartial) &&
+          createParagraph(t("reports.document.partialProperty")),
         createPropertyTable(columns, meterRows, periods, locale),
         createReportNotes(periods, locale),
         hasSignatures && createSignatures(locale),

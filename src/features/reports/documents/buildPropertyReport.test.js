@@ -38,6 +38,14 @@ test("marks a value between two readings as calculated", () => {
   );
 });
 
+test("says when readings cover only a part of the period", () => {
+  const dates = { firstDate: "2024-06-01", lastDate: "2025-12-31" };
+
+  expect(getReportText([IMPORT_SOURCE], { dates })).toContain(
+    "Some readings cover only part of this period.",
+  );
+});
+
 test("subtracts feed-in earnings from the total", () => {
   const exportSource = buildYearSource({
     meter: { isFeedIn: true },

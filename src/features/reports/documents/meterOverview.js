@@ -10,9 +10,14 @@ import {
   getUsageLabel,
   MISSING_VALUE,
 } from "./meterTexts";
-import { countLines, createBlock, LINE_HEIGHT } from "./sections";
+import {
+  countLines,
+  createBlock,
+  createParagraph,
+  LINE_HEIGHT,
+  ROW_GAP,
+} from "./sections";
 
-const ROW_GAP = 10;
 const CARD_PADDING_HEIGHT = 22;
 const FIGURE_HEIGHT = 30;
 
@@ -131,11 +136,6 @@ export function createMeterOverview(source, period, locale) {
         buildBoundaryCard(t("reports.document.end"), period.end, meter, locale),
     ]),
     period.summary && createTotals(meter, period, locale),
-    ...remarks.map((remark) =>
-      createBlock(
-        ROW_GAP + LINE_HEIGHT,
-        html`<p class="row muted">${remark}</p>`,
-      ),
-    ),
+    ...remarks.map(createParagraph),
   ].filter(Boolean);
 }

@@ -1,7 +1,6 @@
 import { sumCostsByCurrency } from "../../../domain/reports/propertyTotals";
 import {
   describeBoundary,
-  describeCoverage,
   describeMeterNumber,
   describeMeterType,
   describeTransitions,
@@ -35,7 +34,7 @@ function listRemarks(meter, period, locale) {
     ),
   );
   return [
-    describeCoverage(period, locale),
+    !period.summary && locale.t("reports.document.singleReading"),
     meter.isFeedIn &&
       period.summary?.cost &&
       locale.t("reports.document.feedInRemark"),

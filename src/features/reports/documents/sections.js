@@ -8,6 +8,7 @@ const ROW_PADDING_HEIGHT = 7;
 const REMARK_PADDING_HEIGHT = 3;
 const CELL_PADDING_WIDTH = 12;
 export const LINE_HEIGHT = 15;
+export const ROW_GAP = 10;
 
 // In em. It is above the average, to allow for capitals and wrapping between words.
 const CHARACTER_WIDTH = 0.62;
@@ -40,6 +41,13 @@ export function createTitle(title, subtitle) {
     height,
     html`<h1>${title}</h1>
       <p class="lead muted">${subtitle}</p>`,
+  );
+}
+
+export function createParagraph(text) {
+  return createBlock(
+    ROW_GAP + LINE_HEIGHT * countLines(text),
+    html`<p class="row muted">${text}</p>`,
   );
 }
 
