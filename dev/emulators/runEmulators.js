@@ -8,7 +8,7 @@ const verb = command
   : "emulators:start";
 
 const { status } = spawnSync(
-  `firebase ${verb} --only auth,firestore,functions --project demo-meterblick`,
+  `firebase ${verb} --only auth,firestore,functions --project demo-meterblick --log-verbosity QUIET`,
   {
     shell: true,
     stdio: "inherit",
