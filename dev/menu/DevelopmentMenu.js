@@ -6,6 +6,7 @@ import Sheet from "../../components/Sheet";
 import Touchable from "../../components/Touchable";
 import { useColors } from "../../src/hooks/useColors";
 import SampleRows from "./SampleRows";
+import ScanRow from "./ScanRow";
 import ServiceControls from "./ServiceControls";
 
 /** A handle on the right edge of every screen. */
@@ -26,6 +27,7 @@ export default function DevelopmentMenu() {
       {isOpen && (
         <Sheet title="Development" onClose={() => setIsOpen(false)}>
           <SampleRows onLoaded={() => setIsOpen(false)} />
+          <ScanRow onScanned={() => setIsOpen(false)} />
           <ServiceControls />
         </Sheet>
       )}
