@@ -1,16 +1,16 @@
-import { buildMeter, buildProperty, buildReading } from "./builders";
+import { buildMeter, buildProperty } from "./builders";
+import { buildReadingSeries } from "./buildReadingSeries";
 
 /**
- * Returns the records of one property with one meter. `values` maps each
- * reading's `takenAt` to its value; other record lists pass through.
+ * Returns the records of one property with one meter. `meter` holds overrides of
+ * `buildMeter`, and `values` is the input of `buildReadingSeries`. Other record
+ * lists pass through.
  */
 export function buildRecords({ meter, values = {}, ...otherRecords } = {}) {
   return {
     properties: [buildProperty()],
     meters: [buildMeter(meter)],
-    readings: Object.entries(values).map(([takenAt, value]) =>
-      buildReading({ takenAt, value }),
-    ),
+    readings: buildReadingSeries(values),
     ...otherRecords,
   };
 }

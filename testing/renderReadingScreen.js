@@ -1,6 +1,5 @@
 import { selectReadings } from "../src/redux/recordSelectors";
-import { buildMeter, buildProperty } from "./builders";
-import { buildReadingSeries } from "./buildReadingSeries";
+import { buildRecords } from "./buildRecords";
 import { renderApp } from "./renderApp";
 import { fillField, pressControl } from "./userActions";
 
@@ -14,12 +13,7 @@ export async function renderReadingScreen(
 ) {
   const app = await renderApp({
     now: "2025-06-01T00:00:00.000Z",
-    records: {
-      properties: [buildProperty()],
-      meters: [buildMeter(meter)],
-      readings: buildReadingSeries(readings),
-      tariffs,
-    },
+    records: buildRecords({ meter, values: readings, tariffs }),
     route: [screenName, { meterId: "meter-1" }],
     ...appOptions,
   });

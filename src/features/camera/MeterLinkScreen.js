@@ -2,9 +2,8 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import Screen from "../../../components/Screen";
 import { selectMeterByQrToken } from "../../redux/reportSelectors";
-import UnavailableMeter from "../readings/UnavailableMeter";
+import UnavailableMeterScreen from "../meters/UnavailableMeterScreen";
 
 /** Resolves a label's link. It gives way to the meter's detail screen once the meter is available. */
 export default function MeterLinkScreen({ navigation, route }) {
@@ -18,9 +17,5 @@ export default function MeterLinkScreen({ navigation, route }) {
     if (meterId) navigation.replace("MeterDetail", { meterId });
   }, [meterId, navigation]);
 
-  return (
-    <Screen title={t("reports.label.title", { count: 1 })}>
-      {!meterId && <UnavailableMeter meter={meter} />}
-    </Screen>
-  );
+  return meterId ? null : <UnavailableMeterScreen meter={meter} />;
 }

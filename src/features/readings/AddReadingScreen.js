@@ -7,9 +7,9 @@ import { useToast } from "../../context/ToastContext";
 import { widenCounterLayout } from "../../domain/readings/readingForm";
 import { selectReading } from "../../redux/readingSelectors";
 import { selectMeter } from "../../redux/recordSelectors";
+import UnavailableMeterScreen from "../meters/UnavailableMeterScreen";
 import ReadingFields from "./ReadingFields";
 import ReadingForm from "./ReadingForm";
-import UnavailableMeter from "./UnavailableMeter";
 
 /** Adds a reading to `meterId`, or edits its reading `readingId`. */
 export default function AddReadingScreen({ navigation, route }) {
@@ -25,11 +25,7 @@ export default function AddReadingScreen({ navigation, route }) {
     : t("readings.form.addTitle");
 
   if (!storedMeter || storedMeter.deletedAt) {
-    return (
-      <Screen title={title} isModal>
-        <UnavailableMeter meter={storedMeter} />
-      </Screen>
-    );
+    return <UnavailableMeterScreen meter={storedMeter} title={title} isModal />;
   }
 
   const meter = storedReading

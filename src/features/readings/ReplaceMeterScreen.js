@@ -11,6 +11,7 @@ import ListGroup from "../../../components/ListGroup";
 import Screen from "../../../components/Screen";
 import { useToast } from "../../context/ToastContext";
 import { selectMeter, selectReadings } from "../../redux/recordSelectors";
+import UnavailableMeterScreen from "../meters/UnavailableMeterScreen";
 import DateTimeRow from "./DateTimeRow";
 import MeterNumberField from "./MeterNumberField";
 import NoteRow from "./NoteRow";
@@ -18,7 +19,6 @@ import ReadingForm from "./ReadingForm";
 import ReadingFormHeader from "./ReadingFormHeader";
 import ReadingPrompt from "./ReadingPrompt";
 import TransitionCounters from "./TransitionCounters";
-import UnavailableMeter from "./UnavailableMeter";
 
 /** Saves a replacement as a reading of the new meter's initial value. */
 export default function ReplaceMeterScreen({ navigation, route }) {
@@ -32,11 +32,7 @@ export default function ReplaceMeterScreen({ navigation, route }) {
   const title = t("readings.replace.title");
 
   if (!meter || meter.deletedAt) {
-    return (
-      <Screen title={title}>
-        <UnavailableMeter meter={meter} />
-      </Screen>
-    );
+    return <UnavailableMeterScreen meter={meter} title={title} />;
   }
 
   if (!hasReadings) {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import Pill from "../../../components/Pill";
-import { useFormatters } from "../../hooks/useFormatters";
+import { useReadingTexts } from "./useReadingTexts";
 
 const ICONS_BY_DIRECTION = {
   more: "trending-up",
@@ -9,33 +9,22 @@ const ICONS_BY_DIRECTION = {
   steady: "approximately-equal",
 };
 
-function getTone(meter, { direction, isUnusual, isSeasonal }) {
-  if (direction === "steady" || isSeasonal) return "neutral";
-  const favourableDirection = meter.isFeedIn ? "more" : "less";
-  if (direction === favourableDirection) return "success";
-  return isUnusual ? "error" : "warning";
-}
-
-/** The change of daily usage. `isDetailed` adds "a day" to the label. */
+/** The change of daily usage. `isDetailed` adds "a day" to a percentage. */
 export default function TrendPill({ meter, trend, isDetailed }) {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
+  const { label, tone } = useReadingTexts(meter).describeTrend(trend);
   const { direction, percentChange, isUnusual } = trend;
-
-  function getLabel() {
-    if (direction === "steady" || percentChange === null)
-      return t(`readings.trend.${direction}`);
-    const change = t(`readings.trend.percent.${direction}`, {
-      percent: formatPercent(percentChange.abs()),
-    });
-    return isDetailed ? t("common.perDay", { quantity: change }) : change;
-  }
+  const hasPercentage = direction !== "steady" && percentChange !== null;
 
   return (
     <Pill
-      label={getLabel()}
+      label={
+        isDetailed && hasPercentage
+          ? t("common.perDay", { quantity: label })
+          : label
+      }
       icon={isUnusual ? "alert-outline" : ICONS_BY_DIRECTION[direction]}
-      tone={getTone(meter, trend)}
+      tone={tone}
     />
   );
 }

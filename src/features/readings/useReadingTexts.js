@@ -13,6 +13,13 @@ export function getTextContext(meter) {
   return meter.isFeedIn ? "feedIn" : undefined;
 }
 
+function getTrendTone(meter, { direction, isUnusual, isSeasonal }) {
+  if (direction === "steady" || isSeasonal) return "neutral";
+  const favourableDirection = meter.isFeedIn ? "more" : "less";
+  if (direction === favourableDirection) return "success";
+  return isUnusual ? "error" : "warning";
+}
+
 /** Returns formatters for the readings and usage of `meter`. */
 export function useReadingTexts(meter) {
   const { t } = useTranslation();
@@ -21,6 +28,7 @@ export function useReadingTexts(meter) {
     appendUnit,
     formatDate,
     formatExactNumber,
+    formatPercent,
     formatQuantity,
     formatReadingValue,
   } = useFormatters();
@@ -72,8 +80,21 @@ export function useReadingTexts(meter) {
     };
   }
 
+  /** Returns the `label` and `tone` of a change. `trend` needs `direction` and `percentChange`. */
+  function describeTrend(trend) {
+    const { direction, percentChange } = trend;
+    const label =
+      direction === "steady" || percentChange === null
+        ? t(`readings.trend.${direction}`)
+        : t(`readings.trend.percent.${direction}`, {
+            percent: formatPercent(percentChange.abs()),
+          });
+    return { label, tone: getTrendTone(meter, trend) };
+  }
+
   return {
     describeNeighbour,
+    describeTrend,
     formatChange,
     formatDailyUsage,
     formatDuration,
