@@ -60,6 +60,14 @@ function createGasSeries(now) {
       name: "Gas",
       type: "gas",
       number: "7GMT0008204417",
+      previousGasFactors: [
+        {
+          validUntil: getYearStart(now, 1),
+          calorificValue: "11.316",
+          correctionFactor: "0.9524",
+          calorificUnit: "kWh",
+        },
+      ],
       readingDay,
     },
     now,

@@ -2,6 +2,7 @@ import BinScreen from "../features/bin/BinScreen";
 import MeterEditorScreen from "../features/meters/MeterEditorScreen";
 import FirstMeterScreen from "../features/onboarding/FirstMeterScreen";
 import PreferencesScreen from "../features/onboarding/PreferencesScreen";
+import MeterOrderScreen from "../features/properties/MeterOrderScreen";
 import PropertiesScreen from "../features/properties/PropertiesScreen";
 import PropertyEditorScreen from "../features/properties/PropertyEditorScreen";
 import AdvancePaymentEditorScreen from "../features/tariffs/AdvancePaymentEditorScreen";
@@ -19,6 +20,7 @@ export function renderMeterScreens() {
       />
       <Stack.Screen name="OnboardingMeter" component={FirstMeterScreen} />
       <Stack.Screen name="Properties" component={PropertiesScreen} />
+      <Stack.Screen name="MeterOrder" component={MeterOrderScreen} />
       <Stack.Screen name="Bin" component={BinScreen} />
       <Stack.Screen name="Tariffs" component={TariffsScreen} />
       <Stack.Screen name="TariffOverview" component={TariffOverviewScreen} />

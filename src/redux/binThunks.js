@@ -9,6 +9,7 @@ import {
   selectMeterRecords,
   selectProperty,
 } from "./recordSelectors";
+import { selectDeletionTimestamp } from "./syncSelectors";
 
 function clearDeletedAt({ deletedAt, ...record }) {
   return record;
@@ -31,7 +32,7 @@ export function moveMeterToBin(meterId) {
   return (dispatch, getState, { clock }) => {
     const meter = {
       ...selectMeter(getState(), meterId),
-      deletedAt: clock.getNow().toISOString(),
+      deletedAt: selectDeletionTimestamp(getState(), clock.getNow()),
     };
     return dispatch(commitRecords({ upserts: { meters: [meter] } }));
   };

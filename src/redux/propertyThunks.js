@@ -1,12 +1,8 @@
 import { reorderMeters } from "../domain/meters/meterOrder";
 import { commitRecords } from "./commitThunks";
-import { selectActiveMeters, selectProperty } from "./recordSelectors";
-
-function listPropertyMeters(state, propertyId) {
-  return selectActiveMeters(state).filter(
-    (meter) => meter.propertyId === propertyId,
-  );
-}
+import { selectPropertyMeters } from "./propertySelectors";
+import { selectProperty } from "./recordSelectors";
+import { selectDeletionTimestamp } from "./syncSelectors";
 
 /** Adds a property, or renames the one with `id`. */
 export function saveProperty({ id, name }) {
@@ -18,23 +14,27 @@ export function saveProperty({ id, name }) {
 
 /** Moves the property's meters to the bin. Its record stays, so that they can be restored into it. */
 export function deleteProperty(propertyId) {
-  return (dispatch, getState, { clock }) => {
-    const deletedAt = clock.getNow().toISOString();
-    const property = { ...selectProperty(getState(), propertyId), deletedAt };
-    const meters = listPropertyMeters(getState(), propertyId).map((meter) => ({
-      ...meter,
-      deletedAt,
-    }));
-    return dispatch(
-      commitRecords({ upserts: { properties: [property], meters } }),
+  return async (dispatch, getState, { clock }) => {
+    const property = selectProperty(getState(), propertyId);
+    // Sync can remove the property while the user confirms.
+    if (!property) return;
+
+    const deletedAt = selectDeletionTimestamp(getState(), clock.getNow());
+    const properties = [{ ...property, deletedAt }];
+    const meters = selectPropertyMeters(getState(), propertyId).map(
+      (meter) => ({
+        ...meter,
+        deletedAt,
+      }),
     );
+    await dispatch(commitRecords({ upserts: { properties, meters } }));
   };
 }
 
 export function moveMeterInProperty(propertyId, fromIndex, toIndex) {
   return (dispatch, getState) => {
     const meters = reorderMeters(
-      listPropertyMeters(getState(), propertyId),
+      selectPropertyMeters(getState(), propertyId),
       fromIndex,
       toIndex,
     );

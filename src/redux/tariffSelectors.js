@@ -1,3 +1,5 @@
+import { createSelector } from "@reduxjs/toolkit";
+
 import { toLocalDate } from "../domain/dates";
 import {
   findTariffCurrency,
@@ -33,3 +35,9 @@ export function selectTariffCurrency(
     selectSettings(state).currency
   );
 }
+
+/** The Set of the currencies of all tariffs. */
+export const selectUsedCurrencies = createSelector(
+  [(state) => state.tariffs],
+  (tariffs) => new Set(Object.values(tariffs).map(({ currency }) => currency)),
+);

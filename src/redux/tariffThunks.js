@@ -14,6 +14,16 @@ export function deleteTariff(tariff) {
   return commitRecords({ removals: { tariffs: [tariff] } });
 }
 
+/** Relabels every tariff in `currency` without converting its prices. */
+export function replaceTariffCurrency(currency, newCurrency) {
+  return (dispatch, getState) => {
+    const tariffs = Object.values(getState().tariffs)
+      .filter((tariff) => tariff.currency === currency)
+      .map((tariff) => ({ ...tariff, currency: newCurrency }));
+    return dispatch(commitRecords({ upserts: { tariffs } }));
+  };
+}
+
 /** Adds an advance payment, or replaces the one with `id`. */
 export function saveAdvancePayment({ id, ...fields }) {
   return (dispatch, getState, { random }) =>

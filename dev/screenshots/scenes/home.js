@@ -63,7 +63,8 @@ async function selectComparison({ press, t }, kind) {
 module.exports = [
   { name: "home-household", sample: "household" },
   { name: "home-house", sample: "house", height: 1450 },
-  { name: "home-empty" },
+  { name: "home-empty", entitlement: "none" },
+  { name: "home-landlord", sample: "landlord" },
   { name: "home-no-reading", records: createRecords(0), entitlement: "none" },
   {
     name: "home-two-readings",
@@ -125,5 +126,14 @@ module.exports = [
     name: "settings-currency",
     route: ["Tabs", { screen: "Settings" }],
     run: ({ press }) => press(/EUR|Euro/),
+  },
+  {
+    name: "settings-currency-change",
+    sample: "household",
+    route: ["Tabs", { screen: "Settings" }],
+    async run({ press }) {
+      await press("EUR");
+      await press("CHF", "radio");
+    },
   },
 ];

@@ -68,6 +68,17 @@ module.exports = [
     run: ({ fill, t }) => fill(t("meters.calorificValue.label"), "10"),
   },
   {
+    name: "meter-editor-gas-periods",
+    sample: "household",
+    route: ["MeterEditor", { meterId: "gas" }],
+    async run({ page, press, t }) {
+      await press(t("meters.previousGasFactors.title"));
+      await page
+        .getByText(t("meters.previousGasFactors.remove"))
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: "meter-editor-contract",
     sample: "house",
     route: ["MeterEditor", { meterId: "day-night" }],
@@ -85,11 +96,15 @@ module.exports = [
   { name: "properties-list", sample: "landlord", route: ["Properties"] },
   { name: "properties-empty", route: ["Properties"] },
   {
-    name: "properties-actions",
+    name: "properties-menu",
     sample: "household",
-    route: ["Properties"],
     run: ({ press, t }) =>
-      press(t("properties.actions", { name: "Garden flat" })),
+      press(t("home.propertyMenu", { name: "Garden flat" })),
+  },
+  {
+    name: "properties-order",
+    sample: "house",
+    route: ["MeterOrder", { propertyId: "farmhouse" }],
   },
   { name: "properties-editor", route: ["PropertyEditor"] },
   {
@@ -97,6 +112,15 @@ module.exports = [
     sample: "household",
     route: ["Bin"],
     run: ({ evaluate }) => evaluate(moveMetersToBin),
+  },
+  {
+    name: "bin-confirm",
+    sample: "household",
+    route: ["Bin"],
+    async run({ evaluate, press, t }) {
+      await evaluate(moveMetersToBin);
+      await press(t("bin.purge"));
+    },
   },
   { name: "bin-empty", route: ["Bin"] },
   {
@@ -110,6 +134,7 @@ module.exports = [
     route: ["Tariffs", { meterId: "allocator" }],
   },
   { name: "tariffs-overview", sample: "house", route: ["TariffOverview"] },
+  { name: "tariffs-overview-empty", route: ["TariffOverview"] },
   {
     name: "tariffs-editor-day-night",
     sample: "house",

@@ -1,14 +1,13 @@
 import { parseDecimalInput } from "../decimalInput";
 import { isTank } from "../readings/registers";
-import { BRITISH_CORRECTION_FACTOR } from "./gasFactors";
-import { DIGITS_RANGE } from "./limits";
 import {
-  DEFAULT_GAS_FACTORS,
-  hasSupplyContract,
-  isGasVolumeMeter,
-} from "./meterTypes";
-
-const DEFAULT_MEGAJOULE_VALUE = "39.5";
+  formatGasFactorInput,
+  formatPreviousGasFactorInputs,
+  parseGasFactorInput,
+  parsePreviousGasFactorInputs,
+} from "./gasFactorInput";
+import { DIGITS_RANGE } from "./limits";
+import { hasSupplyContract, isGasVolumeMeter } from "./meterTypes";
 
 /** The variants that a type can have. The first is preselected for a new meter. */
 export function listVariants(type) {
@@ -39,24 +38,6 @@ export function countIntegerDigits(decimalString) {
   return decimalString.split(".")[0].length;
 }
 
-function formatGasFactorInput(meter, formatInputNumber) {
-  const { calorificUnit = "kWh" } = meter;
-  const factors = {
-    ...DEFAULT_GAS_FACTORS,
-    ...(calorificUnit === "kWh" && meter),
-  };
-  const megajouleValue =
-    calorificUnit === "MJ" ? meter.calorificValue : undefined;
-  return {
-    calorificUnit,
-    calorificValue: formatInputNumber(factors.calorificValue),
-    correctionFactor: formatInputNumber(factors.correctionFactor),
-    megajouleValue: formatInputNumber(
-      megajouleValue ?? DEFAULT_MEGAJOULE_VALUE,
-    ),
-  };
-}
-
 /** Returns the form values of `meter`, with defaults for the options that it lacks. */
 export function formatMeterInput(meter, formatInputNumber) {
   return {
@@ -70,6 +51,7 @@ export function formatMeterInput(meter, formatInputNumber) {
     tankCapacity: formatInputNumber(meter.tankCapacity),
     tankLevelUnit: meter.tankLevelUnit ?? "l",
     ...formatGasFactorInput(meter, formatInputNumber),
+    previousGasFactors: formatPreviousGasFactorInputs(meter, formatInputNumber),
     billingStart: meter.billingStart,
     isUsedForHeating: Boolean(meter.isUsedForHeating),
     previousYearUsage: formatInputNumber(meter.previousYearUsage),
@@ -77,21 +59,6 @@ export function formatMeterInput(meter, formatInputNumber) {
     contractEnd: meter.contractEnd ?? "",
     noticeCount: formatInputNumber(meter.noticePeriod?.count),
     noticeUnit: meter.noticePeriod?.unit ?? "months",
-  };
-}
-
-/** A factor that is not a number is undefined. */
-export function parseGasFactorInput(input, language) {
-  const isBritish = input.calorificUnit === "MJ";
-  return {
-    calorificUnit: input.calorificUnit,
-    calorificValue: parseDecimalInput(
-      isBritish ? input.megajouleValue : input.calorificValue,
-      language,
-    ).value,
-    correctionFactor: isBritish
-      ? BRITISH_CORRECTION_FACTOR
-      : parseDecimalInput(input.correctionFactor, language).value,
   };
 }
 
@@ -122,6 +89,9 @@ export function parseMeterInput(input, language) {
     calorificUnit: gasFactors.calorificUnit,
     calorificValue: gasFactors.calorificValue,
     correctionFactor: gasFactors.correctionFactor,
+    previousGasFactors: isGasVolumeMeter(kind)
+      ? parsePreviousGasFactorInputs(input.previousGasFactors, language)
+      : undefined,
     billingStart: input.billingStart,
     isUsedForHeating,
     previousYearUsage: isUsedForHeating

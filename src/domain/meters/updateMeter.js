@@ -32,7 +32,7 @@ export function updateMeter(
   const updatedMeter = omitUndefined({ ...meter, ...changes });
   if (gasFactorsValidFrom && haveGasFactorsChanged(meter, changes)) {
     updatedMeter.previousGasFactors = archiveGasFactors(
-      meter,
+      { ...meter, previousGasFactors: updatedMeter.previousGasFactors },
       gasFactorsValidFrom,
     );
   }

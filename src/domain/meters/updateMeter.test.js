@@ -81,3 +81,22 @@ test("archives nothing when gas factors are unchanged", () => {
 
   expect(meter).toEqual(GAS_METER);
 });
+
+test("keeps a correction of earlier gas factors that comes with new factors", () => {
+  const period = { validUntil: "2024-01-01", correctionFactor: "0.95" };
+
+  const meter = updateFields(
+    { ...GAS_METER, previousGasFactors: [{ ...period, calorificValue: "12" }] },
+    {
+      previousGasFactors: [{ ...period, calorificValue: "11" }],
+      calorificValue: "10.5",
+      correctionFactor: "0.95",
+      gasFactorsValidFrom: "2025-03-01",
+    },
+  );
+
+  expect(meter.previousGasFactors).toMatchObject([
+    { validUntil: "2024-01-01", calorificValue: "11" },
+    { validUntil: "2025-03-01", calorificValue: "11.2" },
+  ]);
+});

@@ -15,8 +15,11 @@ export const CHARGE_PERIODS = Object.keys(PERIODS_PER_YEAR);
 const MAJOR_SCALE_CURRENCIES = ["CZK", "DKK", "HUF", "PLN", "RON"];
 const DAILY_CHARGE_CURRENCIES = ["AUD", "GBP", "NZD"];
 
-// In major units, where bills state the price of a kWh in minor units.
-const PLAUSIBLE_KWH_PRICE_RANGE = { min: "0.01", max: "5" };
+// By priced unit, in major units of the currencies whose bills use minor units.
+const PLAUSIBLE_PRICE_RANGES = {
+  kWh: { min: "0.01", max: "5" },
+  l: { min: "0", max: "30" },
+};
 
 export function getDefaultPriceScale(pricedUnit, currency) {
   return pricedUnit === "kWh" && !MAJOR_SCALE_CURRENCIES.includes(currency)
@@ -55,12 +58,10 @@ export function convertFromYearlyCharge(yearlyCharge, units) {
 
 /** Returns the other scale if `price` is implausible in `priceScale`, else null. */
 export function suggestPriceScale(price, { priceScale, pricedUnit, currency }) {
-  if (getDefaultPriceScale(pricedUnit, currency) === "major") return null;
+  const range = PLAUSIBLE_PRICE_RANGES[pricedUnit];
+  if (!range || MAJOR_SCALE_CURRENCIES.includes(currency)) return null;
 
   const majorPrice = convertToMajorUnits(price, priceScale);
-  if (priceScale === "major")
-    return majorPrice.gt(PLAUSIBLE_KWH_PRICE_RANGE.max) ? "minor" : null;
-  return majorPrice.gt(0) && majorPrice.lt(PLAUSIBLE_KWH_PRICE_RANGE.min)
-    ? "major"
-    : null;
+  if (priceScale === "major") return majorPrice.gt(range.max) ? "minor" : null;
+  return majorPrice.gt(0) && majorPrice.lt(range.min) ? "major" : null;
 }

@@ -26,3 +26,20 @@ test.each([
     ).toBe(expected);
   },
 );
+
+test.each([
+  ["98.5", "EUR", "minor"],
+  ["0.985", "EUR", null],
+  ["19", "SEK", null],
+])(
+  "for %s %s per litre the suggested scale is %s",
+  (price, currency, expected) => {
+    expect(
+      suggestPriceScale(price, {
+        priceScale: "major",
+        pricedUnit: "l",
+        currency,
+      }),
+    ).toBe(expected);
+  },
+);

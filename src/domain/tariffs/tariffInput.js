@@ -53,15 +53,17 @@ export function formatTariffInput(tariff, meter, formatInputNumber) {
   return input;
 }
 
+/** Returns the standing charge per year in major units. It is 0 unless a number was typed. */
+export function parseYearlyCharge(input, language) {
+  const { value = "0" } = parseDecimalInput(input.standingCharge, language);
+  return convertToYearlyCharge(value, input);
+}
+
 /** Returns the prices and currency of a tariff from validated form values. */
 export function parseTariffInput(input, meter, language) {
-  const { value: standingCharge = "0" } = parseDecimalInput(
-    input.standingCharge,
-    language,
-  );
   const tariff = {
     currency: input.currency,
-    standingChargeYear: convertToYearlyCharge(standingCharge, input).toString(),
+    standingChargeYear: parseYearlyCharge(input, language).toString(),
   };
   for (const name of listUnitPriceNames(meter)) {
     const { value } = parseDecimalInput(input[name], language);

@@ -43,7 +43,7 @@ export default function BinScreen({ navigation }) {
     return (
       <Screen title={t("bin.title")}>
         <EmptyState
-          icon="trash-can-outline"
+          icon="delete-outline"
           title={t("bin.emptyTitle")}
           message={explanation}
         >

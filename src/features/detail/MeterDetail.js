@@ -7,6 +7,7 @@ import Button from "../../../components/Button";
 import IconButton from "../../../components/IconButton";
 import Screen from "../../../components/Screen";
 import SegmentedControl from "../../../components/SegmentedControl";
+import { selectMeterLabel } from "../../redux/meterLabelSelectors";
 import { selectReadings } from "../../redux/recordSelectors";
 import CompareTab from "../comparisons/CompareTab";
 import HistoryTab from "../history/HistoryTab";
@@ -21,6 +22,7 @@ const TABS = ["readings", "history", "projection", "compare"];
 export default function MeterDetail({ meter, initialTab }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const title = useSelector((state) => selectMeterLabel(state, meter));
   const hasHistory = useSelector(
     (state) => selectReadings(state, meter.id).length >= 2,
   );
@@ -46,7 +48,7 @@ export default function MeterDetail({ meter, initialTab }) {
 
   return (
     <Screen
-      title={meter.name}
+      title={title}
       action={
         <IconButton
           icon="dots-horizontal"

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { buildProperty } from "../../../testing/builders";
 import { buildRecords } from "../../../testing/buildRecords";
 import { renderApp } from "../../../testing/renderApp";
 import { pressControl } from "../../../testing/userActions";
@@ -38,6 +39,17 @@ test("opens on the history once the meter has two readings", async () => {
   });
 
   expect(screen.getByRole("tab", { name: "History" })).toBeSelected();
+});
+
+test("names the meter's property when there are several", async () => {
+  const properties = [
+    buildProperty({ name: "Garden flat" }),
+    buildProperty({ id: "cabin", name: "Cabin" }),
+  ];
+
+  await renderApp({ route, records: buildRecords({ properties }) });
+
+  expect(screen.getByText("Electricity (Garden flat)")).toBeOnTheScreen();
 });
 
 test("undoes the deletion of a meter", async () => {

@@ -22,11 +22,7 @@ export default function MeterLinks({ meter }) {
     <>
       <RadarRow meterId={meter.id} />
       <ListGroup>
-        <TariffSummaryRow
-          meter={meter}
-          icon="cash-multiple"
-          title={t("tariffs.title")}
-        />
+        <TariffSummaryRow meter={meter} />
       </ListGroup>
       <View style={styles.tiles}>
         <ListGroup style={tileStyle}>

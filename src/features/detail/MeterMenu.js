@@ -18,8 +18,9 @@ export default function MeterMenu({ meter, onClose }) {
   }
 
   async function handleDelete() {
-    if (!(await commit(moveMeterToBin(meter.id)))) return;
+    // Closing first keeps the screen from showing its binned state for a moment.
     navigation.popToTop();
+    if (!(await commit(moveMeterToBin(meter.id)))) return;
     showToast(t("detail.movedToBin", { name: meter.name }), {
       label: t("common.undo"),
       onPress: () => commit(restoreMeter(meter.id)),
@@ -33,7 +34,7 @@ export default function MeterMenu({ meter, onClose }) {
       onPress: () => openScreen("MeterEditor"),
     },
     {
-      icon: "cash-multiple",
+      icon: "tag-outline",
       title: t("tariffs.title"),
       onPress: () => openScreen("Tariffs"),
     },

@@ -6,11 +6,10 @@ import Button from "../../../components/Button";
 import EmptyState from "../../../components/EmptyState";
 import IconButton from "../../../components/IconButton";
 import TabScreen from "../../../components/TabScreen";
-import { filterPropertyGroups } from "../../domain/meters/meterSearch";
-import { selectPropertyGroups } from "../../redux/propertySelectors";
 import { selectActiveMeters } from "../../redux/recordSelectors";
 import SyncHomeNotice from "../account/SyncHomeNotice";
 import ProBanner from "../pro/ProBanner";
+import PropertyMenu from "../properties/PropertyMenu";
 import MeterList from "./MeterList";
 import MeterSearchField from "./MeterSearchField";
 
@@ -19,11 +18,11 @@ const MIN_SEARCHABLE_METER_COUNT = 8;
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const groups = useSelector(selectPropertyGroups);
+  const [menuProperty, setMenuProperty] = useState(null);
   const meterCount = useSelector(selectActiveMeters).length;
 
   function handleAddMeter() {
-    navigation.navigate("MeterEditor", {});
+    navigation.navigate("MeterEditor");
   }
 
   const actions = (
@@ -42,11 +41,17 @@ export default function HomeScreen({ navigation }) {
       />
     </>
   );
+  const notices = (
+    <>
+      <SyncHomeNotice />
+      <ProBanner />
+    </>
+  );
 
   if (meterCount === 0) {
     return (
       <TabScreen title={t("common.tabs.meters")} actions={actions}>
-        <SyncHomeNotice />
+        {notices}
         <EmptyState
           icon="counter"
           title={t("home.empty.title")}
@@ -77,16 +82,16 @@ export default function HomeScreen({ navigation }) {
         <MeterSearchField query={query} onChange={setQuery} />
       )}
       <MeterList
-        groups={filterPropertyGroups(groups, query)}
-        header={
-          query === "" ? (
-            <>
-              <SyncHomeNotice />
-              <ProBanner />
-            </>
-          ) : null
-        }
+        query={query}
+        header={query === "" && notices}
+        onOpenPropertyMenu={setMenuProperty}
       />
+      {menuProperty && (
+        <PropertyMenu
+          property={menuProperty}
+          onClose={() => setMenuProperty(null)}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -1,12 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 
 import {
-  buildMeter,
-  buildProperty,
   buildReading,
   buildReminder,
   buildTariff,
 } from "../../../testing/builders";
+import { buildFlats } from "../../../testing/buildFlats";
 import { buildRecords } from "../../../testing/buildRecords";
 import { renderApp } from "../../../testing/renderApp";
 import { fillField } from "../../../testing/userActions";
@@ -14,31 +13,24 @@ import { commitRecords } from "../../redux/commitThunks";
 
 const TEN_A_DAY = { "2025-04-01": "1000", "2025-05-01": "1300" };
 
-function buildFlats(meterCount) {
-  const meters = Array.from({ length: meterCount }, (_, index) =>
-    buildMeter({
-      id: `meter-${index + 1}`,
-      name: `Flat ${index + 1}`,
-      sortIndex: index,
-    }),
-  );
-  const readings = meters.flatMap(({ id }) =>
-    Object.entries(TEN_A_DAY).map(([takenAt, value]) =>
-      buildReading({ meterId: id, takenAt, value }),
-    ),
-  );
-  return {
-    properties: [buildProperty({ name: "House" })],
-    meters,
-    readings,
-    reminders: [buildReminder()],
-  };
-}
-
 test("invites the user to add a meter when there is none", async () => {
   await renderApp();
 
   expect(screen.getByText("Add your first meter")).toBeOnTheScreen();
+});
+
+test("shows the Pro banner without a meter", async () => {
+  await renderApp({ entitlement: "expired" });
+
+  expect(screen.getByRole("button", { name: /Pro/ })).toBeOnTheScreen();
+});
+
+test("lists a meter whose property is missing", async () => {
+  await renderApp({
+    records: buildRecords({ meter: { name: "Cellar", propertyId: "unknown" } }),
+  });
+
+  expect(screen.getByText("Cellar")).toBeOnTheScreen();
 });
 
 test("shows the daily usage of the latest interval", async () => {
@@ -123,13 +115,15 @@ test("says when no meter matches the search", async () => {
 });
 
 test("renders only the visible cards of 200 meters", async () => {
-  await renderApp({ records: buildFlats(200) });
+  await renderApp({ records: buildFlats(200, TEN_A_DAY) });
 
   expect(screen.getAllByText(/^Flat \d+$/).length).toBeLessThan(20);
 });
 
 test("does not render another meter's card again after a save", async () => {
-  const { store } = await renderApp({ records: buildFlats(2) });
+  const { store } = await renderApp({
+    records: { ...buildFlats(2, TEN_A_DAY), reminders: [buildReminder()] },
+  });
   const propsBeforeSave = screen.getByText("Flat 2").props;
   const reading = buildReading({
     meterId: "meter-1",

@@ -85,6 +85,7 @@ function MeterCard({ meter }) {
           onPress={() =>
             navigation.navigate("AddReading", { meterId: meter.id })
           }
+          style={styles.addButton}
         />
       </Row>
     </Card>
@@ -97,5 +98,6 @@ const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, rowGap: 0 },
   counters: { gap: spacing.xs, paddingVertical: spacing.md },
+  addButton: { marginLeft: "auto" },
   register: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

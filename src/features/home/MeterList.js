@@ -1,19 +1,22 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import EmptyState from "../../../components/EmptyState";
 import EstimateDisclaimer from "../../../components/EstimateDisclaimer";
+import { filterPropertyGroups } from "../../domain/meters/meterSearch";
+import { selectPropertyGroups } from "../../redux/propertySelectors";
+import { selectUsedCurrencies } from "../../redux/tariffSelectors";
 import { spacing } from "../../theme/metrics";
 import MeterCard from "./MeterCard";
 import PropertyHeader from "./PropertyHeader";
 
 function listItems(groups) {
   return groups.flatMap(({ property, meters }) => [
-    { key: property.id, type: "property", property, meterCount: meters.length },
+    { key: property.id, type: "property", property },
     ...meters.map((meter, index) => ({
       key: meter.id,
       type: "meter",
@@ -23,27 +26,35 @@ function listItems(groups) {
   ]);
 }
 
-function renderItem({ item }) {
-  if (item.type === "property")
-    return (
-      <PropertyHeader property={item.property} meterCount={item.meterCount} />
-    );
-
-  return (
-    <View style={!item.isFirst && styles.followingCard}>
-      <MeterCard meter={item.meter} />
-    </View>
-  );
-}
-
 /** The list is virtualised, so only the visible cards calculate their figures. */
-export default function MeterList({ groups, header }) {
+export default function MeterList({ query, header, onOpenPropertyMenu }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
+  const groups = filterPropertyGroups(useSelector(selectPropertyGroups), query);
   const hasTariff = useSelector(
-    (state) => Object.keys(state.tariffs).length > 0,
+    (state) => selectUsedCurrencies(state).size > 0,
   );
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current.scrollToTop({ animated: false });
+  }, [query]);
+
+  function renderItem({ item }) {
+    if (item.type === "property")
+      return (
+        <PropertyHeader
+          property={item.property}
+          onOpenMenu={() => onOpenPropertyMenu(item.property)}
+        />
+      );
+
+    return (
+      <View style={!item.isFirst && styles.followingCard}>
+        <MeterCard meter={item.meter} />
+      </View>
+    );
+  }
 
   return (
     <FlashList
@@ -75,6 +86,6 @@ export default function MeterList({ groups, header }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs },
   followingCard: { paddingTop: spacing.md },
 });

@@ -14,6 +14,7 @@ export default function BasicFields({ hasReadings }) {
   const { t } = useTranslation();
   const { values } = useFormikContext();
   const properties = useSelector(selectProperties);
+  const isNewProperty = values.propertyId === NEW_PROPERTY_ID;
   const propertyOptions = [
     ...properties.map(({ id, name }) => ({
       value: id,
@@ -30,14 +31,14 @@ export default function BasicFields({ hasReadings }) {
         label={t("meters.name")}
         selectTextOnFocus={!hasReadings}
       />
-      {properties.length > 0 && (
+      {(properties.length > 0 || !isNewProperty) && (
         <FormSelectField
           name="propertyId"
           label={t("meters.property")}
           options={propertyOptions}
         />
       )}
-      {values.propertyId === NEW_PROPERTY_ID && (
+      {isNewProperty && (
         <FormTextField
           name="propertyName"
           label={t("properties.name.label")}

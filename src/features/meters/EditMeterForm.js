@@ -41,7 +41,7 @@ export default function EditMeterForm({ meter, ...formProps }) {
   return (
     <MeterForm
       meter={meter}
-      lastValue={lastReading?.value}
+      lastReading={lastReading}
       onSave={handleSave}
       {...formProps}
     >
@@ -60,16 +60,12 @@ export default function EditMeterForm({ meter, ...formProps }) {
       <BasicFields hasReadings={hasReadings} />
       <SectionTitle title={t("meters.sections.billing")} />
       <ListGroup>
-        <TariffSummaryRow
-          meter={meter}
-          icon="tag-outline"
-          title={t("tariffs.title")}
-        />
+        <TariffSummaryRow meter={meter} />
       </ListGroup>
       <FormSection>
         <BillingStartField />
       </FormSection>
-      <MeterOptions savedMeter={meter} hasReadings={hasReadings} />
+      <MeterOptions hasReadings={hasReadings} />
     </MeterForm>
   );
 }

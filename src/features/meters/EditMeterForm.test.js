@@ -16,12 +16,6 @@ import {
 } from "../../../testing/userActions";
 import { recordsChanged } from "../../redux/recordActions";
 
-const GAS = {
-  type: "gas",
-  unit: "m3",
-  calorificValue: "11.2",
-  correctionFactor: "0.95",
-};
 const TANK = {
   type: "heatingOil",
   unit: "l",
@@ -29,7 +23,7 @@ const TANK = {
   tankCapacity: "3000",
 };
 
-function openEditor(meterFields, lastValue = "50") {
+function openEditor(meterFields, lastReading = { value: "50" }) {
   return renderApp({
     records: {
       properties: [
@@ -37,7 +31,7 @@ function openEditor(meterFields, lastValue = "50") {
         buildProperty({ id: "cabin", name: "Cabin" }),
       ],
       meters: [buildMeter(meterFields)],
-      readings: [buildReading({ value: lastValue })],
+      readings: [buildReading(lastReading)],
     },
     route: ["MeterEditor", { meterId: "meter-1" }],
   });
@@ -73,8 +67,11 @@ test("offers no type, unit or variant once the meter has readings", async () => 
   ).toEqual([]);
 });
 
-test("refuses fewer digits than the last reading has", async () => {
-  await openEditor({ digits: 5 }, "48080.4");
+test.each([
+  { value: "48080.4", nightValue: "900" },
+  { value: "900", nightValue: "48080.4" },
+])("refuses fewer digits than the last reading %j has", async (lastReading) => {
+  await openEditor({ digits: 5, hasNightRegister: true }, lastReading);
 
   await pressControl("Decrease Digits, now 5");
   await pressControl("Save meter");
@@ -85,7 +82,7 @@ test("refuses fewer digits than the last reading has", async () => {
 });
 
 test("refuses a capacity below the last level", async () => {
-  await openEditor({ ...TANK, tankLevelUnit: "l" }, "2200");
+  await openEditor({ ...TANK, tankLevelUnit: "l" }, { value: "2200" });
 
   await fillField("Tank capacity", "2000");
   await pressControl("Save meter");
@@ -97,35 +94,6 @@ test("locks the capacity of a tank with readings in percent", async () => {
   await openEditor({ ...TANK, tankLevelUnit: "percent" });
 
   expect(screen.getByLabelText("Tank capacity")).toBeDisabled();
-});
-
-test("asks from which date changed gas factors apply", async () => {
-  const { store } = await openEditor(GAS);
-
-  await fillField("Calorific value", "10.5");
-  await pressControl(/^Valid from/);
-  await pickDate("2025-03-01");
-  const { meters } = await saveForm(store, "Save meter");
-
-  expect(meters).toMatchObject([
-    {
-      calorificValue: "10.5",
-      previousGasFactors: [
-        { validUntil: "2025-03-01", calorificValue: "11.2" },
-      ],
-    },
-  ]);
-});
-
-test("replaces the gas factors on a correction", async () => {
-  const { store } = await openEditor(GAS);
-
-  await fillField("Calorific value", "10.5");
-  await pressControl("Correction", "radio");
-  const { meters } = await saveForm(store, "Save meter");
-
-  expect(meters[0].calorificValue).toBe("10.5");
-  expect(meters[0]).not.toHaveProperty("previousGasFactors");
 });
 
 test("shows the last day to cancel a contract", async () => {
@@ -151,7 +119,7 @@ test("says so when another device deletes the meter", async () => {
     ),
   );
 
-  expect(screen.getByText("This meter is gone")).toBeOnTheScreen();
+  expect(screen.getByText("Meter not found")).toBeOnTheScreen();
 });
 
 test("warns about saved tariffs when the type changes", async () => {

@@ -4,10 +4,12 @@ import { useTranslation } from "react-i18next";
 import FormDecimalField from "../../../components/forms/FormDecimalField";
 import FormSection from "../../../components/forms/FormSection";
 import FormSegmentedField from "../../../components/forms/FormSegmentedField";
+import { isGasVolumeMeter } from "../../domain/meters/meterTypes";
 
 export default function EstimateFields() {
   const { t } = useTranslation();
-  const { variant, unit, isUsedForHeating } = useFormikContext().values;
+  const { values } = useFormikContext();
+  const { variant, unit, isUsedForHeating } = values;
   const isFeedIn = variant === "feedIn";
   const unitLabel = t(`common.units.${unit}`);
 
@@ -28,7 +30,10 @@ export default function EstimateFields() {
         <FormDecimalField
           name="previousYearUsage"
           label={t("meters.previousYearUsage.label")}
-          hint={t("meters.previousYearUsage.hint", { unit: unitLabel })}
+          hint={t("meters.previousYearUsage.hint", {
+            context: isGasVolumeMeter(values) ? "gas" : undefined,
+            unit: unitLabel,
+          })}
           placeholder={t("common.optional")}
           suffix={unitLabel}
         />

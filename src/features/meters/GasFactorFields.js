@@ -1,23 +1,24 @@
-import { useFormikContext } from "formik";
+import { useField } from "formik";
 import { useTranslation } from "react-i18next";
 
 import FormDecimalField from "../../../components/forms/FormDecimalField";
-import FormSection from "../../../components/forms/FormSection";
 import FormSegmentedField from "../../../components/forms/FormSegmentedField";
 import { BRITISH_CORRECTION_FACTOR } from "../../domain/meters/gasFactors";
 import { CALORIFIC_VALUE_RANGES } from "../../domain/meters/limits";
 import { useFormatters } from "../../hooks/useFormatters";
-import GasFactorHistory from "./GasFactorHistory";
 
-export default function GasFactorFields({ savedMeter, hasReadings }) {
+/** The fields for the values of `formatGasFactorInput`. `namePrefix` is their Formik path. */
+export default function GasFactorFields({ namePrefix = "" }) {
   const { t } = useTranslation();
   const { formatExactNumber } = useFormatters();
-  const { calorificUnit } = useFormikContext().values;
+  const [{ value: calorificUnit }] = useField(`${namePrefix}calorificUnit`);
+  const valueName =
+    calorificUnit === "MJ" ? "megajouleValue" : "calorificValue";
 
   return (
-    <FormSection title={t("meters.sections.gas")}>
+    <>
       <FormSegmentedField
-        name="calorificUnit"
+        name={`${namePrefix}calorificUnit`}
         label={t("meters.calorificUnit.label")}
         options={Object.keys(CALORIFIC_VALUE_RANGES).map((unit) => ({
           value: unit,
@@ -25,7 +26,7 @@ export default function GasFactorFields({ savedMeter, hasReadings }) {
         }))}
       />
       <FormDecimalField
-        name={calorificUnit === "MJ" ? "megajouleValue" : "calorificValue"}
+        name={`${namePrefix}${valueName}`}
         label={t("meters.calorificValue.label")}
         hint={t("meters.calorificValue.hint", {
           context: calorificUnit,
@@ -35,12 +36,11 @@ export default function GasFactorFields({ savedMeter, hasReadings }) {
       />
       {calorificUnit === "kWh" && (
         <FormDecimalField
-          name="correctionFactor"
+          name={`${namePrefix}correctionFactor`}
           label={t("meters.correctionFactor.label")}
           hint={t("meters.correctionFactor.hint")}
         />
       )}
-      {hasReadings && <GasFactorHistory savedMeter={savedMeter} />}
-    </FormSection>
+    </>
   );
 }

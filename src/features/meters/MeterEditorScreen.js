@@ -4,8 +4,8 @@ import { useSelector } from "react-redux";
 import { useToast } from "../../context/ToastContext";
 import { selectMeter } from "../../redux/recordSelectors";
 import EditMeterForm from "./EditMeterForm";
-import MissingMeterScreen from "./MissingMeterScreen";
 import NewMeterForm from "./NewMeterForm";
+import UnavailableMeterScreen from "./UnavailableMeterScreen";
 
 export default function MeterEditorScreen({ navigation, route }) {
   const { meterId, propertyId } = route.params ?? {};
@@ -29,7 +29,7 @@ export default function MeterEditorScreen({ navigation, route }) {
       />
     );
   }
-  if (!meter) return <MissingMeterScreen />;
+  if (!meter) return <UnavailableMeterScreen />;
   return (
     <EditMeterForm
       title={t("meters.edit")}

@@ -16,7 +16,7 @@ import { createMeterSchema } from "./meterSchema";
 /** The screen and the Formik state around the fields of a new or an existing `meter`. */
 export default function MeterForm({
   meter,
-  lastValue,
+  lastReading,
   saveLabel,
   onSave,
   onSaved,
@@ -40,7 +40,12 @@ export default function MeterForm({
   return (
     <Formik
       initialValues={initialValues}
-      validationSchema={createMeterSchema({ t, formatters, lastValue })}
+      validationSchema={createMeterSchema({
+        t,
+        formatters,
+        lastReading,
+        properties,
+      })}
       onSubmit={handleSubmit}
     >
       <Screen footer={<FormSaveButton label={saveLabel} />} {...screenProps}>

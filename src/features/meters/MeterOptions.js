@@ -1,5 +1,7 @@
 import { useFormikContext } from "formik";
+import { useTranslation } from "react-i18next";
 
+import FormSection from "../../../components/forms/FormSection";
 import {
   hasSupplyContract,
   isGasVolumeMeter,
@@ -7,7 +9,9 @@ import {
 import ContractFields from "./ContractFields";
 import CounterFields from "./CounterFields";
 import EstimateFields from "./EstimateFields";
+import GasFactorChangeFields from "./GasFactorChangeFields";
 import GasFactorFields from "./GasFactorFields";
+import PreviousGasFactorFields from "./PreviousGasFactorFields";
 
 /** The fields of MeterOptions that can have an error. */
 export const OPTION_FIELD_NAMES = [
@@ -20,14 +24,21 @@ export const OPTION_FIELD_NAMES = [
   "noticeCount",
 ];
 
-export default function MeterOptions({ savedMeter, hasReadings }) {
+export default function MeterOptions({ hasReadings }) {
+  const { t } = useTranslation();
   const { values } = useFormikContext();
 
   return (
     <>
       <CounterFields hasReadings={hasReadings} />
       {isGasVolumeMeter(values) && (
-        <GasFactorFields savedMeter={savedMeter} hasReadings={hasReadings} />
+        <>
+          <FormSection title={t("meters.sections.gas")}>
+            <GasFactorFields />
+            {hasReadings && <GasFactorChangeFields />}
+          </FormSection>
+          <PreviousGasFactorFields />
+        </>
       )}
       <EstimateFields />
       {hasSupplyContract(values) && <ContractFields />}

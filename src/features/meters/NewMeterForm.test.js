@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { buildProperty } from "../../../testing/builders";
 import { renderApp } from "../../../testing/renderApp";
@@ -8,6 +8,7 @@ import {
   pickDate,
   pressControl,
 } from "../../../testing/userActions";
+import { recordsChanged } from "../../redux/recordActions";
 
 function openEditor(settings) {
   return renderApp({
@@ -136,6 +137,32 @@ test.each([
   const { meters } = await saveForm(store, "Save meter");
 
   expect(meters).toMatchObject([expected]);
+});
+
+test("names an export meter after its variant", async () => {
+  await openEditor();
+
+  await pressControl("More options");
+  await pressControl(/^What do you read/);
+  await pressControl("Solar export", "radio");
+
+  expect(screen.getByLabelText("Meter name")).toHaveDisplayValue(
+    "Solar export",
+  );
+});
+
+test("refuses a property that sync removed while the form was open", async () => {
+  const { store } = await openEditor();
+  const removals = { properties: [buildProperty()] };
+  await act(async () =>
+    store.dispatch(recordsChanged({ removals, origin: "remote" })),
+  );
+
+  await pressControl("Save meter");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(
+    /no longer exists/,
+  );
 });
 
 test("takes the calorific value in MJ/m³ when the currency is GBP", async () => {

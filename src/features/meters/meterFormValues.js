@@ -1,5 +1,6 @@
 import { toLocalDate } from "../../domain/dates";
 import { createMeter } from "../../domain/meters/createMeter";
+import { hasPresetGasFactors } from "../../domain/meters/gasFactorInput";
 import {
   formatMeterInput,
   listVariants,
@@ -20,8 +21,10 @@ import {
 /** The `propertyId` of a form that also creates the property named `propertyName`. */
 export const NEW_PROPERTY_ID = "new-property";
 
-function getDefaultName(type, t) {
-  return t(`common.meterTypes.${type}`);
+function getDefaultName({ type, variant }, t) {
+  return variant === "feedIn"
+    ? t("meters.variants.feedIn.label")
+    : t(`common.meterTypes.${type}`);
 }
 
 /** Returns the unsaved meter with which the form of a new meter starts. */
@@ -34,7 +37,7 @@ export function createDraftMeter({
   const type = "electricity";
   const calorificUnit = currency === "GBP" ? "MJ" : "kWh";
   return createMeter(
-    { type, name: getDefaultName(type, t), propertyId, calorificUnit },
+    { type, name: getDefaultName({ type }, t), propertyId, calorificUnit },
     now,
   );
 }
@@ -49,7 +52,7 @@ export function createFormValues(
     ...formatAdvancePaymentInput(undefined, formatInputNumber),
     propertyId: meter.propertyId,
     propertyName,
-    isGasFactorCorrection: false,
+    isGasFactorCorrection: hasPresetGasFactors(meter),
     gasFactorsValidFrom: toLocalDate(now),
   };
 }
@@ -65,17 +68,23 @@ export function changeUnit(values, unit) {
   return { ...values, unit, priceScale };
 }
 
-/** Applies the defaults of `type`. A name that the user typed stays. */
+/** A name that the user typed stays. */
+export function changeVariant(values, { type, variant }, t) {
+  const hasDefaultName = ["", getDefaultName(values, t)].includes(values.name);
+  const name = hasDefaultName
+    ? getDefaultName({ type, variant }, t)
+    : values.name;
+  return { ...values, type, variant, name };
+}
+
+/** Applies the defaults of `type`. */
 export function changeType(values, type, t) {
   if (type === values.type) return values;
 
   const { unit, ...defaults } = DEFAULTS_BY_TYPE[type];
-  const hasDefaultName = ["", getDefaultName(values.type, t)].includes(
-    values.name,
-  );
-  const name = hasDefaultName ? getDefaultName(type, t) : values.name;
+  const [variant] = listVariants(type);
   return changeUnit(
-    { ...values, ...defaults, type, name, variant: listVariants(type)[0] },
+    { ...changeVariant(values, { type, variant }, t), ...defaults },
     unit,
   );
 }

@@ -4,8 +4,6 @@ import { createRangeSchema } from "../../../components/forms/rangeSchema";
 import { Decimal } from "../../domain/decimal";
 import {
   ANOMALY_THRESHOLD_RANGE,
-  CALORIFIC_VALUE_RANGES,
-  CORRECTION_FACTOR_RANGE,
   MAX_METER_NUMBER_LENGTH,
   NOTICE_PERIOD_RANGE,
   TANK_CAPACITY_RANGE,
@@ -25,13 +23,14 @@ import {
   createAdvancePaymentShape,
   createTariffShape,
 } from "../tariffs/tariffSchemas";
+import { createGasFactorShape } from "./gasFactorSchema";
 import { NEW_PROPERTY_ID } from "./meterFormValues";
 import { createNameSchema } from "./nameSchema";
 
-function createTankShape({ tankLevelUnit }, lastValue, locale) {
+function createTankShape({ tankLevelUnit }, { value = "0" }, locale) {
   const min = Decimal.max(
     TANK_CAPACITY_RANGE.min,
-    tankLevelUnit === "l" ? lastValue : 0,
+    tankLevelUnit === "l" ? value : 0,
   );
   return {
     tankCapacity: createRangeSchema(locale, {
@@ -42,8 +41,11 @@ function createTankShape({ tankLevelUnit }, lastValue, locale) {
   };
 }
 
-function createCounterShape(lastValue, { t }) {
-  const digitCount = countIntegerDigits(lastValue);
+function createCounterShape({ value = "0", nightValue = "0" }, { t }) {
+  const digitCount = Math.max(
+    countIntegerDigits(value),
+    countIntegerDigits(nightValue),
+  );
   return {
     digits: number().min(
       digitCount,
@@ -52,23 +54,8 @@ function createCounterShape(lastValue, { t }) {
   };
 }
 
-function createGasFactorShape({ calorificUnit }, locale) {
-  const calorificSchema = createRangeSchema(locale, {
-    ...CALORIFIC_VALUE_RANGES[calorificUnit],
-    isRequired: true,
-  });
-  if (calorificUnit === "MJ") return { megajouleValue: calorificSchema };
-  return {
-    calorificValue: calorificSchema,
-    correctionFactor: createRangeSchema(locale, {
-      ...CORRECTION_FACTOR_RANGE,
-      isRequired: true,
-    }),
-  };
-}
-
-/** Validates the fields that apply to the form's current values. `lastValue` is the meter's latest reading. */
-export function createMeterSchema({ lastValue = "0", ...locale }) {
+/** Validates the fields that apply to the form's current values. */
+export function createMeterSchema({ lastReading = {}, properties, ...locale }) {
   const { t } = locale;
 
   return lazy((values) => {
@@ -78,6 +65,10 @@ export function createMeterSchema({ lastValue = "0", ...locale }) {
     );
     const shape = {
       name: createNameSchema(t),
+      propertyId: string().oneOf(
+        [NEW_PROPERTY_ID, ...properties.map(({ id }) => id)],
+        t("meters.errors.propertyRequired"),
+      ),
       number: string()
         .trim()
         .max(
@@ -90,8 +81,8 @@ export function createMeterSchema({ lastValue = "0", ...locale }) {
         isInteger: true,
       }),
       ...(isTank(meter)
-        ? createTankShape(values, lastValue, locale)
-        : createCounterShape(lastValue, locale)),
+        ? createTankShape(values, lastReading, locale)
+        : createCounterShape(lastReading, locale)),
       ...(isGasVolumeMeter(meter) && createGasFactorShape(values, locale)),
       ...createTariffShape({ ...locale, meter, isRequired: hasPrice }),
       ...createAdvancePaymentShape(locale),

@@ -6,17 +6,14 @@ import Button from "../../../components/Button";
 import CardList from "../../../components/CardList";
 import EmptyState from "../../../components/EmptyState";
 import Screen from "../../../components/Screen";
-import { selectPropertyGroups } from "../../redux/propertySelectors";
-import PropertyActionSheet from "./PropertyActionSheet";
+import { selectProperties } from "../../redux/recordSelectors";
 import PropertyCard from "./PropertyCard";
+import PropertyMenu from "./PropertyMenu";
 
 export default function PropertiesScreen({ navigation }) {
   const { t } = useTranslation();
-  const groups = useSelector(selectPropertyGroups);
-  const [selectedPropertyId, setSelectedPropertyId] = useState(null);
-  const selectedGroup = groups.find(
-    ({ property }) => property.id === selectedPropertyId,
-  );
+  const properties = useSelector(selectProperties);
+  const [menuProperty, setMenuProperty] = useState(null);
   const addButton = (
     <Button
       icon="plus"
@@ -25,7 +22,7 @@ export default function PropertiesScreen({ navigation }) {
     />
   );
 
-  if (groups.length === 0) {
+  if (properties.length === 0) {
     return (
       <Screen title={t("properties.title")}>
         <EmptyState
@@ -46,19 +43,19 @@ export default function PropertiesScreen({ navigation }) {
       footer={addButton}
     >
       <CardList
-        items={groups}
-        getKey={({ property }) => property.id}
-        renderItem={(group) => (
+        items={properties}
+        getKey={({ id }) => id}
+        renderItem={(property) => (
           <PropertyCard
-            {...group}
-            onOpenActions={() => setSelectedPropertyId(group.property.id)}
+            property={property}
+            onPress={() => setMenuProperty(property)}
           />
         )}
       />
-      {selectedGroup && (
-        <PropertyActionSheet
-          {...selectedGroup}
-          onClose={() => setSelectedPropertyId(null)}
+      {menuProperty && (
+        <PropertyMenu
+          property={menuProperty}
+          onClose={() => setMenuProperty(null)}
         />
       )}
     </Screen>

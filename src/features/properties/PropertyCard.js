@@ -1,68 +1,27 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { useSelector } from "react-redux";
 
-import Button from "../../../components/Button";
-import CardHeader from "../../../components/CardHeader";
-import IconButton from "../../../components/IconButton";
+import Icon from "../../../components/Icon";
 import IconCircle from "../../../components/IconCircle";
 import ListGroup from "../../../components/ListGroup";
-import { spacing } from "../../theme/metrics";
-import OrderedMeterRow from "./OrderedMeterRow";
+import ListRow from "../../../components/ListRow";
+import { selectPropertyMeters } from "../../redux/propertySelectors";
 
-// At a larger text size the name needs the width of the icon.
-const MAX_ICON_FONT_SCALE = 1.3;
-
-export default function PropertyCard({ property, meters, onOpenActions }) {
+export default function PropertyCard({ property, onPress }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const hasIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
+  const meterCount = useSelector(
+    (state) => selectPropertyMeters(state, property.id).length,
+  );
 
   return (
     <ListGroup>
-      <View style={styles.header}>
-        <View style={styles.title}>
-          <CardHeader
-            leading={hasIcon && <IconCircle icon="home-outline" />}
-            title={property.name}
-            subtitle={t("properties.meterCount", { count: meters.length })}
-          />
-        </View>
-        <IconButton
-          icon="dots-horizontal"
-          label={t("properties.actions", { name: property.name })}
-          onPress={onOpenActions}
-        />
-      </View>
-      {meters.map((meter, index) => (
-        <OrderedMeterRow
-          key={meter.id}
-          meter={meter}
-          index={index}
-          meterCount={meters.length}
-        />
-      ))}
-      <Button
-        isCompact
-        variant="text"
-        icon="plus"
-        label={t("meters.add")}
-        onPress={() =>
-          navigation.navigate("MeterEditor", { propertyId: property.id })
-        }
-        style={styles.addButton}
+      <ListRow
+        leading={<IconCircle icon="home-outline" />}
+        title={property.name}
+        subtitle={t("properties.meterCount", { count: meterCount })}
+        trailing={<Icon name="dots-horizontal" />}
+        onPress={onPress}
       />
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    padding: spacing.lg,
-    paddingRight: spacing.sm,
-  },
-  title: { flex: 1 },
-  addButton: { alignSelf: "stretch", marginVertical: spacing.xs },
-});

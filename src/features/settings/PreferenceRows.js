@@ -3,11 +3,11 @@ import { useSelector } from "react-redux";
 
 import ListGroup from "../../../components/ListGroup";
 import SelectRow from "../../../components/SelectRow";
-import { CURRENCY_CODES } from "../../domain/currencies";
 import { useCommit } from "../../hooks/useCommit";
 import { LANGUAGES } from "../../i18n/i18n";
 import { commitActions } from "../../redux/commitThunks";
 import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
+import CurrencyRow from "./CurrencyRow";
 
 const ICONS_BY_THEME = {
   system: "cellphone",
@@ -37,16 +37,7 @@ export default function PreferenceRows() {
         }))}
         onChange={(language) => handleChange({ language })}
       />
-      <SelectRow
-        icon="cash-multiple"
-        title={t("onboarding.currency")}
-        value={settings.currency}
-        options={CURRENCY_CODES.map((code) => ({
-          value: code,
-          label: `${t(`onboarding.currencies.${code}`)} (${code})`,
-        }))}
-        onChange={(currency) => handleChange({ currency })}
-      />
+      <CurrencyRow />
       <SelectRow
         icon="theme-light-dark"
         title={t("onboarding.theme")}

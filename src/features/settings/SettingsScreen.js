@@ -39,7 +39,7 @@ export default function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate("Properties")}
         />
         <ListRow
-          icon="cash-multiple"
+          icon="tag-outline"
           title={t("tariffs.title")}
           onPress={() => navigation.navigate("TariffOverview")}
         />
@@ -57,7 +57,8 @@ export default function SettingsScreen({ navigation }) {
           icon="delete-outline"
           title={t("bin.title")}
           value={
-            binnedCount > 0 && t("settings.binnedCount", { count: binnedCount })
+            binnedCount > 0 &&
+            t("properties.meterCount", { count: binnedCount })
           }
           onPress={() => navigation.navigate("Bin")}
         />

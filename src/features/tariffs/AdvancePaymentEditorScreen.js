@@ -19,7 +19,7 @@ import {
   deleteAdvancePayment,
   saveAdvancePayment,
 } from "../../redux/tariffThunks";
-import MissingMeterScreen from "../meters/MissingMeterScreen";
+import UnavailableMeterScreen from "../meters/UnavailableMeterScreen";
 import AdvancePaymentFields from "./AdvancePaymentFields";
 import DatedRecordForm from "./DatedRecordForm";
 import {
@@ -44,7 +44,7 @@ export default function AdvancePaymentEditorScreen({ route }) {
   const currency = useSelector((state) =>
     selectTariffCurrency(state, meterId, advancePayment?.validFrom),
   );
-  if (!meter) return <MissingMeterScreen />;
+  if (!meter) return <UnavailableMeterScreen />;
 
   const initialValues = {
     ...formatAdvancePaymentInput(

@@ -69,7 +69,7 @@ export default function DatedRecordForm({
           {record && (
             <Button
               variant="destructive"
-              icon="trash-can-outline"
+              icon="delete-outline"
               label={t(`${textKey}.delete`)}
               onPress={() => handleDelete(formik)}
             />

@@ -15,7 +15,7 @@ import { selectNow } from "../../redux/appSlice";
 import { selectMeter, selectTariffs } from "../../redux/recordSelectors";
 import { selectSettings } from "../../redux/settingsSlice";
 import { deleteTariff, saveTariff } from "../../redux/tariffThunks";
-import MissingMeterScreen from "../meters/MissingMeterScreen";
+import UnavailableMeterScreen from "../meters/UnavailableMeterScreen";
 import DatedRecordForm from "./DatedRecordForm";
 import TariffFields from "./TariffFields";
 import { createTariffShape, createValidFromSchema } from "./tariffSchemas";
@@ -30,7 +30,7 @@ export default function TariffEditorScreen({ route }) {
   const settings = useSelector(selectSettings);
   const meter = useSelector((state) => selectMeter(state, meterId));
   const tariffs = useSelector((state) => selectTariffs(state, meterId));
-  if (!meter) return <MissingMeterScreen />;
+  if (!meter) return <UnavailableMeterScreen />;
 
   const tariff = tariffs.find(({ id }) => id === tariffId);
   // A new tariff starts as a copy of the latest, because often only one price changes.

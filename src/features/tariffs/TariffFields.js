@@ -3,18 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import FormDecimalField from "../../../components/forms/FormDecimalField";
 import FormSegmentedField from "../../../components/forms/FormSegmentedField";
-import {
-  CHARGE_PERIODS,
-  PRICE_SCALES,
-  getChargeScale,
-} from "../../domain/tariffs/prices";
+import { PRICE_SCALES } from "../../domain/tariffs/prices";
 import { listUnitPriceNames } from "../../domain/tariffs/tariffInput";
 import PriceScaleWarning from "./PriceScaleWarning";
-import {
-  getMoneyContext,
-  getScaleSymbol,
-  usePriceFormatters,
-} from "./usePriceFormatters";
+import StandingChargeFields from "./StandingChargeFields";
+import { getMoneyContext, usePriceFormatters } from "./usePriceFormatters";
 
 function getPriceContext(meter) {
   if (meter.hasNightRegister) return "day";
@@ -27,7 +20,7 @@ export default function TariffFields({ meter }) {
   const { t } = useTranslation();
   const { values } = useFormikContext();
   const { formatPriceUnit } = usePriceFormatters(meter);
-  const { currency, priceScale, chargePeriod } = values;
+  const { currency, priceScale } = values;
   const context = getPriceContext(meter);
 
   return (
@@ -50,20 +43,7 @@ export default function TariffFields({ meter }) {
         />
       ))}
       <PriceScaleWarning meter={meter} />
-      <FormDecimalField
-        name="standingCharge"
-        label={t("tariffs.standingCharge.label")}
-        hint={t("tariffs.standingCharge.hint")}
-        suffix={`${getScaleSymbol(currency, getChargeScale(values))}/${t(`tariffs.periods.${chargePeriod}`)}`}
-      />
-      <FormSegmentedField
-        name="chargePeriod"
-        label={t("tariffs.chargePeriod")}
-        options={CHARGE_PERIODS.map((period) => ({
-          value: period,
-          label: t(`tariffs.periods.${period}`),
-        }))}
-      />
+      <StandingChargeFields />
     </>
   );
 }

@@ -8,22 +8,19 @@ import ListGroup from "../../../components/ListGroup";
 import MeterIcon from "../../../components/MeterIcon";
 import Screen from "../../../components/Screen";
 import SectionTitle from "../../../components/SectionTitle";
-import { selectPropertyGroups } from "../../redux/propertySelectors";
+import { selectMeterListItems } from "../../redux/propertySelectors";
 import TariffSummaryRow from "./TariffSummaryRow";
 
-function renderGroup({ property, meters }) {
+function renderItem({ meter, sectionTitle }) {
   return (
     <>
-      <SectionTitle title={property.name} />
+      {Boolean(sectionTitle) && <SectionTitle title={sectionTitle} />}
       <ListGroup>
-        {meters.map((meter) => (
-          <TariffSummaryRow
-            key={meter.id}
-            meter={meter}
-            leading={<MeterIcon meter={meter} />}
-            title={meter.name}
-          />
-        ))}
+        <TariffSummaryRow
+          meter={meter}
+          leading={<MeterIcon meter={meter} />}
+          title={meter.name}
+        />
       </ListGroup>
     </>
   );
@@ -31,11 +28,9 @@ function renderGroup({ property, meters }) {
 
 export default function TariffOverviewScreen({ navigation }) {
   const { t } = useTranslation();
-  const groups = useSelector(selectPropertyGroups).filter(
-    ({ meters }) => meters.length > 0,
-  );
+  const items = useSelector(selectMeterListItems);
 
-  if (groups.length === 0) {
+  if (items.length === 0) {
     return (
       <Screen title={t("tariffs.title")}>
         <EmptyState
@@ -56,9 +51,9 @@ export default function TariffOverviewScreen({ navigation }) {
   return (
     <Screen title={t("tariffs.title")} isScrollable={false}>
       <CardList
-        items={groups}
-        getKey={({ property }) => property.id}
-        renderItem={renderGroup}
+        items={items}
+        getKey={({ meter }) => meter.id}
+        renderItem={renderItem}
       />
     </Screen>
   );

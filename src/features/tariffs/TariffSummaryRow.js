@@ -11,12 +11,12 @@ import {
 } from "../../redux/tariffSelectors";
 import { usePriceFormatters } from "./usePriceFormatters";
 
-/** Shows the current price and advance of `meter`, and opens its tariffs. */
+/** Shows the current prices and advance of `meter`, and opens its tariffs. */
 export default function TariffSummaryRow({ meter, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
-  const { formatPrice } = usePriceFormatters(meter);
+  const { listPriceTexts } = usePriceFormatters(meter);
   const tariff = useSelector((state) => selectCurrentTariff(state, meter.id));
   const advancePayment = useSelector((state) =>
     selectCurrentAdvancePayment(state, meter.id),
@@ -25,9 +25,9 @@ export default function TariffSummaryRow({ meter, ...rowProps }) {
     selectTariffCurrency(state, meter.id),
   );
 
-  const priceText = tariff
-    ? formatPrice(tariff.unitPrice, currency)
-    : t("tariffs.summary.noTariff");
+  const priceTexts = tariff
+    ? listPriceTexts(tariff)
+    : [t("tariffs.summary.noTariff")];
   const advanceText = advancePayment
     ? t("tariffs.summary.advance", {
         amount: formatMoney(advancePayment.monthlyAmount, currency),
@@ -36,7 +36,9 @@ export default function TariffSummaryRow({ meter, ...rowProps }) {
 
   return (
     <ListRow
-      subtitle={`${priceText} · ${advanceText}`}
+      icon="tag-outline"
+      title={t("tariffs.title")}
+      subtitle={[...priceTexts, advanceText].join(" · ")}
       onPress={() => navigation.navigate("Tariffs", { meterId: meter.id })}
       {...rowProps}
     />

@@ -6,7 +6,6 @@ import CardHeader from "../../../components/CardHeader";
 import MeterIcon from "../../../components/MeterIcon";
 import Screen from "../../../components/Screen";
 import { DEFAULT_PAYMENTS_PER_YEAR } from "../../domain/tariffs/prices";
-import { listUnitPriceNames } from "../../domain/tariffs/tariffInput";
 import { findTariffCurrency } from "../../domain/tariffs/validity";
 import { useFormatters } from "../../hooks/useFormatters";
 import {
@@ -16,7 +15,7 @@ import {
   selectTariffs,
 } from "../../redux/recordSelectors";
 import { selectSettings } from "../../redux/settingsSlice";
-import MissingMeterScreen from "../meters/MissingMeterScreen";
+import UnavailableMeterScreen from "../meters/UnavailableMeterScreen";
 import DatedRecordList from "./DatedRecordList";
 import { usePriceFormatters } from "./usePriceFormatters";
 
@@ -24,7 +23,7 @@ function MeterTariffs({ meter, navigation }) {
   const meterId = meter.id;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { formatPrice } = usePriceFormatters(meter);
+  const { listPriceTexts } = usePriceFormatters(meter);
   const settings = useSelector(selectSettings);
   const property = useSelector((state) =>
     selectProperty(state, meter.propertyId),
@@ -35,22 +34,15 @@ function MeterTariffs({ meter, navigation }) {
   );
 
   function describeTariff(tariff) {
-    const { currency } = tariff;
-    const details = listUnitPriceNames(meter)
-      .filter((name) => name !== "unitPrice" && tariff[name])
-      .map((name) =>
-        t(`tariffs.${name}.detail`, {
-          price: formatPrice(tariff[name], currency),
-        }),
-      );
+    const [amount, ...details] = listPriceTexts(tariff);
     if (Number(tariff.standingChargeYear) > 0) {
       details.push(
         t("tariffs.standingCharge.detail", {
-          amount: formatMoney(tariff.standingChargeYear, currency),
+          amount: formatMoney(tariff.standingChargeYear, tariff.currency),
         }),
       );
     }
-    return { amount: formatPrice(tariff.unitPrice, currency), details };
+    return { amount, details };
   }
 
   function describeAdvancePayment({
@@ -105,9 +97,8 @@ export default function TariffsScreen({ navigation, route }) {
   const meter = useSelector((state) =>
     selectMeter(state, route.params.meterId),
   );
-  return meter ? (
-    <MeterTariffs meter={meter} navigation={navigation} />
-  ) : (
-    <MissingMeterScreen />
-  );
+  if (!meter || meter.deletedAt)
+    return <UnavailableMeterScreen meter={meter} />;
+
+  return <MeterTariffs meter={meter} navigation={navigation} />;
 }

@@ -111,6 +111,15 @@ test("offers whole units for a price of less than a cent", async () => {
   expect(tariffs[0].unitPrice).toBe("0.3");
 });
 
+test("shows the yearly total of a daily standing charge in pence", async () => {
+  await openTariffs({}, { settings: { currency: "GBP" } });
+  await pressControl("Add tariff");
+
+  await fillField("Standing charge", "53.8");
+
+  expect(screen.getByText("That is £196.37 a year.")).toBeOnTheScreen();
+});
+
 test("requires the night price of a day and night meter", async () => {
   await openTariffs({ meters: [buildMeter({ hasNightRegister: true })] });
 
@@ -171,22 +180,5 @@ test("deletes an advance", async () => {
 
   expect(
     await screen.findByText(/^Enter your monthly advance/),
-  ).toBeOnTheScreen();
-});
-
-test("the overview shows today's price and advance", async () => {
-  await openTariffs(
-    {
-      tariffs: [
-        buildTariff({ unitPrice: "0.3" }),
-        buildTariff({ validFrom: "2025-07-01", unitPrice: "0.4" }),
-      ],
-      advancePayments: [buildAdvancePayment({ monthlyAmount: "90" })],
-    },
-    { route: ["TariffOverview"], now: "2025-06-01T12:00:00Z" },
-  );
-
-  expect(
-    await screen.findByText("30 ct/kWh · €90.00 a month"),
   ).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import {
   convertFromMajorUnits,
   getDefaultPriceScale,
 } from "../../domain/tariffs/prices";
+import { listUnitPriceNames } from "../../domain/tariffs/tariffInput";
 import { useFormatters } from "../../hooks/useFormatters";
 
 export function getScaleSymbol(currency, scale) {
@@ -34,5 +35,17 @@ export function usePriceFormatters(meter) {
     return `${formatExactNumber(convertFromMajorUnits(price, "minor"))}\u00A0${formatPriceUnit(currency, "minor")}`;
   }
 
-  return { formatPrice, formatPriceUnit };
+  /** Returns the unit price, followed by the night or sewage price if `tariff` has one. */
+  function listPriceTexts(tariff) {
+    return listUnitPriceNames(meter)
+      .filter((name) => tariff[name])
+      .map((name) => {
+        const price = formatPrice(tariff[name], tariff.currency);
+        return name === "unitPrice"
+          ? price
+          : t(`tariffs.${name}.detail`, { price });
+      });
+  }
+
+  return { formatPrice, formatPriceUnit, listPriceTexts };
 }

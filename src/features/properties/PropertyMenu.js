@@ -1,20 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 
 import ActionSheet from "../../../components/ActionSheet";
 import { useConfirm } from "../../context/ConfirmContext";
 import { BIN_RETENTION_DAYS } from "../../domain/meters/bin";
 import { useCommit } from "../../hooks/useCommit";
+import { selectPropertyMeters } from "../../redux/propertySelectors";
 import { deleteProperty } from "../../redux/propertyThunks";
 
-export default function PropertyActionSheet({ property, meters, onClose }) {
+export default function PropertyMenu({ property, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const commit = useCommit();
-  const hasMeters = meters.length > 0;
+  const meterCount = useSelector(
+    (state) => selectPropertyMeters(state, property.id).length,
+  );
 
-  function handleNavigate(routeName) {
+  function openScreen(routeName) {
     navigation.navigate(routeName, { propertyId: property.id });
   }
 
@@ -22,7 +26,7 @@ export default function PropertyActionSheet({ property, meters, onClose }) {
     const isConfirmed = await confirm({
       title: t("properties.deleteTitle", { name: property.name }),
       message: t("properties.deleteMessage", {
-        count: meters.length,
+        count: meterCount,
         dayCount: BIN_RETENTION_DAYS,
       }),
       confirmLabel: t("common.delete"),
@@ -33,24 +37,34 @@ export default function PropertyActionSheet({ property, meters, onClose }) {
 
   const actions = [
     {
-      icon: "pencil-outline",
-      title: t("properties.rename"),
-      onPress: () => handleNavigate("PropertyEditor"),
+      icon: "plus",
+      title: t("meters.add"),
+      onPress: () => openScreen("MeterEditor"),
     },
-    hasMeters && {
+    meterCount > 0 && {
       icon: "file-document-outline",
       title: t("properties.report.title"),
       subtitle: t("properties.report.subtitle"),
-      onPress: () => handleNavigate("PropertyReport"),
+      onPress: () => openScreen("PropertyReport"),
     },
-    hasMeters && {
+    meterCount > 0 && {
       icon: "qrcode",
       title: t("properties.labels.title"),
       subtitle: t("properties.labels.subtitle"),
-      onPress: () => handleNavigate("QrLabel"),
+      onPress: () => openScreen("QrLabel"),
+    },
+    meterCount > 1 && {
+      icon: "swap-vertical",
+      title: t("properties.order.title"),
+      onPress: () => openScreen("MeterOrder"),
     },
     {
-      icon: "trash-can-outline",
+      icon: "pencil-outline",
+      title: t("properties.rename"),
+      onPress: () => openScreen("PropertyEditor"),
+    },
+    {
+      icon: "delete-outline",
       title: t("properties.delete"),
       isDestructive: true,
       onPress: handleDelete,
