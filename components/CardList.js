@@ -13,6 +13,8 @@ export default function CardList({ items, getKey, renderItem, header }) {
         <View style={styles.item}>{renderItem(item)}</View>
       )}
       ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
+      // Otherwise an item that is inserted at the top would start out above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "../src/hooks/useAnnouncement";
 import { useColors } from "../src/hooks/useColors";
 import { getToneColors } from "../src/theme/colors";
 import { radii, spacing } from "../src/theme/metrics";
@@ -23,6 +24,8 @@ export default function Notice({
   children,
 }) {
   const { backgroundColor, borderColor } = getToneColors(useColors(), tone);
+  const isError = tone === "error";
+  useAnnouncement(isError && (title ?? message));
 
   return (
     <View style={[styles.notice, { backgroundColor, borderColor }]}>
@@ -31,7 +34,7 @@ export default function Notice({
         <View
           accessible
           aria-live="polite"
-          role={tone === "error" ? "alert" : undefined}
+          role={isError ? "alert" : undefined}
           style={styles.texts}
         >
           {Boolean(title) && (

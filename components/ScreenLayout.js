@@ -1,15 +1,10 @@
-import { useRef } from "react";
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ScrollProvider } from "../src/context/ScrollContext";
 import { useColors } from "../src/hooks/useColors";
 import { MAX_CONTENT_WIDTH, spacing } from "../src/theme/metrics";
+import FormScrollView from "./FormScrollView";
+import KeyboardAvoider from "./KeyboardAvoider";
 
 /**
  * Safe areas, keyboard avoidance, scrolling content and a `footer` that stays
@@ -24,15 +19,12 @@ export default function ScreenLayout({
 }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-Math.max(bottomInset - spacing.md, 0)}
+    <KeyboardAvoider
+      bottomInset={Math.max(bottomInset - spacing.md, 0)}
       style={[
         styles.screen,
         { backgroundColor: colors.background, paddingTop: insets.top },
@@ -41,23 +33,14 @@ export default function ScreenLayout({
       <View style={styles.column}>
         {header}
         {isScrollable ? (
-          <ScrollView
-            ref={scrollViewRef}
-            contentContainerStyle={[
-              styles.scrollContent,
-              { paddingBottom: contentInset },
+          <FormScrollView
+            contentStyle={[
+              styles.content,
+              { paddingBottom: spacing.lg + contentInset },
             ]}
-            keyboardShouldPersistTaps="handled"
           >
-            <View ref={contentRef} collapsable={false} style={styles.content}>
-              <ScrollProvider
-                scrollViewRef={scrollViewRef}
-                contentRef={contentRef}
-              >
-                {children}
-              </ScrollProvider>
-            </View>
-          </ScrollView>
+            {children}
+          </FormScrollView>
         ) : (
           <View style={[styles.fixedContent, { paddingBottom: contentInset }]}>
             {children}
@@ -74,18 +57,16 @@ export default function ScreenLayout({
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: "center" },
   column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH },
-  scrollContent: { flexGrow: 1 },
   content: {
-    flexGrow: 1,
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
   fixedContent: { flex: 1 },

@@ -3,7 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { useColors } from "../src/hooks/useColors";
 import { MIN_TOUCH_SIZE, radii, spacing } from "../src/theme/metrics";
 import AppText from "./AppText";
+import TabButton from "./TabButton";
 import Touchable from "./Touchable";
+
+function RadioButton({ isSelected, ...touchableProps }) {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} {...touchableProps} />
+  );
+}
 
 /** Each option is `{ value, label }`. `isTabList` is for segments that switch the content below. */
 export default function SegmentedControl({
@@ -15,8 +22,9 @@ export default function SegmentedControl({
   isDisabled,
 }) {
   const colors = useColors();
+  const Segment = isTabList ? TabButton : RadioButton;
   const selectedStyle = {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.selectedSegment,
     borderColor: colors.border,
   };
 
@@ -29,11 +37,9 @@ export default function SegmentedControl({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Segment
             key={String(option.value)}
-            role={isTabList ? "tab" : "radio"}
-            aria-selected={isTabList ? isSelected : undefined}
-            aria-checked={isTabList ? undefined : isSelected}
+            isSelected={isSelected}
             isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}
@@ -47,7 +53,7 @@ export default function SegmentedControl({
                 {option.label}
               </AppText>
             </View>
-          </Touchable>
+          </Segment>
         );
       })}
     </View>

@@ -1,27 +1,24 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import {
   Directions,
   Gesture,
   GestureDetector,
 } from "react-native-gesture-handler";
 import { Portal } from "react-native-paper";
-import Animated, { FadeIn, SlideInDown } from "react-native-reanimated";
+import Animated, { FadeIn, FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useRegisterSheet } from "../src/context/SheetContext";
-import { useAndroidBack } from "../src/hooks/useAndroidBack";
 import { useColors } from "../src/hooks/useColors";
 import { MAX_CONTENT_WIDTH, radii, spacing } from "../src/theme/metrics";
 import AppText from "./AppText";
+import FormScrollView from "./FormScrollView";
+import KeyboardAvoider from "./KeyboardAvoider";
+
+// SlideInDown ends at the position of the first layout, even if the content or the keyboard moves the panel meanwhile.
+const PANEL_ANIMATION = FadeInDown.duration(220);
 
 /**
  * A bottom sheet that is open while it is mounted. Its children render in a
@@ -41,16 +38,14 @@ export default function Sheet({
     .direction(Directions.DOWN)
     .runOnJS(true)
     .onStart(() => onClose());
-  useRegisterSheet();
-  useAndroidBack(onClose);
+  useRegisterSheet(onClose);
 
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+      <KeyboardAvoider
+        bottomInset={insets.bottom}
         onAccessibilityEscape={() => onClose()}
         style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
       >
@@ -69,7 +64,7 @@ export default function Sheet({
           />
         </Animated.View>
         <Animated.View
-          entering={SlideInDown}
+          entering={PANEL_ANIMATION}
           style={[
             styles.panel,
             {
@@ -91,13 +86,12 @@ export default function Sheet({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView
+            <FormScrollView
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-              keyboardShouldPersistTaps="handled"
+              contentStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.content, styles.fixedContent]}>
               {children}
@@ -105,7 +99,7 @@ export default function Sheet({
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Portal>
   );
 }

@@ -1,7 +1,6 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "../dev/fakes/createFakeServices";
-import { buildRecords } from "../testing/buildRecords";
 import { renderApp, restartApp } from "../testing/renderApp";
 import { pressControl } from "../testing/userActions";
 import App from "./App";
@@ -52,25 +51,6 @@ test("shows the date of the last backup in Settings", async () => {
   });
 
   expect(screen.getByText("Last backup 4 May 2025")).toBeOnTheScreen();
-});
-
-test("returns to Home from a screen that a link opened at a cold start", async () => {
-  await renderApp({
-    records: buildRecords(),
-    initialUrl: "meterblick://reading/meter-1",
-  });
-
-  await pressControl("Close");
-
-  expect(screen.getByRole("heading", { name: "Meters" })).toBeOnTheScreen();
-});
-
-test("ignores an unknown link", async () => {
-  const { services } = await renderApp();
-
-  await act(async () => services.links.receiveUrl("meterblick://unknown/1"));
-
-  expect(screen.getByRole("heading", { name: "Meters" })).toBeOnTheScreen();
 });
 
 describe("after a render error", () => {

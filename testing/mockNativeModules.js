@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("react-native-worklets", () =>
@@ -22,6 +23,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...viewport, height: 100 }),
   };
 });
+
+// The preset ends each native animation on a timer, after which the tab view
+// and the toast would update their state outside `act`.
+NativeModules.NativeAnimatedModule.startAnimatingNode = () => {};
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useScrollIntoView } from "../../src/context/ScrollContext";
+import { useAnnouncement } from "../../src/hooks/useAnnouncement";
 import AppText from "../AppText";
 
 /** The label, hint and error around a control. A rejected submit scrolls to the first error. */
@@ -11,6 +12,7 @@ export default function FormField({ label, hint, error, style, children }) {
   const scrollIntoView = useScrollIntoView();
   const viewRef = useRef(null);
   const handledSubmitCountRef = useRef(0);
+  useAnnouncement(error);
 
   useEffect(() => {
     if (isSubmitting || handledSubmitCountRef.current === submitCount) return;
@@ -23,14 +25,11 @@ export default function FormField({ label, hint, error, style, children }) {
       {Boolean(label) && <AppText variant="labelStrong">{label}</AppText>}
       {children}
       {Boolean(error) && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="captionStrong"
-          color="error"
-        >
-          {error}
-        </AppText>
+        <View accessible role="alert" aria-live="polite">
+          <AppText variant="captionStrong" color="error">
+            {error}
+          </AppText>
+        </View>
       )}
       {Boolean(hint) && (
         <AppText variant="caption" color="secondaryText">

@@ -14,6 +14,7 @@ export default function FormSelectField({
   placeholder,
   isDisabled,
   style,
+  onChange,
 }) {
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField(name);
@@ -35,7 +36,7 @@ export default function FormSelectField({
           title={label}
           options={options}
           value={value}
-          onChange={setValue}
+          onChange={onChange ?? setValue}
           onClose={() => setIsOpen(false)}
         />
       )}

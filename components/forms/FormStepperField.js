@@ -20,7 +20,7 @@ export default function FormStepperField({ name, label, hint, min, max }) {
           <IconButton
             isTonal
             icon="minus"
-            label={t("meters.decrease", { label, value })}
+            label={t("common.decrease", { label, value })}
             isDisabled={value <= min}
             onPress={() => setValue(value - 1)}
           />
@@ -35,7 +35,7 @@ export default function FormStepperField({ name, label, hint, min, max }) {
           <IconButton
             isTonal
             icon="plus"
-            label={t("meters.increase", { label, value })}
+            label={t("common.increase", { label, value })}
             isDisabled={value >= max}
             onPress={() => setValue(value + 1)}
           />

@@ -9,7 +9,7 @@ export function createRangeSchema(
 ) {
   const { language, formatExactNumber } = formatters;
   const message = t(
-    isInteger ? "meters.errors.integerRange" : "meters.errors.range",
+    isInteger ? "common.errors.integerRange" : "common.errors.range",
     {
       min: formatExactNumber(min),
       max: formatExactNumber(max),

@@ -2,10 +2,10 @@ import { ConfirmProvider } from "./ConfirmContext";
 import { SheetProvider } from "./SheetContext";
 import { ToastProvider } from "./ToastContext";
 
-/** Provides sheets, confirmations and toasts. */
-export default function OverlayProvider({ children }) {
+/** Provides sheets, confirmations and toasts. `ref` is that of SheetProvider. */
+export default function OverlayProvider({ ref, children }) {
   return (
-    <SheetProvider>
+    <SheetProvider ref={ref}>
       <ToastProvider>
         <ConfirmProvider>{children}</ConfirmProvider>
       </ToastProvider>

@@ -1,28 +1,48 @@
-import { createContext, useContext, useEffect, useState } from "react";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 
+import { useAndroidBack } from "../hooks/useAndroidBack";
+
 const SheetContext = createContext(null);
 
-/** Counts the calling sheet as open while it is mounted. */
-export function useRegisterSheet() {
-  const setOpenCount = useContext(SheetContext);
+/** Marks the calling sheet as open while it is mounted. Android's back action and an app link call `onClose`. */
+export function useRegisterSheet(onClose) {
+  const setOpenSheets = useContext(SheetContext);
+  const handleClose = useEffectEvent(() => onClose?.());
+  useAndroidBack(onClose);
 
   useEffect(() => {
-    setOpenCount((count) => count + 1);
-    return () => setOpenCount((count) => count - 1);
-  }, [setOpenCount]);
+    const sheet = { close: () => handleClose() };
+    setOpenSheets((sheets) => [sheet, ...sheets]);
+    return () =>
+      setOpenSheets((sheets) => sheets.filter((other) => other !== sheet));
+  }, [setOpenSheets]);
 }
 
-/** Hosts the sheets' portal, and hides `children` from screen readers while a sheet covers them. */
-export function SheetProvider({ children }) {
-  const [openCount, setOpenCount] = useState(0);
+/**
+ * Hosts the sheets' portal, and hides `children` from screen readers while a
+ * sheet covers them. `ref.closeSheets()` closes every sheet, topmost first.
+ */
+export function SheetProvider({ ref, children }) {
+  const [openSheets, setOpenSheets] = useState([]);
+
+  useImperativeHandle(ref, () => ({
+    closeSheets: () => openSheets.forEach((sheet) => sheet.close()),
+  }));
 
   return (
-    <SheetContext value={setOpenCount}>
+    <SheetContext value={setOpenSheets}>
       <Portal.Host>
         <View
-          aria-hidden={openCount > 0}
+          aria-hidden={openSheets.length > 0}
           collapsable={false}
           style={styles.content}
         >

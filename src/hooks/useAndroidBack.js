@@ -1,19 +1,22 @@
-import { useEffect, useEffectEvent } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** While the component is mounted, Android's back action calls `onBack` instead of navigating. */
+/** Android's back action calls `onBack` instead of navigating, unless another screen covers the caller's. */
 export function useAndroidBack(onBack) {
-  const handleBack = useEffectEvent(() => onBack());
+  // Undefined outside a screen.
+  const navigation = useContext(NavigationContext);
+  const handleBack = useEffectEvent(() => {
+    if (navigation && !navigation.isFocused()) return false;
+    onBack();
+    return true;
+  });
 
   useEffect(() => {
     if (Platform.OS !== "android") return;
 
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      () => {
-        handleBack();
-        return true;
-      },
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
+      handleBack(),
     );
     return () => subscription.remove();
   }, []);

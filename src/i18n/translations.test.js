@@ -1,6 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
-import path from "node:path";
-
+import { readProductionSources } from "../../testing/readProductionSources";
 import de from "./de/translations";
 import en from "./en/translations";
 
@@ -20,16 +18,9 @@ function listKeys(translations) {
   return [...new Set(keys)].sort();
 }
 
-function listLiteralKeys(directory) {
-  return readdirSync(directory, { recursive: true })
-    .filter(
-      (fileName) => fileName.endsWith(".js") && !fileName.endsWith(".test.js"),
-    )
-    .flatMap((fileName) => [
-      ...readFileSync(path.join(directory, fileName), "utf8").matchAll(
-        /\bt\(\s*"([^"]+)"/g,
-      ),
-    ])
+function listLiteralKeys() {
+  return readProductionSources()
+    .flatMap((source) => [...source.matchAll(/\bt\(\s*"([^"]+)"/g)])
     .map(([, key]) => key);
 }
 
@@ -37,15 +28,10 @@ test("has the same keys in English and German", () => {
   expect(listKeys(de)).toEqual(listKeys(en));
 });
 
-test.each(["src", "components"])(
-  "defines every literal key that %s uses",
-  (directory) => {
-    const definedKeys = new Set(listKeys(en));
+test("defines every literal key that the app uses", () => {
+  const definedKeys = new Set(listKeys(en));
 
-    const missingKeys = listLiteralKeys(
-      path.resolve(__dirname, "../..", directory),
-    ).filter((key) => !definedKeys.has(key));
+  const missingKeys = listLiteralKeys().filter((key) => !definedKeys.has(key));
 
-    expect(missingKeys).toEqual([]);
-  },
-);
+  expect(missingKeys).toEqual([]);
+});

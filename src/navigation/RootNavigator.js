@@ -1,17 +1,15 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useRef } from "react";
 import { useTheme } from "react-native-paper";
 import { useSelector } from "react-redux";
 
 import OverlayProvider from "../context/OverlayProvider";
-import { useServices } from "../context/ServicesContext";
 import MeterDetailScreen from "../features/detail/MeterDetailScreen";
 import OnboardingScreen from "../features/onboarding/OnboardingScreen";
 import { selectSettings } from "../redux/settingsSlice";
 import { darkThemes, lightThemes } from "../theme/themes";
 import { renderAccountScreens } from "./accountScreens";
 import { renderCameraScreens } from "./cameraScreens";
-import { createLinking } from "./createLinking";
 import { renderFileScreens } from "./fileScreens";
 import { renderForecastScreens } from "./forecastScreens";
 import { renderMeterScreens } from "./meterScreens";
@@ -20,19 +18,20 @@ import { renderReadingScreens } from "./readingScreens";
 import { renderReminderScreens } from "./reminderScreens";
 import { Stack } from "./stack";
 import TabNavigator from "./TabNavigator";
+import { useLinkingOptions } from "./useLinkingOptions";
 
 export default function RootNavigator({ children }) {
-  const services = useServices();
   const { dark } = useTheme();
   const { isOnboarded } = useSelector(selectSettings);
-  const linking = useMemo(() => createLinking(services), [services]);
+  const overlayRef = useRef(null);
+  const linking = useLinkingOptions(overlayRef);
 
   return (
     <NavigationContainer
       linking={{ ...linking, enabled: isOnboarded }}
       theme={dark ? darkThemes.navigation : lightThemes.navigation}
     >
-      <OverlayProvider>
+      <OverlayProvider ref={overlayRef}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {isOnboarded ? (
             <Stack.Screen name="Tabs" component={TabNavigator} />

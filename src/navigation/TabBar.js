@@ -2,9 +2,27 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "../../components/AppText";
 import Icon from "../../components/Icon";
-import Touchable from "../../components/Touchable";
+import TabButton from "../../components/TabButton";
 import { useColors } from "../hooks/useColors";
-import { spacing } from "../theme/metrics";
+import { radii, spacing } from "../theme/metrics";
+
+function Badge({ count }) {
+  const colors = useColors();
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.badge,
+        { backgroundColor: colors.warning, borderColor: colors.surface },
+      ]}
+    >
+      <AppText variant="captionStrong" color="surface" allowFontScaling={false}>
+        {count}
+      </AppText>
+    </View>
+  );
+}
 
 /** Tabs share the width by the length of their labels, so that German fits a 320 pt screen. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
@@ -28,14 +46,15 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
       ]}
     >
       {state.routes.map((route, index) => {
-        const { icon, title } = descriptors[route.key].options;
+        const { icon, title, tabBarBadge, tabBarAccessibilityLabel } =
+          descriptors[route.key].options;
         const isSelected = index === state.index;
         const color = isSelected ? "primary" : "secondaryText";
         return (
-          <Touchable
+          <TabButton
             key={route.key}
-            role="tab"
-            aria-selected={isSelected}
+            aria-label={tabBarAccessibilityLabel ?? title}
+            isSelected={isSelected}
             onPress={() => handlePress(route)}
             style={styles.tab}
           >
@@ -48,7 +67,8 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             >
               {title}
             </AppText>
-          </Touchable>
+            {tabBarBadge && <Badge count={tabBarBadge} />}
+          </TabButton>
         );
       })}
     </View>
@@ -68,5 +88,16 @@ const styles = StyleSheet.create({
     minWidth: 52,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
+  },
+  badge: {
+    position: "absolute",
+    top: 2,
+    left: "50%",
+    alignItems: "center",
+    minWidth: 20,
+    marginLeft: 2,
+    paddingHorizontal: spacing.xs,
+    borderWidth: 2,
+    borderRadius: radii.round,
   },
 });

@@ -1,16 +1,19 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 
 import BillsScreen from "../features/forecast/BillsScreen";
 import HomeScreen from "../features/home/HomeScreen";
 import RemindersScreen from "../features/reminders/RemindersScreen";
 import SettingsScreen from "../features/settings/SettingsScreen";
+import { selectDueReadings } from "../redux/reminderSelectors";
 import TabBar from "./TabBar";
 
 const Tab = createBottomTabNavigator();
 
 export default function TabNavigator() {
   const { t } = useTranslation();
+  const dueCount = useSelector((state) => selectDueReadings(state).length);
 
   return (
     <Tab.Navigator
@@ -30,7 +33,16 @@ export default function TabNavigator() {
       <Tab.Screen
         name="Reminders"
         component={RemindersScreen}
-        options={{ title: t("common.tabs.reminders"), icon: "bell-outline" }}
+        options={{
+          title: t("common.tabs.reminders"),
+          icon: "bell-outline",
+          ...(dueCount > 0 && {
+            tabBarBadge: dueCount,
+            tabBarAccessibilityLabel: t("common.tabs.remindersDue", {
+              dueCount,
+            }),
+          }),
+        }}
       />
       <Tab.Screen
         name="Settings"

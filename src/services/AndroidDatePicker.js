@@ -1,13 +1,14 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent } from "react";
 
-/** Resolves to the chosen Date, or to null when the dialog is dismissed. */
+/** Resolves to the chosen Date, or to null when the dialog is dismissed or cannot open. */
 function openDialog(options) {
   return new Promise((resolve) => {
     DateTimePickerAndroid.open({
       ...options,
       onValueChange: (event, date) => resolve(date),
       onDismiss: () => resolve(null),
+      onError: () => resolve(null),
     });
   });
 }

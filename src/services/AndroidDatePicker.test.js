@@ -54,3 +54,11 @@ test("cancels when the time dialog is dismissed", async () => {
 
   expect(onCancel).toHaveBeenCalledTimes(1);
 });
+
+test("cancels when the dialog cannot open", async () => {
+  const { onCancel } = renderPicker("date");
+
+  await act(async () => getOpenDialog().onError(new Error("E_NO_ACTIVITY")));
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+});

@@ -1,4 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
+import { clamp } from "date-fns/clamp";
+import { maxTime, minTime } from "date-fns/constants";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -22,7 +24,12 @@ export default function IosDatePicker({
   const { t, i18n } = useTranslation();
   const colors = useColors();
   const regionCode = useSelector(selectRegionCode);
-  const [date, setDate] = useState(value);
+  const [pickedDate, setPickedDate] = useState(value);
+  // The native picker shows the nearest permitted date without reporting a change.
+  const date = clamp(pickedDate, {
+    start: minimumDate ?? minTime,
+    end: maximumDate ?? maxTime,
+  });
 
   return (
     <Sheet
@@ -40,7 +47,7 @@ export default function IosDatePicker({
         maximumDate={maximumDate}
         locale={regionCode ? `${i18n.language}-${regionCode}` : i18n.language}
         accentColor={colors.primary}
-        onValueChange={(event, nextDate) => setDate(nextDate)}
+        onValueChange={(event, nextDate) => setPickedDate(nextDate)}
         style={styles.picker}
       />
     </Sheet>

@@ -11,6 +11,7 @@ const TONES = [
 ];
 const TEXT_PAIRS = [
   ["onPrimary", "primary"],
+  ["text", "selectedSegment"],
   ["placeholder", "surface"],
   ["secondaryText", "background"],
   ["counterText", "counterDecimalCell"],

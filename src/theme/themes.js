@@ -1,16 +1,14 @@
 import { DarkTheme, DefaultTheme } from "@react-navigation/native";
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from "react-native-paper";
+// Paper's Babel plugin cannot resolve MD3LightTheme or MD3DarkTheme, and would bundle every component.
+import { configureFonts, DefaultTheme as PaperTheme } from "react-native-paper";
 
 import { darkColors, lightColors } from "./colors";
 import { fontFamilies } from "./typography";
 
-function createPaperTheme(baseTheme, colors, inverseColors) {
+function createPaperTheme(colors, inverseColors) {
   return {
-    ...baseTheme,
+    ...PaperTheme,
+    dark: colors === darkColors,
     fonts: configureFonts({
       config: {
         fontFamily: fontFamilies.medium,
@@ -19,7 +17,7 @@ function createPaperTheme(baseTheme, colors, inverseColors) {
       },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...PaperTheme.colors,
       ...colors,
       onBackground: colors.text,
       onSurface: colors.text,
@@ -53,11 +51,11 @@ function createNavigationTheme(baseTheme, colors) {
 }
 
 export const lightThemes = {
-  paper: createPaperTheme(MD3LightTheme, lightColors, darkColors),
+  paper: createPaperTheme(lightColors, darkColors),
   navigation: createNavigationTheme(DefaultTheme, lightColors),
 };
 
 export const darkThemes = {
-  paper: createPaperTheme(MD3DarkTheme, darkColors, lightColors),
+  paper: createPaperTheme(darkColors, lightColors),
   navigation: createNavigationTheme(DarkTheme, darkColors),
 };

@@ -1,17 +1,15 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import Button from "../../../components/Button";
+import CardList from "../../../components/CardList";
 import Notice from "../../../components/Notice";
 import SectionTitle from "../../../components/SectionTitle";
 import {
   selectDueReadings,
   selectUpcomingReading,
 } from "../../redux/reminderSelectors";
-import { spacing } from "../../theme/metrics";
 import ContractNoticeCard from "./ContractNoticeCard";
 import DueReadingCard from "./DueReadingCard";
 import NextReadingCard from "./NextReadingCard";
@@ -20,10 +18,6 @@ import ReminderCard from "./ReminderCard";
 import { useNotificationPermission } from "./useNotificationPermission";
 
 const COLLAPSED_DUE_COUNT = 3;
-
-function renderItem({ item }) {
-  return <View style={styles.item}>{item}</View>;
-}
 
 function prependTitle(title, cards) {
   return cards.length === 0
@@ -82,18 +76,10 @@ export default function ReminderList({ reminders, contractNotices }) {
   ];
 
   return (
-    <FlashList
-      data={elements.filter(Boolean)}
-      keyExtractor={(element) => element.key}
-      renderItem={renderItem}
-      // Otherwise a notice that appears at the top would start out scrolled off the screen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+    <CardList
+      items={elements.filter(Boolean)}
+      getKey={(element) => element.key}
+      renderItem={(element) => element}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  item: { paddingBottom: spacing.md },
-});

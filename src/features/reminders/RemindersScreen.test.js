@@ -40,6 +40,14 @@ test("shows the next reading while nothing is due", async () => {
   expect(await screen.findByText("15 Jun in 14 days")).toBeOnTheScreen();
 });
 
+test("counts the due meters on the tab, also without the notification permission", async () => {
+  await renderRemindersTab({ now: AFTER_READING_DAY, permission: "denied" });
+
+  expect(
+    screen.getByRole("tab", { name: "Reminders, 1 due" }),
+  ).toBeOnTheScreen();
+});
+
 test("marks the reminder as done after the due reading is added", async () => {
   await renderRemindersTab({ now: AFTER_READING_DAY });
 
