@@ -3,6 +3,7 @@ const englishTexts = require("./plugins/locales/en.json");
 const unusedAndroidPermissions = require("./plugins/unusedAndroidPermissions");
 
 const APPLICATION_ID = process.env.APPLICATION_ID || "app.meterblick";
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = "#2563EB";
 
 // The plugin also patches the Podfile, so it must run even without a client id.
@@ -31,11 +32,13 @@ module.exports = {
   locales: { en: "./plugins/locales/en.json", de: "./plugins/locales/de.json" },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     usesAppleSignIn: true,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
@@ -73,6 +76,10 @@ module.exports = {
       },
     ],
     ["react-native-nitro-google-signin", { iosUrlScheme: googleUrlScheme }],
+    [
+      "./plugins/withAndroidAccentColor",
+      { light: BRAND_COLOR, dark: "#60A5FA" },
+    ],
     "./plugins/withAndroidBackupRules",
     "./plugins/withNextReadingWidget",
     ...sentryPlugins,
