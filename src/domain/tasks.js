@@ -19,6 +19,16 @@ export function forEachItem(items, processItem) {
   );
 }
 
+/** Yields after each item, for a `mapItem` that is too slow for `forEachItem`. */
+export function* mapItems(items, mapItem) {
+  const results = [];
+  for (const item of items) {
+    results.push(mapItem(item));
+    yield results.length / items.length;
+  }
+  return results;
+}
+
 /** Runs `task` as the part of a parent task from progress `start` to `end`. */
 export function* scaleProgress(task, start, end) {
   let step = task.next();

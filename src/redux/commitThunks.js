@@ -1,6 +1,7 @@
+import { runTask } from "../domain/tasks";
 import { recordsChanged } from "./recordActions";
 import { stateRolledBack } from "./rootReducer";
-import { stampRecords } from "./stampRecords";
+import { stampChanges } from "./stampRecords";
 
 /**
  * Dispatches plain `actions` and writes the result to storage as one commit.
@@ -24,22 +25,14 @@ export function commitActions(actions) {
  * Stamps local changes with `createdAt` and `updatedAt` and commits them
  * together with `extraActions`. Resolves to the stamped `{ upserts, removals }`.
  */
-export function commitRecords(
-  { upserts = {}, removals = {} },
-  extraActions = [],
-) {
+export function commitRecords(changes, extraActions = []) {
   return async (dispatch, getState, { clock }) => {
-    const now = clock.getNow();
-    const changes = {
-      upserts: stampRecords(upserts, getState(), now),
-      removals: stampRecords(removals, getState(), now),
-    };
-    await dispatch(
-      commitActions([
-        recordsChanged({ ...changes, origin: "local" }),
-        ...extraActions,
-      ]),
+    const stampedChanges = runTask(
+      stampChanges(changes, getState(), clock.getNow()),
     );
-    return changes;
+    await dispatch(
+      commitActions([recordsChanged(stampedChanges), ...extraActions]),
+    );
+    return stampedChanges;
   };
 }

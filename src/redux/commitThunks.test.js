@@ -7,7 +7,7 @@ import { firstReadingUsed } from "./entitlementSlice";
 import { selectMeter, selectProperty, selectReadings } from "./recordSelectors";
 import { selectSettings, settingsChanged } from "./settingsSlice";
 import { createStore } from "./store";
-import { accountLinked } from "./syncSlice";
+import { accountLinked, signedIn } from "./syncSlice";
 
 const clock = { getNow: () => new Date("2025-06-01T12:00:00Z") };
 
@@ -69,6 +69,7 @@ describe("timestamps", () => {
 
   test("stamps a re-created record later than its tombstone", async () => {
     const store = await createLoadedStore({ clock });
+    store.dispatch(signedIn({ account: { uid: "alice" }, setupStep: null }));
     store.dispatch(
       accountLinked({ link: { uid: "alice", keyId: "key" }, pending: [] }),
     );

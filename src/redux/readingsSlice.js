@@ -1,3 +1,4 @@
+import { runTask } from "../domain/tasks";
 import { groupByMeterId } from "./groupByMeterId";
 import { recordsChanged } from "./recordActions";
 
@@ -24,6 +25,40 @@ function mergeSortedReadings(readings, insertions) {
   return merged.concat(readings.slice(index));
 }
 
+function applyMeterChanges(readings = [], upserts = [], removals = []) {
+  upserts.sort(compareReadings);
+  if (readings.length === 0) return upserts;
+
+  const changedIds = new Set(upserts.concat(removals).map(({ id }) => id));
+  return mergeSortedReadings(
+    readings.filter(({ id }) => !changedIds.has(id)),
+    upserts,
+  );
+}
+
+/** A task that returns the slice after the `upserts` and `removals` of `recordsChanged`. */
+export function* applyReadingChanges(state, { upserts, removals }) {
+  const upsertsByMeterId = groupByMeterId(upserts.readings ?? []);
+  const removalsByMeterId = groupByMeterId(removals.readings ?? []);
+  const meterIds = [
+    ...new Set([...removalsByMeterId.keys(), ...upsertsByMeterId.keys()]),
+  ];
+  if (meterIds.length === 0) return state;
+
+  const nextState = { ...state };
+  for (const [index, meterId] of meterIds.entries()) {
+    yield index / meterIds.length;
+    const readings = applyMeterChanges(
+      state[meterId],
+      upsertsByMeterId.get(meterId),
+      removalsByMeterId.get(meterId),
+    );
+    if (readings.length > 0) nextState[meterId] = readings;
+    else delete nextState[meterId];
+  }
+  return nextState;
+}
+
 /**
  * `{ [meterId]: Reading[] }`, each array sorted by `takenAt`. The array of an
  * unaffected meter keeps its identity, which storage and selectors rely on.
@@ -31,21 +66,5 @@ function mergeSortedReadings(readings, insertions) {
  */
 export default function reduceReadings(state = {}, action) {
   if (!recordsChanged.match(action)) return state;
-
-  const upserts = action.payload.upserts.readings ?? [];
-  const removals = action.payload.removals.readings ?? [];
-  if (upserts.length === 0 && removals.length === 0) return state;
-
-  const upsertsByMeterId = groupByMeterId(upserts);
-  const nextState = { ...state };
-  for (const [meterId, changes] of groupByMeterId(removals.concat(upserts))) {
-    const changedIds = new Set(changes.map((reading) => reading.id));
-    const readings = mergeSortedReadings(
-      (state[meterId] ?? []).filter((reading) => !changedIds.has(reading.id)),
-      (upsertsByMeterId.get(meterId) ?? []).sort(compareReadings),
-    );
-    if (readings.length > 0) nextState[meterId] = readings;
-    else delete nextState[meterId];
-  }
-  return nextState;
+  return runTask(applyReadingChanges(state, action.payload));
 }

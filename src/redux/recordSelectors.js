@@ -1,4 +1,4 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { groupByMeterId } from "./groupByMeterId";
 
@@ -18,8 +18,18 @@ function sortByField(records, field) {
   });
 }
 
-function groupByMeterInValidityOrder(recordsById) {
-  return groupByMeterId(sortByField(Object.values(recordsById), "validFrom"));
+function groupSliceByMeterId(recordsById) {
+  return groupByMeterId(Object.values(recordsById));
+}
+
+// Memoised by the records themselves, so that a change to another meter keeps the array.
+const sortByValidFrom = weakMapMemoize((...records) =>
+  sortByField(records, "validFrom"),
+);
+
+function getDatedRecords(recordsByMeterId, meterId) {
+  const records = recordsByMeterId.get(meterId);
+  return records ? sortByValidFrom(...records) : NO_RECORDS;
 }
 
 const selectPropertiesById = (state) => state.properties;
@@ -31,11 +41,11 @@ const selectRemindersById = (state) => state.reminders;
 
 const selectTariffsByMeterId = createSelector(
   [selectTariffsById],
-  groupByMeterInValidityOrder,
+  groupSliceByMeterId,
 );
 const selectAdvancePaymentsByMeterId = createSelector(
   [selectAdvancePaymentsById],
-  groupByMeterInValidityOrder,
+  groupSliceByMeterId,
 );
 
 /**
@@ -96,12 +106,12 @@ export function selectReadings(state, meterId) {
 
 /** Sorted by `validFrom`. */
 export function selectTariffs(state, meterId) {
-  return selectTariffsByMeterId(state).get(meterId) ?? NO_RECORDS;
+  return getDatedRecords(selectTariffsByMeterId(state), meterId);
 }
 
 /** Sorted by `validFrom`. */
 export function selectAdvancePayments(state, meterId) {
-  return selectAdvancePaymentsByMeterId(state).get(meterId) ?? NO_RECORDS;
+  return getDatedRecords(selectAdvancePaymentsByMeterId(state), meterId);
 }
 
 /** Oldest first. */

@@ -90,6 +90,18 @@ test("keeps the identity of a tariff list when a reading is saved", () => {
   expect(selectTariffs(nextState, "meter-1")).toBe(tariffs);
 });
 
+test("keeps the identity of a tariff list when another meter's tariff is saved", () => {
+  const state = upsertRecords({ tariffs: [buildTariff()] });
+  const tariffs = selectTariffs(state, "meter-1");
+
+  const nextState = upsertRecords(
+    { tariffs: [buildTariff({ id: "other", meterId: "water" })] },
+    state,
+  );
+
+  expect(selectTariffs(nextState, "meter-1")).toBe(tariffs);
+});
+
 test("excludes a reminder for all meters from one meter's records", () => {
   const state = upsertRecords({
     meters: [buildMeter()],

@@ -20,16 +20,22 @@ export const PERSISTED_SLICES = [
 /** Replaces the whole state with the payload, after a write that failed. */
 export const stateRolledBack = createAction("storage/stateRolledBack");
 
+/** Skips `reducer` if `commitInBatches` has calculated its result for this slice already. */
+function withPreparedResult(reducer) {
+  return (slice, action) =>
+    action.meta?.preparedSlices?.get(slice) ?? reducer(slice, action);
+}
+
 const reduceSlices = combineReducers({
   properties: createRecordReducer("properties"),
   meters: createRecordReducer("meters"),
-  readings: readingsReducer,
+  readings: withPreparedResult(readingsReducer),
   tariffs: createRecordReducer("tariffs"),
   advancePayments: createRecordReducer("advancePayments"),
   reminders: createRecordReducer("reminders"),
   settings: settingsReducer,
   entitlement: entitlementReducer,
-  sync: syncReducer,
+  sync: withPreparedResult(syncReducer),
   syncStatus: syncStatusReducer,
   app: appReducer,
   load: loadReducer,

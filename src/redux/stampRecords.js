@@ -1,14 +1,19 @@
 import { addMilliseconds, EDIT_STEP_MS } from "../domain/sync/versions";
+import { forEachItem, runTask, scaleProgress } from "../domain/tasks";
 
-function createStoredRecordLookup(state, recordType, records) {
-  if (recordType !== "readings") return (id) => state[recordType][id];
+function createStoredRecordLookup(state, recordType) {
+  if (recordType !== "readings") return ({ id }) => state[recordType][id];
 
-  const readingsById = new Map();
-  for (const meterId of new Set(records.map((reading) => reading.meterId))) {
-    for (const reading of state.readings[meterId] ?? [])
-      readingsById.set(reading.id, reading);
-  }
-  return (id) => readingsById.get(id);
+  const indexesByMeterId = new Map();
+  return ({ id, meterId }) => {
+    if (!indexesByMeterId.has(meterId)) {
+      const readingsById = new Map();
+      for (const reading of state.readings[meterId] ?? [])
+        readingsById.set(reading.id, reading);
+      indexesByMeterId.set(meterId, readingsById);
+    }
+    return indexesByMeterId.get(meterId).get(id);
+  };
 }
 
 /** Returns undefined for a new record. */
@@ -21,11 +26,11 @@ function getPreviousUpdatedAt(record, storedRecord, latestTombstoneAt) {
 }
 
 /**
- * Returns a copy of `recordsByType` in which every record has `createdAt`, and
- * `updatedAt = max(now, previous updatedAt + EDIT_STEP_MS)`, so that an edit wins
+ * A task that returns a copy of `recordsByType` in which every record has `createdAt`,
+ * and `updatedAt = max(now, previous updatedAt + EDIT_STEP_MS)`, so that an edit wins
  * a sync conflict with the version that it replaces even if the clock is behind.
  */
-export function stampRecords(recordsByType, state, now) {
+function* stampRecords(recordsByType, state, now) {
   const nowIso = now.toISOString();
   // Comparing ISO strings avoids parsing a date for each record.
   const thresholdIso = addMilliseconds(nowIso, -EDIT_STEP_MS);
@@ -48,14 +53,22 @@ export function stampRecords(recordsByType, state, now) {
 
   const stamped = {};
   for (const [recordType, records = []] of Object.entries(recordsByType)) {
-    const getStoredRecord = createStoredRecordLookup(
-      state,
-      recordType,
-      records,
+    const getStoredRecord = createStoredRecordLookup(state, recordType);
+    stamped[recordType] = [];
+    const task = forEachItem(records, (record) =>
+      stamped[recordType].push(stampRecord(record, getStoredRecord(record))),
     );
-    stamped[recordType] = records.map((record) =>
-      stampRecord(record, getStoredRecord(record.id)),
-    );
+    // Only readings are numerous enough to need batches.
+    if (recordType === "readings") yield* task;
+    else runTask(task);
   }
   return stamped;
+}
+
+/** A task that returns the stamped `{ upserts, removals }`. */
+export function* stampChanges({ upserts = {}, removals = {} }, state, now) {
+  return {
+    upserts: yield* scaleProgress(stampRecords(upserts, state, now), 0, 0.8),
+    removals: yield* scaleProgress(stampRecords(removals, state, now), 0.8, 1),
+  };
 }

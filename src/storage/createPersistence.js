@@ -18,12 +18,24 @@ export function createPersistence({ storage, reducer, sliceNames }) {
   let storedState;
   let writeError = null;
 
-  function writeState(state) {
-    if (activeEnginesByStorage.get(storage) !== engine) {
+  const isActive = () => activeEnginesByStorage.get(storage) === engine;
+
+  function assertActive() {
+    if (!isActive())
       throw new Error(
         "Another store has loaded this storage since this one did",
       );
-    }
+  }
+
+  function assertLoaded() {
+    if (!persistor.getState().bootstrapped)
+      throw new Error(
+        "Writes are disabled until loadStoredState() has succeeded",
+      );
+  }
+
+  function writeState(state) {
+    assertActive();
     engine.writeState(
       Object.fromEntries(sliceNames.map((name) => [name, state[name]])),
     );
@@ -74,14 +86,21 @@ export function createPersistence({ storage, reducer, sliceNames }) {
 
     /** Writes the pending changes synchronously, and throws if the write fails. */
     flushState() {
-      if (!persistor.getState().bootstrapped) {
-        throw new Error(
-          "Writes are disabled until loadStoredState() has succeeded",
-        );
-      }
+      assertLoaded();
       writeError = null;
       persistor.flush();
       if (writeError) throw writeError;
+    },
+
+    stageShard(group, name, value) {
+      assertLoaded();
+      assertActive();
+      engine.stageShard(group, name, value);
+    },
+
+    discardStagedShards() {
+      // The engine of a later store may have committed the same keys.
+      if (isActive()) engine.discardStagedShards();
     },
 
     /** Replaces a stored state that cannot be loaded. */

@@ -33,12 +33,8 @@ function readManifest(storage, supportedVersion) {
   return manifest;
 }
 
-function removeUnreferencedKeys(storage, manifest) {
-  const referencedKeys = new Set([
-    MANIFEST_KEY,
-    ...manifest.slices,
-    ...manifest.readings,
-  ]);
+function removeUnreferencedKeys(storage, shardKeys) {
+  const referencedKeys = new Set([MANIFEST_KEY, ...shardKeys]);
   for (const key of storage.getAllKeys()) {
     if (!referencedKeys.has(key)) storage.remove(key);
   }
@@ -56,6 +52,9 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
   let sliceShards = new Map();
   let readingShards = new Map();
   let isFirstCommit = true;
+  // The shards that are written, but that no manifest refers to yet.
+  const stagedKeysByValue = new Map();
+  let stagedShardCount = 0;
 
   /** Returns the migrated state, or undefined on a fresh install. Never writes. */
   function readState() {
@@ -77,35 +76,59 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
     return state;
   }
 
+  function getNextRevision() {
+    committedRevision ??= findHighestRevision(storage);
+    return committedRevision + 1;
+  }
+
+  /** Writes a shard ahead of time, so that a commit of the identical `value` only has to list it. */
+  function stageShard(group, name, value) {
+    stagedShardCount += 1;
+    const key = `${getNextRevision()}.${stagedShardCount}/${group}/${name}`;
+    storage.set(key, JSON.stringify(value));
+    stagedKeysByValue.set(value, key);
+  }
+
+  function discardStagedShards() {
+    for (const key of stagedKeysByValue.values()) storage.remove(key);
+    stagedKeysByValue.clear();
+  }
+
+  function writeGroup(group, shards, values) {
+    return writeChangedShards(shards, values, (name, value) => {
+      if (stagedKeysByValue.has(value)) return stagedKeysByValue.get(value);
+      const key = `${getNextRevision()}/${group}/${name}`;
+      storage.set(key, JSON.stringify(value));
+      return key;
+    });
+  }
+
   /** Commits `state` synchronously. If it throws, storage still holds the previous state. */
   function writeState({ readings: readingValues, ...sliceValues }) {
-    committedRevision ??= findHighestRevision(storage);
-    const revision = committedRevision + 1;
-
-    const slices = writeChangedShards(storage, {
-      shards: sliceShards,
-      values: sliceValues,
-      keyPrefix: `${revision}/slices/`,
-    });
-    const readings = writeChangedShards(storage, {
-      shards: readingShards,
-      values: readingValues,
-      keyPrefix: `${revision}/readings/`,
-    });
+    const slices = writeGroup("slices", sliceShards, sliceValues);
+    const readings = writeGroup("readings", readingShards, readingValues);
     const manifest = {
       schemaVersion,
-      revision,
+      revision: getNextRevision(),
       slices: slices.keys,
       readings: readings.keys,
     };
     storage.set(MANIFEST_KEY, JSON.stringify(manifest));
 
-    committedRevision = revision;
+    committedRevision = manifest.revision;
+    for (const [, shard] of [...slices.changes, ...readings.changes])
+      stagedKeysByValue.delete(shard?.value);
     applyShardChanges(storage, sliceShards, slices.changes);
     applyShardChanges(storage, readingShards, readings.changes);
-    if (isFirstCommit) removeUnreferencedKeys(storage, manifest);
+    if (isFirstCommit) {
+      removeUnreferencedKeys(storage, [
+        ...slices.keys,
+        ...readings.keys,
+        ...stagedKeysByValue.values(),
+      ]);
+    }
     isFirstCommit = false;
   }
 
-  return { readState, writeState };
+  return { readState, writeState, stageShard, discardStagedShards };
 }

@@ -2,6 +2,7 @@ import { StorageLoadError } from "./StorageLoadError";
 
 // A shard is one JSON value under the key `<revision>/<group>/<name>`. The
 // "slices" group has a shard per slice, the "readings" group a shard per meter.
+// A shard that is staged ahead of its commit has `<revision>.<serial number>`.
 
 /** The highest revision among all shard keys, or 0 if there is no shard. */
 export function findHighestRevision(storage) {
@@ -37,7 +38,7 @@ export function readShards(storage, keys) {
   const values = {};
   const shards = new Map();
   for (const key of keys) {
-    const name = key.replace(/^\d+\/\w+\//, "");
+    const name = key.replace(/^[\d.]+\/\w+\//, "");
     values[name] = readJsonObject(storage, key);
     shards.set(name, { key, value: values[name] });
   }
@@ -45,11 +46,11 @@ export function readShards(storage, keys) {
 }
 
 /**
- * Writes, under `keyPrefix`, each of `values` that is not identical to its entry
- * in `shards`. Returns the group's `keys` for the manifest, and `changes`: a
- * `Map` from name to the new shard, or to null for a deleted one.
+ * Calls `writeShard(name, value)`, which returns the key, for each of `values` that
+ * is not identical to its entry in `shards`. Returns the group's `keys` for the
+ * manifest, and `changes`: a `Map` from name to the new shard, or to null for a deleted one.
  */
-export function writeChangedShards(storage, { shards, values, keyPrefix }) {
+export function writeChangedShards(shards, values, writeShard) {
   const keys = [];
   const changes = new Map();
   let retainedCount = 0;
@@ -57,8 +58,7 @@ export function writeChangedShards(storage, { shards, values, keyPrefix }) {
     let shard = shards.get(name);
     if (shard) retainedCount += 1;
     if (shard?.value !== values[name]) {
-      shard = { key: keyPrefix + name, value: values[name] };
-      storage.set(shard.key, JSON.stringify(shard.value));
+      shard = { key: writeShard(name, values[name]), value: values[name] };
       changes.set(name, shard);
     }
     keys.push(shard.key);
@@ -66,7 +66,7 @@ export function writeChangedShards(storage, { shards, values, keyPrefix }) {
 
   if (retainedCount < shards.size) {
     for (const name of shards.keys())
-      if (!(name in values)) changes.set(name, null);
+      if (!Object.hasOwn(values, name)) changes.set(name, null);
   }
   return { keys, changes };
 }

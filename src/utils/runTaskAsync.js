@@ -2,6 +2,10 @@ const TIME_SLICE_MS = 100;
 
 export class TaskCancelledError extends Error {}
 
+export function throwIfAborted(signal) {
+  if (signal?.aborted) throw new TaskCancelledError("signal was aborted");
+}
+
 function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
@@ -12,7 +16,8 @@ function yieldToEventLoop() {
  */
 export async function runTaskAsync(task, { signal, onProgress } = {}) {
   let sliceStartMs = performance.now();
-  while (!signal?.aborted) {
+  while (true) {
+    throwIfAborted(signal);
     const { done, value } = task.next();
     if (done) return value;
 
@@ -22,5 +27,12 @@ export async function runTaskAsync(task, { signal, onProgress } = {}) {
       sliceStartMs = performance.now();
     }
   }
-  throw new TaskCancelledError("signal was aborted");
+}
+
+/** Returns the options for a task that covers the progress from `start` to `end` of a longer operation. */
+export function scaleTaskOptions({ signal, onProgress } = {}, start, end) {
+  return {
+    signal,
+    onProgress: (progress) => onProgress?.(start + (end - start) * progress),
+  };
 }
