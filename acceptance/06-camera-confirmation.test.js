@@ -1,13 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
 import { selectReadings } from "../src/redux/recordSelectors";
-import { buildMeter, buildProperty } from "../testing/builders";
+import { buildRecords } from "../testing/buildRecords";
 import { renderApp } from "../testing/renderApp";
 import { fillField, pressControl } from "../testing/userActions";
 
 test("explains a denied camera and continues with manual entry", async () => {
   const { services, store } = await renderApp({
-    records: { properties: [buildProperty()], meters: [buildMeter()] },
+    records: buildRecords(),
   });
   services.camera.setPermission("denied");
 

@@ -1,3 +1,4 @@
+import { MAIN_REGISTER } from "../src/domain/readings/registers";
 import { proposeValue } from "../src/domain/recognition/proposeValue";
 import { buildMeter, buildReading } from "./builders";
 
@@ -29,7 +30,7 @@ export function buildWords(
  */
 export function getProposal(
   words,
-  { meter, readings = [], register = "value" } = {},
+  { meter, readings = [], register = MAIN_REGISTER } = {},
 ) {
   return proposeValue({
     words: typeof words === "string" ? buildWords(words) : words,

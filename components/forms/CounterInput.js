@@ -37,12 +37,15 @@ function calculateCellSize(windowWidth, cellCount, isCompact) {
   };
 }
 
-/** Returns the cell that receives the next digit. Whole numbers enter at the last integer cell. */
+/**
+ * Returns the cell that receives the next digit, or the last cell of a full
+ * counter. Whole numbers enter at the last integer cell.
+ */
 function getCursorIndex(cells, { fractionDigits, hasMark }) {
   const integerCells = cells.filter(({ isDecimal }) => !isDecimal);
   const isInFraction = hasMark || !integerCells[0].isEmpty;
   return isInFraction
-    ? integerCells.length + fractionDigits.length
+    ? Math.min(integerCells.length + fractionDigits.length, cells.length - 1)
     : integerCells.length - 1;
 }
 
@@ -75,12 +78,6 @@ export default function CounterInput({
   const cellSize = calculateCellSize(windowWidth, cells.length, isCompact);
   // A digit too many shows its error at once; only a missing value waits for the submit.
   const isBlank = parts !== null && cells.every(({ isEmpty }) => isEmpty);
-
-  function handleFocus() {
-    setIsFocused(true);
-    // `selectTextOnFocus` does not always fire `onSelectionChange`.
-    setHasSelection(true);
-  }
 
   function handleChangeText(newText) {
     setHasSelection(false);
@@ -143,11 +140,8 @@ export default function CounterInput({
           autoCorrect={false}
           keyboardAppearance={dark ? "dark" : "light"}
           maxLength={MAX_TEXT_LENGTH}
-          // Android also selects all text at the first layout after the focus,
-          // so the second digit could replace the first if this stayed on.
-          selectTextOnFocus={!isFocused}
           onChangeText={handleChangeText}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           onSelectionChange={handleSelectionChange}
           style={[StyleSheet.absoluteFill, styles.input]}

@@ -1,4 +1,7 @@
-import { createDeliveryTariff } from "../domain/readings/deliveryTariff";
+import {
+  planDeliveryTariff,
+  planDeliveryTariffDeletion,
+} from "../domain/readings/deliveryTariff";
 import { renumberMeter } from "../domain/readings/meterNumbers";
 import { planReadingDeletion } from "../domain/readings/readingDeletion";
 import { validateReading } from "../domain/readings/readingValidation";
@@ -45,34 +48,36 @@ export function saveReading(reading, deliveryCost) {
     const state = getState();
     const { id, meterId } = reading;
     const storedReading = selectReading(state, meterId, id);
-    const upserts = { readings: changedReadings };
-
-    const meter = renumberMeter(
+    const readings = selectReadings(state, meterId);
+    const renumberedMeter = renumberMeter(
       selectMeter(state, meterId),
-      selectReadings(state, meterId),
+      readings,
       storedReading,
       reading,
     );
-    if (meter) upserts.meters = [meter];
-
-    if (reading.transition?.kind === "delivery" && deliveryCost != null) {
-      upserts.tariffs = [
-        createDeliveryTariff(
-          {
-            tariffs: selectTariffs(state, meterId),
-            reading,
-            storedReading,
-            deliveryCost,
-          },
-          { id: random.createUuid(), currency: selectSettings(state).currency },
-        ),
-      ];
-    }
-
-    const changes = await dispatch(
-      commitRecords({ upserts }, storedReading ? [] : [firstReadingUsed()]),
+    const tariffChanges = planDeliveryTariff(
+      {
+        tariffs: selectTariffs(state, meterId),
+        readings,
+        reading,
+        storedReading,
+        deliveryCost,
+      },
+      { id: random.createUuid(), currency: selectSettings(state).currency },
     );
-    return changes.upserts.readings[0];
+
+    const upserts = {
+      readings: changedReadings,
+      meters: renumberedMeter ? [renumberedMeter] : [],
+      tariffs: tariffChanges.upserts,
+    };
+    await dispatch(
+      commitRecords(
+        { upserts, removals: { tariffs: tariffChanges.removals } },
+        storedReading ? [] : [firstReadingUsed()],
+      ),
+    );
+    return selectReading(getState(), meterId, id);
   };
 }
 
@@ -82,14 +87,20 @@ export function deleteReading({ id, meterId }) {
     // Sync may have deleted the reading while its confirmation was open.
     if (!selectReading(state, meterId, id)) return;
 
+    const readings = selectReadings(state, meterId);
+    const tariffs = selectTariffs(state, meterId);
+    const { upserts, removals } = planReadingDeletion(
+      selectMeter(state, meterId),
+      readings,
+      id,
+    );
+    const tariffChanges = planDeliveryTariffDeletion(tariffs, readings, id);
+
     await dispatch(
-      commitRecords(
-        planReadingDeletion(
-          selectMeter(state, meterId),
-          selectReadings(state, meterId),
-          id,
-        ),
-      ),
+      commitRecords({
+        upserts: { ...upserts, tariffs: tariffChanges.upserts },
+        removals: { ...removals, tariffs: tariffChanges.removals },
+      }),
     );
   };
 }

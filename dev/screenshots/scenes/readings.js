@@ -1,4 +1,5 @@
 const TIMESTAMP = "2026-01-01T00:00:00.000Z";
+const KEYPAD_HEIGHT = 216;
 
 const WIDE_METER = {
   id: "wide",
@@ -85,6 +86,17 @@ async function fillRegisters(driver) {
   );
 }
 
+/** Leaves the part of the screen that the decimal keypad does not cover. */
+async function simulateKeypad({ page }) {
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width, height: height - KEYPAD_HEIGHT });
+}
+
+async function typeWithKeypad(driver) {
+  await simulateKeypad(driver);
+  await driver.fill(driver.t("readings.form.value"), "48213.6");
+}
+
 const listScene = {
   sample: "household",
   records: { meters: [WIDE_METER], readings: MERGED_READINGS },
@@ -100,6 +112,9 @@ module.exports = [
   createFormScene("add-typed", "electricity", ({ t, fill }) =>
     fill(t("readings.form.value"), "48213.6"),
   ),
+  createFormScene("keypad-add", "electricity", typeWithKeypad),
+  createFormScene("keypad-registers", "day-night", simulateKeypad, "house"),
+  { name: "readings-keypad-all", ...readAllScene, run: typeWithKeypad },
   createFormScene("add-wide", "wide", ({ t, fill }) =>
     fill(t("readings.form.value"), "123456789.125"),
   ),
@@ -158,6 +173,16 @@ module.exports = [
     name: "readings-list-registers",
     sample: "house",
     route: ["MeterDetail", { meterId: "day-night", tab: "readings" }],
+  },
+  {
+    name: "readings-list-tank",
+    sample: "house",
+    route: ["MeterDetail", { meterId: "tank", tab: "readings" }],
+  },
+  {
+    name: "readings-list-empty",
+    ...listScene,
+    records: { meters: [WIDE_METER] },
   },
   {
     name: "readings-list-review",

@@ -51,13 +51,27 @@ export function parseCounterText(meter, text) {
   const parts = splitCounterText(meter, text);
   if (!parts) return { error: { code: "notANumber" } };
 
-  const { integerDigits, fractionDigits } = parts;
+  const { integerDigits, fractionDigits, hasMark } = parts;
   if (integerDigits === "" && fractionDigits === "") {
     return { error: { code: "required" } };
   }
 
-  // Trailing zeros count as decimals: "48.200" may mean 48,200 and not 48.2.
-  const typedValue = `${integerDigits.replace(/^0+/, "") || "0"}.${fractionDigits}`;
+  // Zeros count as digits where they could hide another value: "48.200" may mean
+  // 48,200, and "000012345" may be a counter with more decimals than `meter`.
+  const significantDigits =
+    hasMark || isTank(meter) ? integerDigits.replace(/^0+/, "") : integerDigits;
+  const typedValue = `${significantDigits || "0"}.${fractionDigits}`;
   const error = validateValue(meter, typedValue);
   return error ? { error } : { value: new Decimal(typedValue).toString() };
+}
+
+/** Returns whether `text`, a valid value, has no decimal mark yet and fewer digits than `previousValue`. */
+export function isPartialText(meter, text, previousValue) {
+  const { integerDigits, hasMark } = splitCounterText(meter, text);
+  const [previousDigits] = previousValue.split(".");
+  return (
+    !hasMark &&
+    integerDigits.length < meter.digits &&
+    integerDigits.replace(/^0+/, "").length < previousDigits.length
+  );
 }

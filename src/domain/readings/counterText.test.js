@@ -70,6 +70,10 @@ test("does not shorten a number with a thousands separator to 48.2", () => {
   );
 });
 
+test("counts leading zeros when a counter is copied with a decimal too many", () => {
+  expect(parseCounterText(GAS, "000012345").error.code).toBe("tooManyDigits");
+});
+
 test("rejects a level above the tank's capacity instead of moving a digit to the decimals", () => {
   expect(parseCounterText(TANK, "22000").error).toEqual({
     code: "aboveCapacity",

@@ -2,7 +2,6 @@ import { getRegisters, MAIN_REGISTER, NIGHT_REGISTER } from "./registers";
 
 // An `initialValue` of null means that the reading's own value is the initial value.
 const INSTALLATION_FIELDS = {
-  text: "0",
   transitionKind: "replacement",
   initialValue: null,
 };
@@ -15,7 +14,7 @@ function createRegisterFields(value, transition, formatDecimal) {
     confirmedValue: finalValue ?? value ?? null,
     transitionKind: transition?.kind ?? null,
     finalValue: formatDecimal(finalValue),
-    initialValue: formatDecimal(transition?.newInitialValue ?? "0"),
+    initialValue: formatDecimal(transition?.newInitialValue),
     deliveredAmount: formatDecimal(transition?.deliveredAmount),
   };
 }

@@ -9,6 +9,11 @@ function omitBlankFields(record) {
   );
 }
 
+/** A new meter starts at 0 unless another value is typed. */
+function getInitialValueText({ initialValue, text }) {
+  return (initialValue ?? text) || "0";
+}
+
 /** Returns the fields that the register's transition kind requires; an invalid one is undefined. */
 function parseRequiredFields(meter, fields, language) {
   const finalValue = parseCounterText(meter, fields.finalValue).value;
@@ -16,10 +21,8 @@ function parseRequiredFields(meter, fields, language) {
     case "replacement":
       return {
         oldFinalValue: finalValue,
-        newInitialValue: parseCounterText(
-          meter,
-          fields.initialValue ?? fields.text,
-        ).value,
+        newInitialValue: parseCounterText(meter, getInitialValueText(fields))
+          .value,
       };
     case "reset":
       return { finalValue };
@@ -40,7 +43,11 @@ export function parseRegisterFields(
 ) {
   const fields = values[register.name];
   const kind = fields.transitionKind;
-  const { value } = parseCounterText(meter, fields.text);
+  const isInstallation = fields.initialValue === null;
+  const { value } = parseCounterText(
+    meter,
+    isInstallation ? getInitialValueText(fields) : fields.text,
+  );
   const requiredFields = parseRequiredFields(meter, fields, language);
   if ([value, ...Object.values(requiredFields)].includes(undefined))
     return null;

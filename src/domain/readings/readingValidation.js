@@ -6,7 +6,7 @@ import { getRegisters } from "./registers";
 import {
   calculateTransitionOffset,
   removeObsoleteRollover,
-  setTransition,
+  takeNextTransition,
 } from "./transitions";
 
 /** Returns why `readings[index]` cannot follow its predecessor on `register`, or null. */
@@ -32,6 +32,9 @@ export function findStepError(meter, readings, index, register) {
 
   const usage = calculateSignedUsage(meter, readings, index, register);
   if (usage.greaterThanOrEqualTo(0)) return null;
+  // Its values were checked above, so only a repeated replacement gives a negative usage.
+  if (transition?.kind === "replacement")
+    return { code: "duplicateReplacement" };
   if (transition?.kind !== "delivery") return { code: "conflictsWithPrevious" };
   return {
     code: "deliveryTooSmall",
@@ -53,21 +56,21 @@ function findNeighbourError(meter, readings, index, register) {
 function validateRegister(meter, readings, index, register) {
   const transition = readings[index][register.transitionKey];
   const error = findNeighbourError(meter, readings, index, register);
-  if (!error)
-    return {
-      readings: removeObsoleteRollover(meter, readings, index, register),
-    };
+  if (!error) return { readings };
 
   // A back-dated reading may lie after the event that the next reading records.
   const nextTransition = readings[index + 1]?.[register.transitionKey];
   if (transition || !nextTransition) return { error };
-  const movedReadings = setTransition(
-    setTransition(readings, index + 1, register),
-    index,
-    register,
-    nextTransition,
+  const eventRegisters =
+    nextTransition.kind === "replacement" ? getRegisters(meter) : [register];
+  let movedReadings = readings;
+  for (const eventRegister of eventRegisters) {
+    movedReadings = takeNextTransition(movedReadings, index, eventRegister);
+  }
+  const hasConflict = eventRegisters.some((eventRegister) =>
+    findNeighbourError(meter, movedReadings, index, eventRegister),
   );
-  return findNeighbourError(meter, movedReadings, index, register)
+  return hasConflict
     ? { error: { code: "conflictsWithTransition" } }
     : { readings: movedReadings };
 }
@@ -119,7 +122,8 @@ export function validateReading(meter, storedReadings, reading, now) {
     const result = validateRegister(meter, readings, index, register);
     if (result.error)
       return { error: { ...result.error, register, previous, next } };
-    readings = result.readings;
+    readings = removeObsoleteRollover(meter, result.readings, index, register);
+    readings = removeObsoleteRollover(meter, readings, index + 1, register);
   }
 
   const changedCount = readings[index + 1] === next ? 1 : 2;

@@ -109,54 +109,6 @@ describe("between 100 on 1 January and 300 on 1 March", () => {
   });
 });
 
-describe("back-dating into an interval with a transition", () => {
-  const rollover = [
-    buildMonthReading(1, "99990"),
-    buildMonthReading(3, "10", { transition: ROLLOVER }),
-  ];
-  const replacement = [
-    buildMonthReading(1, "5400"),
-    buildMonthReading(3, "8", { transition: REPLACEMENT }),
-  ];
-
-  test.each([
-    ["before the rollover", rollover, "99995", ["5", "15"]],
-    ["after the rollover", rollover, "4", ["14", "6"]],
-    ["of the old meter", replacement, "5410", ["10", "18"]],
-    ["of the new meter", replacement, "5", ["25", "3"]],
-  ])("accepts a value %s", (_name, stored, value, expected) => {
-    expect(
-      listUsages(
-        validateReading(METER, stored, buildMonthReading(2, value), NOW),
-      ),
-    ).toEqual(expected);
-  });
-
-  test("moves the transition to a reading that lies after the event", () => {
-    const { changedReadings } = validateReading(
-      METER,
-      rollover,
-      buildMonthReading(2, "4"),
-      NOW,
-    );
-
-    expect(changedReadings.map(({ transition }) => transition)).toEqual([
-      ROLLOVER,
-      undefined,
-    ]);
-  });
-
-  test.each([
-    ["rollover", rollover, "50"],
-    ["replacement", replacement, "5425"],
-  ])("rejects a value on neither side of the %s", (_name, stored, value) => {
-    expect(
-      validateReading(METER, stored, buildMonthReading(2, value), NOW).error
-        .code,
-    ).toBe("conflictsWithTransition");
-  });
-});
-
 describe("transition", () => {
   test("rejects an old meter's final value below its last reading", () => {
     const reading = buildMonthReading(2, "200", { transition: REPLACEMENT });
@@ -206,6 +158,18 @@ describe("transition", () => {
     );
 
     expect(changedReadings[0]).not.toHaveProperty("transition");
+  });
+
+  test("drops the next rollover once the value before it is corrected", () => {
+    const stored = [
+      buildMonthReading(1, "5100"),
+      buildMonthReading(2, "520", { transition: ROLLOVER }),
+    ];
+    const edited = { ...stored[0], value: "510" };
+
+    const { changedReadings } = validateReading(METER, stored, edited, NOW);
+
+    expect(changedReadings).toEqual([edited, buildMonthReading(2, "520")]);
   });
 });
 

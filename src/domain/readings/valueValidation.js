@@ -16,9 +16,9 @@ export function getFullLevel(meter) {
 }
 
 /**
- * Checks `value`, a non-negative decimal string without leading zeros, against
- * the meter. Returns null, or `{ code, limit }` with the code "aboveCapacity",
- * "tooManyDigits" or "tooManyDecimals".
+ * Checks `value`, a non-negative decimal string, against the meter. Leading and
+ * trailing zeros count as digits. Returns null, or `{ code, limit }` with the
+ * code "aboveCapacity", "tooManyDigits" or "tooManyDecimals".
  */
 export function validateValue(meter, value) {
   if (isTank(meter) && Number(value) > Number(getFullLevel(meter))) {

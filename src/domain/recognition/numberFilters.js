@@ -1,15 +1,45 @@
-import { isPercentTank } from "../readings/registers";
+import {
+  isPercentTank,
+  MAIN_REGISTER,
+  NIGHT_REGISTER,
+} from "../readings/registers";
+import { countDigits } from "./numbers";
 
 const UNIT_PATTERNS = {
   kWh: /^kWh$/i,
   MWh: /^MWh$/i,
-  m3: /^m[3³]?$/i,
+  m3: /^m[3³²?]?$/i,
   l: /^l[a-z]*$/i,
 };
 const ENERGY_REGISTER_PATTERN = /^(?:1-0:)?([12])[.,]8[.,](\d)$/;
 const MIN_METER_NUMBER_SUFFIX_LENGTH = 6;
 const YEAR_PATTERN = /^(19[5-9]|20[0-5])\d$/;
 const YEAR_TOLERANCE = 100;
+const SEGMENT_TEST_PATTERN = /^(8[.,]?){4,}$/;
+const DIAL_FACTOR_PATTERN = /^0[.,]0*1$/;
+const DAY_AND_MONTH_PATTERN = /^\d\d[.,]\d\d$/;
+
+/**
+ * Text directly beside a number is a caption or a misread digit. Such a number
+ * is a reading only if no digit can be missing on that side.
+ */
+export function isFragment(number, meter) {
+  if (number.unit === "%") return false;
+  const digitCount = countDigits(number);
+  return (
+    (number.hasTextBefore && digitCount < meter.digits + meter.decimals) ||
+    (number.hasTextAfter && digitCount < meter.digits)
+  );
+}
+
+/** A display's segment test, the factor printed on a dial, or an allocator's billing date. */
+export function isFixedText({ text }, meter) {
+  return (
+    SEGMENT_TEST_PATTERN.test(text) ||
+    DIAL_FACTOR_PATTERN.test(text) ||
+    (meter.type === "heatCostAllocator" && DAY_AND_MONTH_PATTERN.test(text))
+  );
+}
 
 export function hasOtherUnit({ unit }, meter) {
   if (!unit) return false;
@@ -26,7 +56,9 @@ export function hasOtherLabel({ label }, meter, register) {
   if (!label || /^T[12]$/i.test(label)) return false;
 
   if (/^[HN]T$/i.test(label)) {
-    const labelledRegister = /^NT$/i.test(label) ? "nightValue" : "value";
+    const labelledRegister = /^NT$/i.test(label)
+      ? NIGHT_REGISTER
+      : MAIN_REGISTER;
     return Boolean(meter.hasNightRegister) && labelledRegister !== register;
   }
 

@@ -1,4 +1,5 @@
 import { buildWords, getProposal } from "../../../testing/recognizedWords";
+import { MAIN_REGISTER, NIGHT_REGISTER } from "../readings/registers";
 
 function buildRows(upperText, lowerText) {
   return [
@@ -21,6 +22,10 @@ describe("nameplate text", () => {
     "1.8.0",
     "16.7.0 000450",
     "Nr. 0054321",
+    "EN 1359",
+    "CE M19 0102",
+    "12 : 45",
+    "OIL 1",
   ])("ignores %j although its digits are in range", (text) => {
     expect(getProposal(text, { readings: [{ value: "1" }] })).toBeNull();
   });
@@ -56,6 +61,32 @@ describe("nameplate text", () => {
   });
 });
 
+describe("a counter with an unreadable digit", () => {
+  const meter = { type: "gas", unit: "m3", digits: 5, decimals: 3 };
+
+  test.each([
+    "0 0 2 E 6 4 1 2 m³",
+    "0 A 2 8 6 4 1 2",
+    "0 0 2 8 ? 4 1 2",
+    "0028X 412 m³",
+  ])("proposes nothing for %j", (text) => {
+    expect(getProposal(text, { meter })).toBeNull();
+  });
+
+  test("proposes the digits before an unreadable last decimal", () => {
+    expect(getProposal("0 0 2 8 6 4 1 E", { meter })).toBe("286.41");
+  });
+});
+
+test.each([
+  ["a display's segment test", "888888.8 kWh", {}],
+  ["the factor of a dial", "0,0001 m³", { unit: "m3" }],
+  ["an allocator's billing date", "31.12", { type: "heatCostAllocator" }],
+  ["an allocator's year-end value", "M 900", { type: "heatCostAllocator" }],
+])("ignores %s", (_name, text, meter) => {
+  expect(getProposal(text, { meter })).toBeNull();
+});
+
 describe("registers", () => {
   const bidirectionalRows = buildRows("1.8.0 012345 kWh", "2.8.0 006789 kWh");
   const dayAndNightMeter = { hasNightRegister: true };
@@ -78,9 +109,9 @@ describe("registers", () => {
   });
 
   test.each([
-    ["value", "12345"],
-    ["nightValue", "6789"],
-  ])("finds %s by its HT or NT label", (register, expected) => {
+    ["HT", MAIN_REGISTER, "12345"],
+    ["NT", NIGHT_REGISTER, "6789"],
+  ])("finds a register by the label %s", (_label, register, expected) => {
     const words = buildRows("HT 012345", "NT 006789");
 
     expect(getProposal(words, { meter: dayAndNightMeter, register })).toBe(
@@ -96,7 +127,7 @@ describe("registers", () => {
       getProposal(words, {
         meter: dayAndNightMeter,
         readings,
-        register: "nightValue",
+        register: NIGHT_REGISTER,
       }),
     ).toBe("6789");
   });

@@ -4,6 +4,8 @@ import { correctDigits, tokenizeWord } from "./tokens";
 // Both are relative to the taller of two neighbouring tokens.
 const MAX_GAP_RATIO = 2;
 const MIN_HEIGHT_RATIO = 0.55;
+// Decimal marks and drum edges that were recognised as words of their own.
+const SEPARATOR_PATTERN = /^[.,·•|[\]'_—-]+$/;
 
 function isOnSameRow(firstBox, secondBox) {
   const offset = Math.abs(getCenter(firstBox).y - getCenter(secondBox).y);
@@ -29,15 +31,18 @@ function areAdjacent(left, right) {
   return getHorizontalGap(left.box, right.box) <= height * MAX_GAP_RATIO;
 }
 
-function areSameNumber(left, right) {
-  if (
-    !areAdjacent(left, right) ||
-    left.kind !== "digits" ||
-    right.kind !== "digits"
-  )
-    return false;
+function areSameTextRun(left, right) {
+  if (!areAdjacent(left, right)) return false;
   const heights = [left.box.height, right.box.height];
   return Math.min(...heights) >= Math.max(...heights) * MIN_HEIGHT_RATIO;
+}
+
+function areSameNumber(left, right) {
+  return (
+    areSameTextRun(left, right) &&
+    left.kind === "digits" &&
+    right.kind === "digits"
+  );
 }
 
 function readNumber(tokens, startIndex) {
@@ -56,6 +61,9 @@ function readNumber(tokens, startIndex) {
       suffix?.kind === "unit" && areAdjacent(parts.at(-1), suffix)
         ? suffix.text
         : null,
+    hasTextBefore: areSameTextRun(prefix, parts[0]) && prefix.kind !== "label",
+    hasTextAfter:
+      areSameTextRun(parts.at(-1), suffix) && suffix.kind === "other",
   };
 }
 
@@ -68,14 +76,21 @@ function readRowNumbers(tokens) {
 }
 
 /**
- * Returns the numbers in recognised `words` as `{ text, box, label, unit }`.
+ * Returns the numbers in recognised `words` as
+ * `{ text, box, label, unit, hasTextBefore, hasTextAfter }`.
  * Digits that were recognised separately, as on drums, become one number.
  */
 export function extractNumbers(words, meter) {
-  return groupIntoRows(words.filter((word) => /[\w%]/.test(word.text)))
+  return groupIntoRows(
+    words.filter((word) => !SEPARATOR_PATTERN.test(word.text)),
+  )
     .flatMap((row) =>
       readRowNumbers(row.flatMap((word) => tokenizeWord(word, meter))),
     )
     .filter((number) => /\d/.test(number.text))
     .map((number) => ({ ...number, text: correctDigits(number.text) }));
+}
+
+export function countDigits({ text }) {
+  return text.replace(/\D/g, "").length;
 }

@@ -1,7 +1,8 @@
 import { MILLISECONDS_PER_DAY } from "../dates";
 import { Decimal, ZERO } from "../decimal";
 import { createCumulativeUsageLookup } from "../readings/cumulativeUsage";
-import { isPercentTank, isTank } from "../readings/registers";
+import { isTank, NIGHT_REGISTER } from "../readings/registers";
+import { getFullLevel } from "../readings/valueValidation";
 
 const YEAR_MS = 365 * MILLISECONDS_PER_DAY;
 const MAX_USAGE_FACTOR = 10;
@@ -23,7 +24,7 @@ function estimateUsage(meter, readings, register, takenAt) {
   const getCumulativeUsage = createCumulativeUsageLookup(meter, windowReadings);
   const { usage, nightUsage } = getCumulativeUsage(windowReadings.length - 1);
   const registerUsage =
-    register === "nightValue" ? nightUsage : usage.minus(nightUsage);
+    register === NIGHT_REGISTER ? nightUsage : usage.minus(nightUsage);
   const isSeasonal = meter.isUsedForHeating || meter.isFeedIn;
   return {
     expectedUsage: registerUsage
@@ -34,9 +35,9 @@ function estimateUsage(meter, readings, register, takenAt) {
 }
 
 /**
- * Returns `{ minimum, maximum, expectedValue }` for the `register` ("value" or
- * "nightValue") at the Date `takenAt`. Values continue past 10^digits where a
- * rollover is possible. `expectedValue` is null without an earlier reading.
+ * Returns `{ minimum, maximum, expectedValue }` for `register` at the Date
+ * `takenAt`. Values continue past 10^digits where a rollover is possible.
+ * `expectedValue` is null without an earlier reading.
  */
 export function calculatePlausibleRange({
   meter,
@@ -46,19 +47,18 @@ export function calculatePlausibleRange({
 }) {
   const takenAtIso = takenAt.toISOString();
   const earlierReadings = readings.filter(
-    (reading) => reading.takenAt < takenAtIso && reading[register] != null,
+    (reading) =>
+      reading.takenAt < takenAtIso && reading[register.valueKey] != null,
   );
   const previousValue =
     earlierReadings.length > 0
-      ? new Decimal(earlierReadings.at(-1)[register])
+      ? new Decimal(earlierReadings.at(-1)[register.valueKey])
       : null;
   const capacity = Decimal.pow(10, meter.digits);
 
   // A delivery or a yearly reset can lead to any value.
   if (isTank(meter)) {
-    const maximum = new Decimal(
-      isPercentTank(meter) ? 100 : meter.tankCapacity,
-    );
+    const maximum = new Decimal(getFullLevel(meter));
     return { minimum: ZERO, maximum, expectedValue: previousValue };
   }
   if (!previousValue || meter.type === "heatCostAllocator") {

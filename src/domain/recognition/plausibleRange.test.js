@@ -1,4 +1,5 @@
 import { buildMeter, buildReading } from "../../../testing/builders";
+import { MAIN_REGISTER, NIGHT_REGISTER } from "../readings/registers";
 import { calculatePlausibleRange } from "./plausibleRange";
 
 const TEN_A_DAY = [
@@ -9,7 +10,7 @@ const TEN_A_DAY = [
 function getRange({
   meter,
   readings = TEN_A_DAY,
-  register = "value",
+  register = MAIN_REGISTER,
   takenAt = "2025-03-02",
 }) {
   const { minimum, expectedValue, maximum } = calculatePlausibleRange({
@@ -39,7 +40,7 @@ test("allows a tenth of the counter for a heating meter with less than a year of
 
 test("uses only the night register for a night value", () => {
   expect(
-    getRange({ meter: { hasNightRegister: true }, register: "nightValue" }),
+    getRange({ meter: { hasNightRegister: true }, register: NIGHT_REGISTER }),
   ).toEqual(["560", "620", "1160"]);
 });
 

@@ -4,17 +4,19 @@ import { listCounterValues } from "./counterValues";
 import {
   hasOtherLabel,
   hasOtherUnit,
+  isFixedText,
+  isFragment,
   isMeterNumber,
   isYear,
 } from "./numberFilters";
-import { extractNumbers } from "./numbers";
+import { countDigits, extractNumbers } from "./numbers";
 import { calculatePlausibleRange } from "./plausibleRange";
 
 // A share of the frame's height.
 const LARGE_DIGIT_HEIGHT = 0.2;
 
 function fillsCounter(number, meter) {
-  return number.text.replace(/\D/g, "").length >= meter.digits;
+  return countDigits(number) >= meter.digits;
 }
 
 /**
@@ -36,6 +38,8 @@ function isCounterNumber(number, context) {
   return (
     containsPoint(frame, getCenter(number.box)) &&
     resemblesCounter(number, context) &&
+    !isFragment(number, meter) &&
+    !isFixedText(number, meter) &&
     !hasOtherUnit(number, meter) &&
     !hasOtherLabel(number, meter, register) &&
     !isMeterNumber(number, meter) &&
@@ -72,8 +76,8 @@ function compareCandidates(a, b) {
 }
 
 /**
- * Returns the value of `register` ("value" or "nightValue") among the recognised
- * `words` as a decimal string, or null if no number in `frame` is plausible.
+ * Returns the value of `register` among the recognised `words` as a decimal
+ * string, or null if no number in `frame` is plausible.
  * `frame` and the words' boxes are in the same coordinates; `takenAt` is a Date.
  */
 export function proposeValue({

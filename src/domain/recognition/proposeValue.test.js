@@ -15,6 +15,7 @@ describe("digits", () => {
     ["removes drum edges", "0|0|2|8|6|4|1|2", "286.412"],
     ["removes the edges of the counter window", "[00286412]—m³", "286.412"],
     ["does not read the 3 of m3 as a digit", "0028641m3", "286.41"],
+    ["accepts a misread superscript of m³", "00286412m²", "286.412"],
     ["accepts the black digits alone", "00286", "286"],
     [
       "truncates a decimal that the meter does not record",

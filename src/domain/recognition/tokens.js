@@ -6,12 +6,12 @@ const LABEL_PATTERN = [
 ].join("|");
 
 const UNIT_PATTERN = [
-  "[kM]Wh|m[3³]?|%",
+  "[kM]Wh|m[3³²?]?|%",
   "k?W|V|A|Hz|m?bar|°C|[cm]m|dm[3³]",
   "[a-z]+[3³]?/[a-z]+", // rate, such as m³/h or imp/kWh
 ].join("|");
 
-// B, D, G, Q, S and Z are misread digits without a safe correction. They stay in
+// B, D, G, L, Q, S and Z are misread digits without a safe correction. They stay in
 // the number and invalidate it, so that its remainder is not taken for a value.
 const DIGITS_PATTERN = "[\\dOIl|[\\]'—.,BDGQSZ]*?";
 
@@ -48,6 +48,6 @@ export function tokenizeWord({ text, box }, meter) {
 export function correctDigits(text) {
   return text
     .replace(/o/gi, "0")
-    .replace(/[il]/gi, "1")
+    .replace(/[Iil]/g, "1")
     .replace(/[|[\]'—]/g, "");
 }

@@ -25,8 +25,8 @@ function getNotice(status, t) {
 }
 
 /**
- * A full-screen modal that reads `register` ("value" or "nightValue") for a
- * reading at the Date `takenAt`. `onConfirm` receives a decimal string.
+ * A full-screen modal that reads `register` for a reading at the Date
+ * `takenAt`. `onConfirm` receives a decimal string.
  */
 export default function CameraCapture({
   meter,
@@ -44,7 +44,7 @@ export default function CameraCapture({
   });
   const isBusy = status === "recognizing";
   const isConfirming = status === "proposed";
-  const registerKey = meter.hasNightRegister ? register : "single";
+  const registerKey = meter.hasNightRegister ? register.name : "single";
   const manualEntryProps = {
     icon: "keyboard-outline",
     label: t("camera.capture.manualEntry"),

@@ -1,25 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { Portal } from "react-native-paper";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { useRegisterSheet } from "../../context/SheetContext";
-import { useAndroidBack } from "../../hooks/useAndroidBack";
 
 /**
  * Covers the screen that renders it, and closes when a link opens another screen.
  * `isCovered` hides it from screen readers while a sheet lies over it.
  */
 export default function FullScreenModal({ isCovered, onClose, children }) {
-  const navigation = useNavigation();
-  useRegisterSheet();
-  useAndroidBack(onClose);
-
-  useEffect(
-    () => navigation.addListener("blur", onClose),
-    [navigation, onClose],
-  );
+  useRegisterSheet(onClose);
 
   return (
     <Portal>

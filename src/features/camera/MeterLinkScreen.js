@@ -17,5 +17,8 @@ export default function MeterLinkScreen({ navigation, route }) {
     if (meterId) navigation.replace("MeterDetail", { meterId });
   }, [meterId, navigation]);
 
-  return meterId ? null : <UnavailableMeterScreen meter={meter} />;
+  if (meterId) return null;
+  return (
+    <UnavailableMeterScreen meter={meter} title={t("camera.scan.linkTitle")} />
+  );
 }

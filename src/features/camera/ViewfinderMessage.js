@@ -1,19 +1,16 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/AppText";
 import Notice from "../../../components/Notice";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useColors } from "../../hooks/useColors";
 import { radii, spacing } from "../../theme/metrics";
 
 /** Shows `notice`, the props of a Notice, above the frame; without one, the `hint`. */
 export default function ViewfinderMessage({ hint, notice }) {
   const colors = useColors();
-  const announcement = notice?.title ?? hint;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  // A Notice announces only errors itself.
+  useAnnouncement(notice?.tone !== "error" && (notice?.title ?? hint));
 
   return (
     <ScrollView
@@ -24,7 +21,10 @@ export default function ViewfinderMessage({ hint, notice }) {
       {notice ? (
         <Notice {...notice} />
       ) : (
-        <View style={[styles.hint, { backgroundColor: colors.cameraScrim }]}>
+        <View
+          aria-live="polite"
+          style={[styles.hint, { backgroundColor: colors.cameraScrim }]}
+        >
           <AppText variant="labelStrong" color="onCamera" isCentered>
             {hint}
           </AppText>

@@ -23,6 +23,22 @@ test("shows the usage while the user types", async () => {
   expect(screen.getByText("+133.2 kWh in 18 days")).toBeOnTheScreen();
 });
 
+test.each([
+  ["482", "Type . or , before the red digits."],
+  ["47213", "47,213.0 kWh is lower than before"],
+])(
+  "after 48,080.4, comments on the typed text %s with %j",
+  async (text, expected) => {
+    await renderReadingScreen("AddReading", {
+      readings: { "2025-05-14": "48080.4" },
+    });
+
+    await fillField("Meter reading", text);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
+
 test("saves the value with the picked time and the note", async () => {
   const { getReadings } = await renderReadingScreen("AddReading");
   await pressControl("Date and time");

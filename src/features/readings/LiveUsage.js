@@ -1,10 +1,14 @@
 import { useFormikContext } from "formik";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import AppText from "../../../components/AppText";
 import { useServices } from "../../context/ServicesContext";
-import { parseCounterText } from "../../domain/readings/counterText";
+import {
+  isPartialText,
+  parseCounterText,
+} from "../../domain/readings/counterText";
 import {
   findDecimalShift,
   previewRegister,
@@ -28,10 +32,8 @@ export default function LiveUsage({ meter, register }) {
   );
   const form = { meter, values, storedReading, language };
 
-  const { value, error: inputError } = parseCounterText(
-    meter,
-    values[register.name].text,
-  );
+  const { text } = values[register.name];
+  const { value, error: inputError } = parseCounterText(meter, text);
   // The counter shows every other input error itself.
   if (inputError && inputError.code !== "required") return null;
 
@@ -69,6 +71,8 @@ export default function LiveUsage({ meter, register }) {
       };
     if (error?.code !== "conflictsWithPrevious")
       return { figure: formatValue(value) };
+    if (isPartialText(meter, text, error.previous[register.valueKey]))
+      return { detail: getHint() };
     return {
       figure: formatValue(value),
       detail: t("readings.form.belowPrevious", {
@@ -80,19 +84,16 @@ export default function LiveUsage({ meter, register }) {
   const { figure, color, detail } = describeInput();
 
   return (
-    <AppText
-      aria-live="polite"
-      variant="label"
-      color="secondaryText"
-      isCentered
-    >
-      {figure && (
-        <AppText variant="labelStrong" color={color}>
-          {figure}
-        </AppText>
-      )}
-      {figure && detail && " "}
-      {detail}
-    </AppText>
+    <View aria-live="polite">
+      <AppText variant="label" color="secondaryText" isCentered>
+        {figure && (
+          <AppText variant="labelStrong" color={color}>
+            {figure}
+          </AppText>
+        )}
+        {figure && detail && " "}
+        {detail}
+      </AppText>
+    </View>
   );
 }

@@ -5,10 +5,8 @@ import { useSelector } from "react-redux";
 import Button from "../../../components/Button";
 import EmptyState from "../../../components/EmptyState";
 import Screen from "../../../components/Screen";
-import {
-  selectActiveMeters,
-  selectProperty,
-} from "../../redux/recordSelectors";
+import { selectPropertyMeters } from "../../redux/propertySelectors";
+import { selectProperty } from "../../redux/recordSelectors";
 import ReadAllStep from "./ReadAllStep";
 import ReadAllSummary from "./ReadAllSummary";
 import ReadingForm from "./ReadingForm";
@@ -18,8 +16,8 @@ export default function ReadAllScreen({ navigation, route }) {
   const { propertyId } = route.params;
   const { t } = useTranslation();
   const property = useSelector((state) => selectProperty(state, propertyId));
-  const meters = useSelector(selectActiveMeters).filter(
-    (meter) => meter.propertyId === propertyId,
+  const meters = useSelector((state) =>
+    selectPropertyMeters(state, propertyId),
   );
   const [readingIdsByMeterId, setReadingIdsByMeterId] = useState({});
   const [skippedIds, setSkippedIds] = useState([]);
@@ -44,10 +42,10 @@ export default function ReadAllScreen({ navigation, route }) {
     );
   }
 
-  const index = meters.findIndex(
+  const [meter, nextMeter] = meters.filter(
     ({ id }) => !readingIdsByMeterId[id] && !skippedIds.includes(id),
   );
-  if (index === -1) {
+  if (!meter) {
     return (
       <ReadAllSummary
         property={property}
@@ -59,7 +57,6 @@ export default function ReadAllScreen({ navigation, route }) {
     );
   }
 
-  const meter = meters[index];
   return (
     <ReadingForm
       key={meter.id}
@@ -72,8 +69,9 @@ export default function ReadAllScreen({ navigation, route }) {
       <ReadAllStep
         title={property.name}
         meter={meter}
-        index={index}
+        index={meters.indexOf(meter)}
         meterCount={meters.length}
+        isLast={!nextMeter}
         onChangeDate={setTakenAt}
         onSkip={() => setSkippedIds((ids) => [...ids, meter.id])}
       />

@@ -73,6 +73,19 @@ test("returns to a skipped meter from the summary", async () => {
   expect(screen.getByText("Meter 1 of 2")).toBeOnTheScreen();
 });
 
+test("finishes with the only skipped meter", async () => {
+  await renderReadAll();
+  await pressControl("Skip");
+  await fillField("Meter reading", "20");
+  await pressControl("Save and finish");
+  await pressControl("Read skipped meters");
+  await fillField("Meter reading", "150");
+
+  await pressControl("Save and finish");
+
+  expect(screen.getByText("2 of 2 meters read")).toBeOnTheScreen();
+});
+
 test("asks before skipping discards a typed value", async () => {
   await renderReadAll();
   await fillField("Meter reading", "150");

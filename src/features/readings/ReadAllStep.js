@@ -17,6 +17,7 @@ export default function ReadAllStep({
   meter,
   index,
   meterCount,
+  isLast,
   onChangeDate,
   onSkip,
 }) {
@@ -27,7 +28,6 @@ export default function ReadAllStep({
     number: index + 1,
     total: meterCount,
   });
-  const isLast = index === meterCount - 1;
 
   function confirmSkip() {
     return confirm({

@@ -90,7 +90,7 @@ export default function ReadingFields({ meter, autoFocus, onChangeDate }) {
       {cameraRegister && (
         <CameraCapture
           meter={meter}
-          register={cameraRegister.valueKey}
+          register={cameraRegister}
           takenAt={new Date(getTakenAt(values, clock.getNow()))}
           onConfirm={handleCameraConfirm}
           onManualEntry={handleManualEntry}

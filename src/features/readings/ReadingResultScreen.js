@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
 
@@ -9,7 +8,6 @@ import ResultSheet from "./ResultSheet";
 /** A transparent screen, so the result sheet covers the screen that opened Add reading. */
 export default function ReadingResultScreen({ navigation, route }) {
   const { meterId, readingId } = route.params;
-  const isFocused = useIsFocused();
   const meter = useSelector((state) => selectMeter(state, meterId));
   const summary = useSelector(
     (state) => meter && selectReadingSummary(state, meterId, readingId),
@@ -20,8 +18,7 @@ export default function ReadingResultScreen({ navigation, route }) {
     if (!summary) navigation.goBack();
   }, [navigation, summary]);
 
-  // The sheet's portal would also cover a screen that an app link opens above this one.
-  if (!summary || !isFocused) return null;
+  if (!summary) return null;
   return (
     <ResultSheet
       meter={meter}

@@ -52,6 +52,39 @@ test("refuses a final value below the last reading", async () => {
   );
 });
 
+test("starts the new meter at 0 unless a value is typed", async () => {
+  const { getReadings } = await renderReplaceMeter();
+  await fillField("Old meter's final reading", "110");
+
+  await pressControl("Save replacement");
+
+  expect(getReadings()[1]).toMatchObject({
+    value: "0",
+    transition: { newInitialValue: "0" },
+  });
+});
+
+test("refuses a replacement that is already saved", async () => {
+  await renderReadingScreen("ReplaceMeter", {
+    readings: {
+      "2025-04-01": "100",
+      "2025-05-01": {
+        value: "8",
+        transition: {
+          kind: "replacement",
+          oldFinalValue: "110",
+          newInitialValue: "0",
+        },
+      },
+    },
+  });
+  await fillField("Old meter's final reading", "110");
+
+  await pressControl("Save replacement");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/already saved/);
+});
+
 test("leads to the meter editor when there are no readings", async () => {
   await renderReadingScreen("ReplaceMeter");
 

@@ -23,6 +23,7 @@ export default function TransitionFields({ meter, kind, autoFocus }) {
           meter={meter}
           fieldName="initialValue"
           label={t("readings.form.newInitialValue")}
+          hint={t("readings.form.newInitialValueHint")}
         />
         <MeterNumberField name="oldNumber" />
         <MeterNumberField name="newNumber" />

@@ -12,6 +12,7 @@ import { createCounterSchema } from "./counterSchema";
 /** The Yup schema of the values of `createFormValues`. Only the fields of a chosen transition apply. */
 export function createReadingSchema({ meter, isInstallation, t, language }) {
   const counter = createCounterSchema(meter, t);
+  const initialValue = counter.default("0");
 
   function createTextSchema(maxLength) {
     return string()
@@ -23,7 +24,7 @@ export function createReadingSchema({ meter, isInstallation, t, language }) {
   const registerFieldsByKind = {
     replacement: {
       finalValue: counter,
-      ...(!isInstallation && { initialValue: counter }),
+      ...(!isInstallation && { initialValue }),
     },
     reset: { finalValue: counter },
     delivery: {
@@ -50,7 +51,7 @@ export function createReadingSchema({ meter, isInstallation, t, language }) {
     };
     for (const { name } of getRegisters(meter)) {
       fields[name] = object({
-        text: counter,
+        text: isInstallation ? initialValue : counter,
         ...registerFieldsByKind[values[name].transitionKind],
       });
     }

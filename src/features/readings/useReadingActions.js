@@ -42,7 +42,10 @@ export function useReadingActions(meter) {
       reading.id === latestReading.id
         ? "readings.list.deleteRemovesTransition"
         : "readings.list.deleteMovesTransition",
-      { name: t(`readings.transitions.${transition.kind}`) },
+      {
+        context: transition.kind,
+        name: t(`readings.transitions.${transition.kind}`),
+      },
     );
     return `${message} ${consequence}`;
   }

@@ -38,11 +38,11 @@ export function useReadingTexts(meter) {
   }
 
   /** Formats the value of each register. */
-  function formatReading({ value, nightValue }) {
-    if (nightValue == null) return formatValue(value);
+  function formatReading({ value, nightValue }, formatRegister = formatValue) {
+    if (nightValue == null) return formatRegister(value);
     return t("readings.bothRegisters", {
-      value: formatValue(value),
-      nightValue: formatValue(nightValue),
+      value: formatRegister(value),
+      nightValue: formatRegister(nightValue),
     });
   }
 

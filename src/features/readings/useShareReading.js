@@ -7,7 +7,7 @@ import { getMeterNumberAt } from "../../domain/readings/meterNumbers";
 import { getValueUnit } from "../../domain/readings/registers";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectReadings } from "../../redux/recordSelectors";
-import { getTextContext } from "./useReadingTexts";
+import { getTextContext, useReadingTexts } from "./useReadingTexts";
 
 /** Returns `shareReading(reading)`, which opens the system's share sheet with a text for the supplier. */
 export function useShareReading(meter) {
@@ -16,6 +16,7 @@ export function useShareReading(meter) {
   const showToast = useToast();
   const { decimalMark, formatDatePattern, formatReadingValue, formatUnit } =
     useFormatters();
+  const { formatReading } = useReadingTexts(meter);
   const readings = useSelector((state) => selectReadings(state, meter.id));
 
   // Spaces group the digits, so the only mark in the text is the decimal mark.
@@ -26,20 +27,12 @@ export function useShareReading(meter) {
     return `${digits} ${formatUnit(getValueUnit(meter))}`;
   }
 
-  function formatValues({ value, nightValue }) {
-    if (nightValue == null) return formatValue(value);
-    return t("readings.bothRegisters", {
-      value: formatValue(value),
-      nightValue: formatValue(nightValue),
-    });
-  }
-
   return async function shareReading(reading) {
     const number = getMeterNumberAt(meter, readings, reading);
     const text = t("readings.share.text", {
       context: getTextContext(meter),
       meter: number ? t("readings.share.meterNumber", { number }) : meter.name,
-      value: formatValues(reading),
+      value: formatReading(reading, formatValue),
       date: formatDatePattern(reading.takenAt, t("readings.share.datePattern")),
     });
 
