@@ -6,7 +6,8 @@ import { createSyncedDevices } from "./syncDevices";
 
 /** Opens the Account screen of a device that is in sync with the returned `tablet`. */
 export async function renderSyncedAccount() {
-  const { phone, tablet, server } = await createSyncedDevices();
+  const { phone, tablet, server, serverClock } = await createSyncedDevices();
+  serverClock.setNow("2025-06-01T12:00:00Z");
   const { backend, keyStore, storage } = phone.services;
   const app = await renderApp({
     route: ["Account"],

@@ -79,6 +79,14 @@ export async function createDevice(serviceOverrides) {
   };
 }
 
+/** A new phone that has the stored `entries` of an old one, but neither its phrase nor its session. */
+export function createDeviceFromSystemBackup(entries, server) {
+  return createDevice({
+    storage: createFakeStorage(entries),
+    backend: createFakeBackend({ server }),
+  });
+}
+
 /** Signs in, then creates or enters TEST_PHRASE. */
 export async function setUpAccount(device) {
   await device.dispatch(signInWithProvider("google"));

@@ -15,7 +15,12 @@ import {
   selectProperties,
 } from "../src/redux/recordSelectors";
 import { buildMeter, buildProperty, buildReading } from "./builders";
-import { dropResponse, setUpAccount, TEST_UID } from "./syncDevices";
+import {
+  createDeviceFromSystemBackup,
+  dropResponse,
+  setUpAccount,
+  TEST_UID,
+} from "./syncDevices";
 
 /** Calls `applyToId` with the id of the record that `index` picks, if there is one. */
 function withRecordId(records, index, applyToId) {
@@ -89,6 +94,19 @@ export const SYNC_OPERATIONS = {
     await device.dispatch(signOutOfAccount());
     await device.dispatch(purgeExpiredRecords());
     await setUpAccount(device);
+  },
+  async restoreBackupWhileSignedOut(step) {
+    await step.device.dispatch(signOutOfAccount());
+    await SYNC_OPERATIONS.restoreBackup(step);
+    await setUpAccount(step.device);
+  },
+  /** The old phone syncs once more after its system backup, as if killed before an acknowledgement. */
+  async replacePhone({ device, server, replaceDevice }) {
+    const entries = device.services.storage.getEntries();
+    await device.runSync();
+    const newDevice = await createDeviceFromSystemBackup(entries, server);
+    await setUpAccount(newDevice);
+    replaceDevice(newDevice);
   },
 
   syncWithLostResponse({ device }) {

@@ -18,7 +18,7 @@ const MONTHLY_OFFER = {
 /**
  * An in-memory app store. `status` is an entitlement status. `behavior` is one of:
  * - "succeed"
- * - "cancel": the user dismisses the purchase sheet
+ * - "cancel": the user dismisses the purchase sheet or the store's sign-in
  * - "pending": the purchase awaits approval; `setStatus` then grants it
  * - "slow": no call settles until the next `setBehavior`
  * - "fail": every call rejects
@@ -71,7 +71,7 @@ export function createFakeBilling({
     termsUrl: "https://store.example/terms",
     subscribe,
     getEntitlement,
-    restore: getEntitlement,
+    restore: async () => (behavior === "cancel" ? null : getEntitlement()),
     async getOffers() {
       await simulateRequest();
       return [

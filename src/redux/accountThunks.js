@@ -6,7 +6,6 @@ import { adoptPhrase } from "./phraseThunks";
 import {
   selectAccount,
   selectAccountId,
-  selectIsSignedIn,
   selectIsSigningIn,
   selectSyncStatus,
 } from "./syncSelectors";
@@ -16,10 +15,12 @@ import { signInEnded, signInStarted } from "./syncStatusSlice";
 function completeSignIn(account, accountKeyId) {
   return async (dispatch, getState, { keyStore }) => {
     const previousUid = selectAccountId(getState());
+    if (previousUid && previousUid !== account.uid) {
+      await keyStore.deletePhrase(previousUid);
+      dispatch(signedOut());
+    }
     const setupStep = accountKeyId === null ? "createPhrase" : "enterPhrase";
     await dispatch(commitActions([signedIn({ account, setupStep })]));
-    if (previousUid && previousUid !== account.uid)
-      await keyStore.deletePhrase(previousUid);
 
     // The phrase is still stored when only the session had expired.
     const phrase = await keyStore.getPhrase(account.uid);
@@ -53,7 +54,8 @@ export function signInWithProvider(provider) {
     } finally {
       if (isCurrent()) dispatch(signInEnded());
       const isSessionInUse =
-        selectIsSignedIn(getState()) || selectIsSigningIn(getState());
+        selectAccountId(getState()) === user?.uid ||
+        selectIsSigningIn(getState());
       if (user && !isSessionInUse) await backend.signOut();
     }
   };

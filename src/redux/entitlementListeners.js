@@ -1,13 +1,30 @@
 import { addListener, isAnyOf } from "@reduxjs/toolkit";
 
-import { appForegrounded, appStarted } from "./appSlice";
+import { getGraceStart } from "../domain/entitlement/resolveEntitlement";
+import { appForegrounded, appStarted, selectNow } from "./appSlice";
 import {
   accountEntitlementReceived,
   entitlementInvalidated,
+  graceStartChanged,
   storeEntitlementReceived,
 } from "./entitlementSlice";
-import { selectIsSignedIn } from "./syncSelectors";
+import { selectIsSignedIn, selectSyncStatus } from "./syncSelectors";
 import { signedIn, signedOut } from "./syncSlice";
+
+const isRefreshTrigger = isAnyOf(
+  appStarted,
+  appForegrounded,
+  entitlementInvalidated,
+  signedIn,
+  signedOut,
+);
+
+function needsRefresh(action, state, previousState) {
+  const hasReconnected =
+    selectSyncStatus(state).isOnline &&
+    !selectSyncStatus(previousState).isOnline;
+  return hasReconnected || isRefreshTrigger(action);
+}
 
 async function fetchAccountEntitlement(backend, proof) {
   if (!proof) return backend.verifyPurchase({});
@@ -29,6 +46,10 @@ async function refreshEntitlement({ billing, backend }, listenerApi) {
   const { cancelActiveListeners, dispatch, getState, pause } = listenerApi;
   // `pause` throws in a cancelled refresh, so a late answer cannot replace a newer one.
   cancelActiveListeners();
+  const state = getState();
+  dispatch(
+    graceStartChanged(getGraceStart(state.entitlement, selectNow(state))),
+  );
 
   const storeEntitlement = await pause(
     billing.getEntitlement().catch(() => null),
@@ -46,13 +67,7 @@ async function refreshEntitlement({ billing, backend }, listenerApi) {
 export function startEntitlementListeners({ store, services }) {
   const removeListener = store.dispatch(
     addListener({
-      matcher: isAnyOf(
-        appStarted,
-        appForegrounded,
-        entitlementInvalidated,
-        signedIn,
-        signedOut,
-      ),
+      predicate: needsRefresh,
       effect: (action, listenerApi) =>
         refreshEntitlement(services, listenerApi),
     }),

@@ -12,6 +12,7 @@ import {
 } from "./entitlementSelectors";
 import { purchasePlan } from "./entitlementThunks";
 import { signedIn, signedOut } from "./syncSlice";
+import { connectivityChanged } from "./syncStatusSlice";
 
 const PROOF = { store: "playStore", token: "purchase-token" };
 const userSignedIn = signedIn({ account: { uid: "alice" }, setupStep: null });
@@ -29,8 +30,14 @@ async function startDevice(status) {
   }
   await dispatchAndSettle(appStarted({ nowMs: clock.getNow().getTime() }));
 
-  const getStatus = () => selectEntitlement(store.getState()).status;
-  return { ...services, store, dispatchAndSettle, getStatus };
+  return {
+    ...services,
+    store,
+    dispatchAndSettle,
+    enterForegroundAt: (date) =>
+      dispatchAndSettle(appForegrounded({ nowMs: Date.parse(date) })),
+    getStatus: () => selectEntitlement(store.getState()).status,
+  };
 }
 
 function createDeferred() {
@@ -78,13 +85,50 @@ describe("without an account", () => {
       const device = await startDevice("active");
       device.billing.setBehavior(behavior);
 
-      await device.dispatchAndSettle(
-        appForegrounded({ nowMs: Date.parse("2026-06-04") }),
-      );
+      await device.enterForegroundAt("2026-06-04");
 
       expect(device.getStatus()).toBe("active");
     },
   );
+
+  test("keeps Pro when the first start after a renewal is offline and weeks later", async () => {
+    const device = await startDevice("active");
+    device.billing.setBehavior("fail");
+
+    await device.enterForegroundAt("2026-06-28");
+
+    expect(device.getStatus()).toBe("active");
+  });
+
+  test("ends Pro 7 days after the first attempt to confirm a renewal", async () => {
+    const device = await startDevice("active");
+    device.billing.setBehavior("fail");
+    await device.enterForegroundAt("2026-06-28");
+    await device.enterForegroundAt("2026-07-01");
+
+    await device.enterForegroundAt("2026-07-05");
+
+    expect(device.getStatus()).toBe("expired");
+  });
+
+  test("grants a purchase on a device whose clock is a year ahead of the store's", async () => {
+    const device = await startDevice("none");
+    await device.enterForegroundAt("2026-06-01");
+
+    await device.dispatchAndSettle(purchasePlan("monthly"));
+
+    expect(device.getStatus()).toBe("active");
+  });
+
+  test("asks the store again on reconnect", async () => {
+    const device = await startDevice("none");
+    await device.dispatchAndSettle(connectivityChanged(false));
+    device.billing.getEntitlement = async () => ({ status: "active" });
+
+    await device.dispatchAndSettle(connectivityChanged(true));
+
+    expect(device.getStatus()).toBe("active");
+  });
 
   test("ignores a late answer that predates a purchase", async () => {
     const device = await startDevice("none");

@@ -18,6 +18,15 @@ export function selectIsPro(state) {
   return isProStatus(selectEntitlement(state).status);
 }
 
+/** Whether signing out would end Pro. */
+export function selectIsProFromAccountOnly(state) {
+  const { status } = resolveEntitlement(
+    { ...state.entitlement, account: null },
+    selectNow(state),
+  );
+  return selectIsPro(state) && !isProStatus(status);
+}
+
 /** Whether this device's purchase belongs to an account other than the signed-in one. */
 export function selectIsProofLinkedElsewhere(state) {
   return state.entitlement.account?.isProofLinkedElsewhere === true;

@@ -15,6 +15,7 @@ const entitlementSlice = createSlice({
   initialState: {
     store: null,
     account: null,
+    graceStartedAt: "",
     isLegacyFree: false,
     firstReadingUsed: false,
   },
@@ -32,6 +33,9 @@ const entitlementSlice = createSlice({
     accountEntitlementReceived(state, action) {
       state.account = action.payload;
     },
+    graceStartChanged(state, action) {
+      state.graceStartedAt = action.payload;
+    },
     firstReadingUsed(state) {
       state.firstReadingUsed = true;
     },
@@ -46,6 +50,7 @@ const entitlementSlice = createSlice({
 export const {
   storeEntitlementReceived,
   accountEntitlementReceived,
+  graceStartChanged,
   firstReadingUsed,
 } = entitlementSlice.actions;
 

@@ -26,10 +26,13 @@ export function purchasePlan(plan) {
   };
 }
 
-/** Resolves to "restored" or "nothingToRestore". If it rejects, nothing has changed. */
+/** Resolves to "restored", "nothingToRestore" or "dismissed". If it rejects, nothing has changed. */
 export function restorePurchases() {
   return async (dispatch, getState, { billing }) => {
-    applyStoreEntitlement(dispatch, await billing.restore());
+    const entitlement = await billing.restore();
+    if (!entitlement) return "dismissed";
+
+    applyStoreEntitlement(dispatch, entitlement);
     return selectIsPro(getState()) ? "restored" : "nothingToRestore";
   };
 }

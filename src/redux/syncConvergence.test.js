@@ -44,6 +44,7 @@ async function runHistory(history) {
       backups,
       server,
       serverClock,
+      replaceDevice: (newDevice) => devices.splice(deviceIndex, 1, newDevice),
     });
     if (syncsAfterwards) await device.runSync();
   }

@@ -2,14 +2,17 @@ import { addListener, isAnyOf } from "@reduxjs/toolkit";
 
 import { appForegrounded, appStarted } from "./appSlice";
 import { recordsChanged } from "./recordActions";
-import { selectIsSyncEnabled, selectSyncStatus } from "./syncSelectors";
+import {
+  selectIsSyncEnabled,
+  selectIsSyncRetryable,
+  selectSyncStatus,
+} from "./syncSelectors";
 import { connectivityChanged, syncFailed } from "./syncStatusSlice";
 import { runSync } from "./syncThunks";
 
 const EDIT_DEBOUNCE_MS = 1500;
 const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
-const RETRYABLE_ERROR_CODES = ["unreachable", "pullRequired"];
 
 const isAppActivation = isAnyOf(appStarted, appForegrounded);
 
@@ -26,10 +29,7 @@ function getSyncDelayMs(action, state, previousState) {
   if (!canSyncAutomatically(previousState) || isAppActivation(action)) return 0;
   if (recordsChanged.match(action) && action.payload.origin === "local")
     return EDIT_DEBOUNCE_MS;
-  if (
-    syncFailed.match(action) &&
-    RETRYABLE_ERROR_CODES.includes(action.payload)
-  ) {
+  if (syncFailed.match(action) && selectIsSyncRetryable(state)) {
     const { failureCount } = selectSyncStatus(state);
     return Math.min(
       INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1),

@@ -6,6 +6,7 @@ import {
 } from "../../testing/syncDevices";
 import { signOutOfAccount } from "./accountThunks";
 import { moveMeterToBin, purgeExpiredRecords, restoreMeter } from "./binThunks";
+import { deleteProperty } from "./propertyThunks";
 import { selectActiveMeters } from "./recordSelectors";
 import { selectQuarantine } from "./syncSelectors";
 
@@ -49,6 +50,23 @@ test("does not purge by the device's clock", async () => {
 
   expect(phone.getIds("meters")).toEqual(["meter-1"]);
 });
+
+test.each([
+  ["it", moveMeterToBin("meter-1")],
+  ["its property", deleteProperty("property-1")],
+])(
+  "keeps a meter in the bin when a device whose clock is a year behind deletes %s",
+  async (description, deletionThunk) => {
+    const { phone } = await createSyncedDevices();
+    phone.services.clock.setNow("2024-06-01T00:00:00Z");
+    await phone.runSync();
+    await phone.dispatch(deletionThunk);
+
+    await phone.runSync();
+
+    expect(phone.getIds("readings")).toEqual(["january", "february"]);
+  },
+);
 
 test("keeps the meter until the server has accepted the purge", async () => {
   const { phone, serverClock } = await createDevicesWithBinnedMeter();

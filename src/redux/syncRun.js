@@ -7,7 +7,7 @@ import {
   selectIsSyncing,
   selectSyncStatus,
 } from "./syncSelectors";
-import { setupStepChanged, syncCompleted } from "./syncSlice";
+import { setupStepChanged } from "./syncSlice";
 import { syncFailed, syncProgressed, syncStarted } from "./syncStatusSlice";
 
 /** Returns the code to show for `error`, and reports an unexpected error. */
@@ -30,12 +30,13 @@ function loadKeys() {
 }
 
 /**
- * Dispatches `createThunk(run)` unless a sync is running, and records the
- * outcome in the sync status. The thunk must call `run.throwIfCancelled()`
- * after each request, because the user can cancel or sign out meanwhile.
+ * Dispatches `createThunk(run)` unless a sync is running, and records a failure
+ * in the sync status. The thunk ends the run with `syncCompleted` or
+ * `accountLinked`. It must call `run.throwIfCancelled()` after each request,
+ * because the user can cancel or sign out meanwhile.
  */
 export function runExclusively(createThunk) {
-  return async (dispatch, getState, { clock }) => {
+  return async (dispatch, getState) => {
     if (selectIsSyncing(getState())) return;
     const runId = nanoid();
     const isCurrent = () => selectSyncStatus(getState()).runId === runId;
@@ -53,7 +54,6 @@ export function runExclusively(createThunk) {
       const keys = await dispatch(loadKeys());
       throwIfCancelled();
       await dispatch(createThunk({ keys, throwIfCancelled, reportProgress }));
-      if (isCurrent()) dispatch(syncCompleted(clock.getNow().toISOString()));
     } catch (error) {
       if (!isCurrent()) return;
       const errorCode = dispatch(reportSyncError(error));

@@ -1,5 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { getLatestTimestamp } from "../domain/sync/versions";
+
 export const selectAccount = (state) => state.sync.account;
 export const selectSetupStep = (state) => state.sync.setupStep;
 export const selectAccountLink = (state) => state.sync.link;
@@ -25,6 +27,14 @@ export function selectIsSyncEnabled(state) {
   return selectIsSignedIn(state) && selectSetupStep(state) === null;
 }
 
+/**
+ * The `deletedAt` of a move to the bin at `now`. Sync purges by server time, so
+ * a device clock that is behind must not shorten the time in the bin.
+ */
+export function selectDeletionTimestamp(state, now) {
+  return getLatestTimestamp([now.toISOString(), selectLastSyncAt(state) ?? ""]);
+}
+
 /** The one word that summarises sync for the status pill and the settings row. */
 export function selectSyncPhase(state) {
   const { errorCode, isOnline } = selectSyncStatus(state);
@@ -39,9 +49,25 @@ export function selectSyncPhase(state) {
     : "synced";
 }
 
-/** Whether sync cannot continue until the user signs in again or finishes the setup. */
-export function selectIsSyncPaused(state) {
-  return ["signInRequired", "setupRequired"].includes(selectSyncPhase(state));
+/** Whether the latest sync failed in a way that a later attempt can overcome. */
+export function selectIsSyncRetryable(state) {
+  return ["unreachable", "pullRequired"].includes(
+    selectSyncStatus(state).errorCode,
+  );
+}
+
+/**
+ * "paused" until the user signs in again or finishes the setup, "stalled" if a
+ * failure that is not retried has left changes unsent, and otherwise null.
+ */
+export function selectSyncWarning(state) {
+  const phase = selectSyncPhase(state);
+  if (phase === "signInRequired" || phase === "setupRequired") return "paused";
+  const isStalled =
+    phase === "failed" &&
+    !selectIsSyncRetryable(state) &&
+    selectPendingCount(state) > 0;
+  return isStalled ? "stalled" : null;
 }
 
 /** The meters that one device deleted while another changed them. */

@@ -1,6 +1,10 @@
 import { createAction } from "@reduxjs/toolkit";
 
-import { dequeueChanges, enqueueChanges } from "../domain/sync/pendingChanges";
+import {
+  dequeueChanges,
+  discardChanges,
+  enqueueChanges,
+} from "../domain/sync/pendingChanges";
 import {
   getLatestTimestamp,
   indexById,
@@ -26,6 +30,7 @@ const INITIAL_STATE = {
   keptMeterIds: [],
   /** A re-created record is stamped after this, so that it wins against its tombstone. */
   latestTombstoneAt: "",
+  /** In server time. */
   lastSyncAt: null,
 };
 
@@ -46,12 +51,29 @@ function getLatestTombstoneAt(state, tombstones) {
   ]);
 }
 
+function isLinkedAccountSignedIn({ account, link }) {
+  return link !== null && account?.uid === link.uid;
+}
+
 function reduceRecordsChanged(state, { upserts, removals, origin }) {
   if (origin !== "local" || state.link === null) return state;
+  const removedVersions = toVersions(removals);
+  if (isLinkedAccountSignedIn(state)) {
+    return {
+      ...state,
+      pending: enqueueChanges(state.pending, { upserts, removals }),
+      latestTombstoneAt: getLatestTombstoneAt(state, removedVersions),
+    };
+  }
+
+  // Emptying a signed-out device must not empty the account. A pull from
+  // revision 0 returns the removed records after the next sign-in.
   return {
     ...state,
-    pending: enqueueChanges(state.pending, { upserts, removals }),
-    latestTombstoneAt: getLatestTombstoneAt(state, toVersions(removals)),
+    pending: enqueueChanges(discardChanges(state.pending, removals), {
+      upserts,
+    }),
+    revision: removedVersions.length > 0 ? 0 : state.revision,
   };
 }
 
@@ -70,7 +92,8 @@ function reducePullApplied(
 }
 
 function reducePushAcknowledged(state, { keyId, revision, sent }) {
-  if (keyId !== state.link?.keyId) return state;
+  if (!isLinkedAccountSignedIn(state) || keyId !== state.link.keyId)
+    return state;
   const sentById = indexById(sent);
   return {
     ...state,

@@ -7,10 +7,12 @@ import {
   selectIsSyncEnabled,
   selectPendingCount,
 } from "./syncSelectors";
+import { syncCompleted } from "./syncSlice";
+import { syncFailed } from "./syncStatusSlice";
 
 const MAX_ROUND_COUNT = 8;
 
-/** Pulls, pushes and purges once. Resolves to whether nothing is left to do. */
+/** Pulls, pushes and purges once. Resolves to whether that completed the sync. */
 function runRound(run) {
   return async (dispatch, getState) => {
     const pull = await dispatch(pullChanges(run));
@@ -21,7 +23,9 @@ function runRound(run) {
       pushPurgeTombstones(run, push.revision, pull.serverTime),
     );
     if (purgeCount > 0) return false;
-    if (push.oversizedCount > 0) throw new SyncError("recordTooLarge");
+
+    dispatch(syncCompleted(pull.serverTime));
+    if (push.oversizedCount > 0) dispatch(syncFailed("recordTooLarge"));
     return true;
   };
 }

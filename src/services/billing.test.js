@@ -25,7 +25,7 @@ function createStoreKitModule({ isCancelled }) {
       transactions[productId] = { expiresAtMs: Date.parse("2026-05-20") };
       return "purchased";
     },
-    async syncPurchases() {},
+    syncPurchases: async () => "synced",
   };
 }
 

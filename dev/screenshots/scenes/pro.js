@@ -63,6 +63,18 @@ module.exports = [
   { ...paywall, name: "pro-active", entitlement: "active" },
   {
     ...paywall,
+    name: "pro-renewal-unconfirmed",
+    beforeStart: ({ services }) => {
+      services.billing.getEntitlement = async () => ({
+        status: "active",
+        plan: "monthly",
+        expiresAt: services.clock.getNow().toISOString(),
+        willRenew: true,
+      });
+    },
+  },
+  {
+    ...paywall,
     name: "pro-reminder-denied",
     entitlement: "trial",
     settings: { trialReminder: true },

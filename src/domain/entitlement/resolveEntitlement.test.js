@@ -1,4 +1,4 @@
-import { resolveEntitlement } from "./resolveEntitlement";
+import { getGraceStart, resolveEntitlement } from "./resolveEntitlement";
 
 const RENEWING = {
   status: "active",
@@ -68,4 +68,23 @@ test("takes legacyFree from the account", () => {
   const account = { status: "none", isLegacyFree: true };
 
   expect(resolveStatus({ account }, "2025-07-01")).toBe("legacyFree");
+});
+
+test("starts a new grace period for the next unconfirmed renewal", () => {
+  const cache = {
+    account: RENEWING,
+    graceStartedAt: "2025-05-20T00:00:00.000Z",
+  };
+
+  expect(getGraceStart(cache, new Date("2025-06-20"))).toBe(
+    "2025-06-20T00:00:00.000Z",
+  );
+});
+
+test("moves a graceStartedAt in the future back to now", () => {
+  const cache = { store: RENEWING, graceStartedAt: "2035-01-01T00:00:00.000Z" };
+
+  expect(getGraceStart(cache, new Date("2025-05-01"))).toBe(
+    "2025-05-01T00:00:00.000Z",
+  );
 });

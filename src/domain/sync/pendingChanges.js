@@ -29,6 +29,12 @@ export function enqueueChanges(pending, { upserts = {}, removals = {} }) {
   return [...indexById(changes).values()];
 }
 
+/** Drops the changes of the removed records, without queueing tombstones. */
+export function discardChanges(pending, removals) {
+  const removedById = indexById(toVersions(removals));
+  return pending.filter(({ id }) => !removedById.has(id));
+}
+
 /** Removes the `sent` changes, except those that were edited again after sending. */
 export function dequeueChanges(pending, sent) {
   const sentById = indexById(sent);

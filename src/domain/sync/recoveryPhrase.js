@@ -31,13 +31,17 @@ export function validateWords(words) {
     : { code: "checksum" };
 }
 
-/** Returns one word index from each third of the phrase, ascending. */
+/**
+ * Returns one word index from each third of the phrase, ascending. The third is
+ * always the last word, which a small screen shows only after scrolling.
+ */
 export function pickConfirmationIndexes(getRandomBytes) {
   const groupSize = PHRASE_WORD_COUNT / CONFIRMATION_WORD_COUNT;
-  return Array.from(
-    getRandomBytes(CONFIRMATION_WORD_COUNT),
+  const randomIndexes = Array.from(
+    getRandomBytes(CONFIRMATION_WORD_COUNT - 1),
     (byte, groupIndex) => groupIndex * groupSize + (byte % groupSize),
   );
+  return [...randomIndexes, PHRASE_WORD_COUNT - 1];
 }
 
 /** Returns whether the typed `text` is the word of `phrase` at `index`. */

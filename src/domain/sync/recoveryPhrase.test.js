@@ -48,10 +48,10 @@ test("detects two swapped words by the checksum", () => {
   expect(validateWords(parseWords(swapped))).toEqual({ code: "checksum" });
 });
 
-test("picks one word from each third of the phrase", () => {
-  expect(pickConfirmationIndexes(() => Uint8Array.of(0, 5, 255))).toEqual([
-    0, 5, 11,
-  ]);
+test("picks a word from each of the first two thirds, and the last word", () => {
+  const getRandomBytes = (byteCount) => new Uint8Array(byteCount).fill(5);
+
+  expect(pickConfirmationIndexes(getRandomBytes)).toEqual([1, 5, 11]);
 });
 
 test.each([

@@ -13,6 +13,7 @@ import { useColors } from "../../hooks/useColors";
 import { useCommit } from "../../hooks/useCommit";
 import { useFormatters } from "../../hooks/useFormatters";
 import { deleteAccount, signOutOfAccount } from "../../redux/accountThunks";
+import { selectIsProFromAccountOnly } from "../../redux/entitlementSelectors";
 import {
   selectIsSyncEnabled,
   selectPendingCount,
@@ -31,6 +32,7 @@ export default function AccountActions({ account }) {
   const { formatNumber } = useFormatters();
   const isSyncEnabled = useSelector(selectIsSyncEnabled);
   const pendingCount = useSelector(selectPendingCount);
+  const isProFromAccount = useSelector(selectIsProFromAccountOnly);
   const [isDeleting, setIsDeleting] = useState(false);
   const [deletionError, setDeletionError] = useState(null);
 
@@ -39,12 +41,14 @@ export default function AccountActions({ account }) {
       count: pendingCount,
       formattedCount: formatNumber(pendingCount),
     };
+    const paragraphs = [
+      pendingCount > 0 && t("account.signOut.pendingMessage", values),
+      t("account.signOut.message"),
+      isProFromAccount && t("account.signOut.proMessage"),
+    ];
     const isConfirmed = await confirm({
       title: t("account.signOut.title"),
-      message:
-        pendingCount > 0
-          ? t("account.signOut.pendingMessage", values)
-          : t("account.signOut.message"),
+      message: paragraphs.filter(Boolean).join("\n\n"),
       confirmLabel: t("account.signOut.action"),
       isDestructive: pendingCount > 0,
     });

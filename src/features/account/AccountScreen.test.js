@@ -117,6 +117,17 @@ describe("with an account", () => {
     expect(await screen.findByText("All up to date")).toBeOnTheScreen();
   });
 
+  test("tells the user on Home that the server refused a change", async () => {
+    const app = await renderSyncedAccount();
+    await saveReadingOffline(app);
+    app.services.backend.failNextRequest("syncPush", "refused");
+    await pressControl("Back");
+
+    await act(async () => app.services.network.setOnline(true));
+
+    expect(await screen.findByText("Sync didn't finish")).toBeOnTheScreen();
+  });
+
   test("tells the user on Home that a deleted meter was kept", async () => {
     const { tablet, ...app } = await renderSyncedAccount();
     await saveReadingOffline(app);
@@ -142,6 +153,16 @@ describe("with an account", () => {
         /^1 change hasn't reached your account yet\.\s+Your meters stay/,
       ),
     ).toBeOnTheScreen();
+  });
+
+  test("warns before signing out that the account's Pro ends", async () => {
+    const { services } = await renderSyncedAccount();
+    services.backend.setEntitlement({ status: "active" });
+    await act(async () => services.billing.setStatus("none"));
+
+    await pressControl("Sign out");
+
+    expect(await screen.findByText(/ends on this device/)).toBeOnTheScreen();
   });
 
   test("offers the sign-in again after signing out", async () => {

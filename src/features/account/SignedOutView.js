@@ -1,5 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import AppText from "../../../components/AppText";
 import EmptyState from "../../../components/EmptyState";
 import IconCircle from "../../../components/IconCircle";
 import ListGroup from "../../../components/ListGroup";
@@ -17,6 +19,7 @@ const BENEFITS = [
 
 export default function SignedOutView({ signInError, onSignIn }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { signIn } = useServices();
 
   return (
@@ -51,7 +54,19 @@ export default function SignedOutView({ signInError, onSignIn }) {
             subtitle={t(`account.benefits.${key}.message`)}
           />
         ))}
+        <ListRow
+          leading={
+            <IconCircle icon="shield-check-outline" tone="neutral" size={40} />
+          }
+          title={t("legal.privacy.title")}
+          onPress={() => navigation.navigate("Privacy")}
+        />
       </ListGroup>
+      {signIn.providers.length > 1 && (
+        <AppText variant="caption" color="secondaryText" isCentered>
+          {t("account.signIn.appleHint")}
+        </AppText>
+      )}
     </Screen>
   );
 }

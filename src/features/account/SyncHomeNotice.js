@@ -4,25 +4,25 @@ import { useSelector } from "react-redux";
 
 import Button from "../../../components/Button";
 import Notice from "../../../components/Notice";
-import { selectIsSyncPaused } from "../../redux/syncSelectors";
+import { selectSyncWarning } from "../../redux/syncSelectors";
 import KeptMetersNotice from "./KeptMetersNotice";
 
 /** Renders nothing unless sync needs the user's attention. */
 export default function SyncHomeNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSyncPaused = useSelector(selectIsSyncPaused);
-  if (!isSyncPaused) return <KeptMetersNotice />;
+  const warning = useSelector(selectSyncWarning);
+  if (!warning) return <KeptMetersNotice />;
 
   return (
     <Notice
       tone="warning"
       icon="cloud-alert-outline"
-      title={t("account.paused.title")}
-      message={t("account.paused.message")}
+      title={t(`account.${warning}.title`)}
+      message={t(`account.${warning}.message`)}
     >
       <Button
-        label={t("account.paused.action")}
+        label={t(`account.${warning}.action`)}
         variant="text"
         isCompact
         onPress={() => navigation.navigate("Account")}

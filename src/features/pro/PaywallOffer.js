@@ -29,8 +29,8 @@ export default function PaywallOffer({ reason, checkout }) {
   return (
     <>
       <PaywallHeader headlineKey={getHeadlineKey(reason, status)} />
-      <ProBenefits />
       <PlanPicker checkout={checkout} />
+      <ProBenefits />
       {checkout.selectedOffer?.hasTrial && <TrialReminderSwitch />}
       <Notice
         tone="success"

@@ -9,6 +9,7 @@ import { selectIsPro } from "../../redux/entitlementSelectors";
 import CheckoutFooter from "./CheckoutFooter";
 import PaywallOffer from "./PaywallOffer";
 import SubscriptionDetails from "./SubscriptionDetails";
+import SubscriptionLinks from "./SubscriptionLinks";
 import { useCheckout } from "./useCheckout";
 
 /** `route.params.reason` names what the Pro gate blocked: "reading", "radar" or "tariffCheck". */
@@ -42,12 +43,15 @@ export default function PaywallScreen({ navigation, route }) {
     );
   if (checkout.status === "pending") {
     return renderScreen(
-      <EmptyState
-        icon="timer-sand"
-        tone="warning"
-        title={t("pro.pending.title")}
-        message={t("pro.pending.message")}
-      />,
+      <>
+        <EmptyState
+          icon="timer-sand"
+          tone="warning"
+          title={t("pro.pending.title")}
+          message={t("pro.pending.message")}
+        />
+        <SubscriptionLinks />
+      </>,
       closeButton,
     );
   }

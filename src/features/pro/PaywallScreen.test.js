@@ -193,6 +193,16 @@ describe("restoring purchases", () => {
     expect(screen.getByText("Welcome to Pro")).toBeOnTheScreen();
   });
 
+  test("shows no notice when the user dismisses the store's sign-in", async () => {
+    const { billing } = await openPaywall({ behavior: "cancel" });
+    jest.spyOn(billing, "restore");
+
+    await pressControl("Restore purchases");
+
+    expect(billing.restore).toHaveBeenCalled();
+    expect(screen.queryByText(/not available|to restore|cancelled/)).toBeNull();
+  });
+
   test("can be repeated after a failure", async () => {
     await openPaywall({ behavior: "fail" });
 

@@ -57,7 +57,7 @@ export default function SubscriptionDetails({ isNew }) {
       {source === "account" && (
         <Notice message={t("pro.details.fromAccount")} />
       )}
-      {isProofLinkedElsewhere && (
+      {source === "store" && isProofLinkedElsewhere && (
         <Notice tone="warning" message={t("pro.details.linkedElsewhere")} />
       )}
       {status === "trial" && !isInGracePeriod && <TrialReminderSwitch />}

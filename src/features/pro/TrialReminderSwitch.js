@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import ListGroup from "../../../components/ListGroup";
 import Button from "../../../components/Button";
+import ListGroup from "../../../components/ListGroup";
 import Notice from "../../../components/Notice";
 import SwitchRow from "../../../components/SwitchRow";
 import { useServices } from "../../context/ServicesContext";

@@ -30,10 +30,13 @@ export function createStoreBilling({
       return { outcome, entitlement: await getEntitlement() };
     },
 
-    /** Resolves to the entitlement, after the store has fetched the user's purchases again. */
+    /**
+     * Resolves to the entitlement, after the store has fetched the user's
+     * purchases again, or to null if the user dismisses the store's sign-in.
+     */
     async restore() {
-      await store.syncPurchases();
-      return getEntitlement();
+      const outcome = await store.syncPurchases();
+      return outcome === "cancelled" ? null : getEntitlement();
     },
 
     /** Calls `listener` on a renewal, a refund or an approval. Returns the unsubscribe function. */

@@ -19,6 +19,10 @@ function isBasePlanOffer({ pricingPhases }) {
   return pricingPhases.length === 1;
 }
 
+function isPaid({ purchaseState }) {
+  return purchaseState === PURCHASE_STATE_PURCHASED;
+}
+
 // Play gives the device the signup time but no expiry, so count periods from the signup.
 function toSubscription(purchase, hadTrial, now) {
   const periodMonthCount = PERIOD_MONTH_COUNTS[purchase.plan];
@@ -59,8 +63,8 @@ export function createPlayStore({
     return offer;
   }
 
-  /** The paid, unexpired purchase with its `plan`, or undefined. A pending one grants nothing. */
-  async function findPurchase() {
+  /** The unexpired purchases, paid or pending, each with its `plan`. */
+  async function listPurchases() {
     const purchases = await nativeModule.getPurchases();
     return purchases
       .map((purchase) => ({
@@ -69,10 +73,11 @@ export function createPlayStore({
           purchase.productIds.includes(productIds[plan]),
         ),
       }))
-      .find(
-        ({ plan, purchaseState }) =>
-          plan && purchaseState === PURCHASE_STATE_PURCHASED,
-      );
+      .filter(({ plan }) => plan);
+  }
+
+  async function getOutcome() {
+    return (await listPurchases()).some(isPaid) ? "purchased" : "pending";
   }
 
   /** Shows the purchase sheet and resolves to the response code with which it closes. */
@@ -114,7 +119,7 @@ export function createPlayStore({
 
     async purchasePlan(plan) {
       // The plans are separate products, so Play would charge for both.
-      if (await findPurchase()) return "purchased";
+      if ((await listPurchases()).length > 0) return getOutcome();
 
       const offer = await findOffer(plan);
       storage.set(`hadTrial/${plan}`, String(isTrialOffer(offer)));
@@ -131,14 +136,14 @@ export function createPlayStore({
           `The billing flow ended with responseCode ${responseCode}`,
         );
       }
-      return (await findPurchase()) ? "purchased" : "pending";
+      return getOutcome();
     },
 
     // `getPurchases` already covers every purchase of the Google account.
-    async syncPurchases() {},
+    syncPurchases: async () => "synced",
 
     async getSubscription() {
-      const purchase = await findPurchase();
+      const purchase = (await listPurchases()).find(isPaid);
       if (!purchase) {
         // Play answers from its cache, which cannot know of a renewal while offline.
         if (!(await checkIsOnline()))

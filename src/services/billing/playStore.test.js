@@ -101,6 +101,15 @@ describe("a purchase", () => {
 
     expect(nativeModule.launchBillingFlow).not.toHaveBeenCalled();
   });
+
+  test("is not started while a purchase of the other plan is pending", async () => {
+    const { store, nativeModule } = createTestStore({
+      purchases: [buildPlayPurchase({ purchaseState: PURCHASE_STATE_PENDING })],
+    });
+
+    expect(await store.purchasePlan("monthly")).toBe("pending");
+    expect(nativeModule.launchBillingFlow).not.toHaveBeenCalled();
+  });
 });
 
 describe("the subscription", () => {

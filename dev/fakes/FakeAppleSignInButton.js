@@ -1,0 +1,5 @@
+import ProviderButton from "../../src/features/account/ProviderButton";
+
+export default function FakeAppleSignInButton({ onPress }) {
+  return <ProviderButton provider="apple" onPress={onPress} />;
+}
