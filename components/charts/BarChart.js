@@ -8,6 +8,7 @@ import Divider from "../Divider";
 import Touchable from "../Touchable";
 import Bars from "./Bars";
 import { calculateTicks, findMaxValue } from "./chartScale";
+import ColumnScrubber from "./ColumnScrubber";
 import GrowingView from "./GrowingView";
 
 const PLOT_HEIGHT = 160;
@@ -45,7 +46,10 @@ export default function BarChart({
           </AppText>
         ))}
       </View>
-      <View style={styles.columns}>
+      <ColumnScrubber
+        columnCount={bars.length}
+        onSelect={(index) => onSelect(bars[index].key)}
+      >
         {bars.map((bar) => {
           const isSelected = bar.key === selectedKey;
           return (
@@ -85,7 +89,7 @@ export default function BarChart({
             />
           </GrowingView>
         </View>
-      </View>
+      </ColumnScrubber>
     </View>
   );
 }
@@ -98,7 +102,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     height: PLOT_HEIGHT + 2 * TICK_OVERHANG,
   },
-  columns: { flex: 1, flexDirection: "row" },
   column: {
     flex: 1,
     alignItems: "center",

@@ -5,6 +5,7 @@ import { useColors } from "../../src/hooks/useColors";
 
 const MIN_BAR_HEIGHT = 2;
 const MARKER_HEIGHT = 2;
+const EMPTY_SLOT_HEIGHT = 4;
 
 /**
  * Draws `bars`, right-aligned in `slotCount` equal columns. A bar is
@@ -22,6 +23,7 @@ export default function Bars({
 }) {
   const colors = useColors();
   const patternId = useId();
+  const emptySlotCount = slotCount - bars.length;
 
   function toPixels(value) {
     return Math.max(
@@ -30,12 +32,28 @@ export default function Bars({
     );
   }
 
-  function renderBar({ key, value, measuredRatio, markerValue }, index) {
-    const slotIndex = slotCount - bars.length + index;
-    const column = {
+  function getColumn(slotIndex) {
+    return {
       x: `${((slotIndex + (1 - widthRatio) / 2) / slotCount) * 100}%`,
       width: `${(widthRatio / slotCount) * 100}%`,
     };
+  }
+
+  function renderEmptySlot(_item, slotIndex) {
+    return (
+      <Rect
+        key={slotIndex}
+        {...getColumn(slotIndex)}
+        y={height - EMPTY_SLOT_HEIGHT}
+        height={EMPTY_SLOT_HEIGHT}
+        rx={EMPTY_SLOT_HEIGHT / 2}
+        fill={colors.border}
+      />
+    );
+  }
+
+  function renderBar({ key, value, measuredRatio, markerValue }, index) {
+    const column = getColumn(emptySlotCount + index);
     const barHeight = toPixels(value);
     const measuredHeight = barHeight * measuredRatio;
 
@@ -90,6 +108,7 @@ export default function Bars({
           />
         </Pattern>
       </Defs>
+      {Array.from({ length: emptySlotCount }, renderEmptySlot)}
       {bars.map(renderBar)}
     </Svg>
   );

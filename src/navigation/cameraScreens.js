@@ -1,8 +1,5 @@
 import MeterLinkScreen from "../features/camera/MeterLinkScreen";
 import QrScanScreen from "../features/camera/QrScanScreen";
-import MeterReportScreen from "../features/reports/MeterReportScreen";
-import PropertyReportScreen from "../features/reports/PropertyReportScreen";
-import QrLabelScreen from "../features/reports/QrLabelScreen";
 import { MODAL_OPTIONS, Stack } from "./stack";
 
 export function renderCameraScreens() {
@@ -18,9 +15,6 @@ export function renderCameraScreens() {
         component={MeterLinkScreen}
         options={{ animation: "none" }}
       />
-      <Stack.Screen name="MeterReport" component={MeterReportScreen} />
-      <Stack.Screen name="PropertyReport" component={PropertyReportScreen} />
-      <Stack.Screen name="QrLabel" component={QrLabelScreen} />
     </Stack.Group>
   );
 }

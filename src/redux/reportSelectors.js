@@ -1,23 +1,12 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { summarizeMeterPeriod } from "../domain/reports/meterPeriod";
-import {
-  selectActiveMeters,
-  selectMeter,
-  selectReadings,
-  selectTariffs,
-} from "./recordSelectors";
+import { selectMeter, selectReadings, selectTariffs } from "./recordSelectors";
 
 /** Finds a meter in the bin too. */
 export function selectMeterByQrToken(state, qrToken) {
   return Object.values(state.meters).find((meter) => meter.qrToken === qrToken);
 }
-
-export const selectPropertyMeters = createSelector(
-  [selectActiveMeters, (_state, propertyId) => propertyId],
-  (meters, propertyId) =>
-    meters.filter((meter) => meter.propertyId === propertyId),
-);
 
 /** The records of one meter that a report is built from. */
 export const selectMeterSource = createSelector(

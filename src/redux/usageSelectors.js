@@ -105,9 +105,9 @@ export const selectDateRangeComparison = createSelector(
 
 /** Needs one reading only. Returns null for a meter that is not a tank. */
 export const selectTankStatus = createSelector(
-  [selectMeter, selectReadings, selectNow, selectIsSouthernHemisphere],
-  (meter, readings, now, isSouthernHemisphere) =>
+  [selectMeter, selectReadings, selectIsSouthernHemisphere],
+  (meter, readings, isSouthernHemisphere) =>
     meter && isTank(meter)
-      ? calculateTankStatus(meter, readings, now, isSouthernHemisphere)
+      ? calculateTankStatus(meter, readings, isSouthernHemisphere)
       : null,
 );

@@ -138,6 +138,15 @@ module.exports = [
     records: createRecords(SPRING_VALUES, { validFrom: "2026-01-01" }),
     route: createRadarRoute(METER.id),
   },
+  ...["history", "projection", "compare"].map((tab) => ({
+    name: `new-user-${tab}`,
+    records: createRecords(
+      { "2026-10-01": "4880", ...RECENT_VALUES },
+      { validFrom: "2026-01-01", billingStart: "2026-03-15" },
+    ),
+    route: ["MeterDetail", { meterId: METER.id, tab }],
+    height: 1500,
+  })),
   { name: "bills-household", sample: "household", route: BILLS_ROUTE },
   { name: "bills-house", sample: "house", route: BILLS_ROUTE, height: 1300 },
   {

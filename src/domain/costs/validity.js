@@ -5,3 +5,10 @@ import { findValidRecord } from "../tariffs/validity";
 export function findTariff(tariffs, instant) {
   return findValidRecord(tariffs, toLocalDate(instant)) ?? tariffs[0];
 }
+
+export function sortByValidFrom(records) {
+  return [...records].sort(
+    (first, second) =>
+      Date.parse(first.validFrom) - Date.parse(second.validFrom),
+  );
+}

@@ -1,7 +1,9 @@
 import { sumDecimals } from "../decimal";
 
 function sumCosts(bills) {
-  return sumDecimals(bills.map(({ forecast }) => forecast.cost.expected));
+  return sumDecimals(
+    bills.map(({ forecast }) => forecast.cost.expected.round()),
+  );
 }
 
 function summarizeCurrency(currency, bills) {
@@ -13,7 +15,7 @@ function summarizeCurrency(currency, bills) {
   return {
     currency,
     balance: sumDecimals(
-      billsWithAdvances.map(({ forecast }) => forecast.balance),
+      billsWithAdvances.map(({ forecast }) => forecast.balance.round()),
     ),
     balanceCount: billsWithAdvances.length,
     cost: sumCosts(bills.filter(({ meter }) => !meter.isFeedIn)),
@@ -25,6 +27,7 @@ function summarizeCurrency(currency, bills) {
 /**
  * Adds up `{ meter, forecast }` bills, with one total for each currency. Only
  * a meter with advances adds to the `balance`; one without a cost is excluded.
+ * Each bill counts in whole currency units, so that the displayed amounts add up.
  */
 export function calculateBillTotals(bills) {
   const pricedBills = bills.filter(({ forecast }) => forecast?.cost);

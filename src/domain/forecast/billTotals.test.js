@@ -51,6 +51,18 @@ test("adds only the balances of meters with advances", () => {
   expect(totals[0].balance.toString()).toBe("10");
 });
 
+test("adds each bill in whole currency units", () => {
+  const bill = createBill({
+    yearlyUsage: "130.4",
+    unitPrice: "1",
+    monthlyAmount: "10",
+  });
+
+  const [{ balance, cost }] = calculateBillTotals([bill, bill]).totals;
+
+  expect([balance, cost].map(String)).toEqual(["20", "260"]);
+});
+
 test("keeps one total for each currency", () => {
   const { totals } = calculateBillTotals([
     createBill({ yearlyUsage: "100", unitPrice: "1" }),

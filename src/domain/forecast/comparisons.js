@@ -67,6 +67,14 @@ export function compareDateRanges(model, currentDates, previousDates) {
   );
 }
 
+/** Returns the measured time that was also measured a year before, or null if there is none. */
+export function findComparableRange({ timeline: { range } }) {
+  return intersectRanges(
+    range,
+    toTimeRange(addYears(range.startMs, 1), range.endMs),
+  );
+}
+
 /** Returns the calendar years that readings cover at least in part, newest first. */
 export function listMeasuredYears({ timeline }) {
   const firstYear = new Date(timeline.range.startMs).getFullYear();
@@ -83,14 +91,10 @@ export function listMeasuredYears({ timeline }) {
  */
 export function compareYears(model, year) {
   const yearRange = toTimeRange(new Date(year, 0), new Date(year + 1, 0));
-  const measuredRange = model.timeline.range;
-  const comparableRange = toTimeRange(
-    addYears(measuredRange.startMs, 1),
-    measuredRange.endMs,
-  );
+  const comparableRange = findComparableRange(model);
   const range =
-    intersectRanges(yearRange, comparableRange) ??
-    intersectRanges(yearRange, measuredRange) ??
+    (comparableRange && intersectRanges(yearRange, comparableRange)) ??
+    intersectRanges(yearRange, model.timeline.range) ??
     yearRange;
 
   return {

@@ -4,6 +4,7 @@ import { summarizeAdvances } from "../costs/advanceSchedule";
 import { getBillingPeriod } from "../costs/billingPeriod";
 import { roundMoney } from "../costs/money";
 import { summarizeMeasuredRange, summarizeRange } from "../costs/rangeSummary";
+import { sortByValidFrom } from "../costs/validity";
 import { Decimal, ZERO } from "../decimal";
 import { toInclusiveDates } from "../usage/timeRange";
 import { createUsageModel } from "../usage/usageModel";
@@ -50,7 +51,9 @@ function calculateCostRange(cost, projectedUsage, estimatedUnitPrice) {
     const deviationCost = usage
       .minus(projectedUsage.expected)
       .times(estimatedUnitPrice);
-    return roundMoney(cost.total.plus(deviationCost));
+    return roundMoney(
+      cost.usageCost.plus(deviationCost).plus(cost.standingCharge),
+    );
   }
 
   // More feed-in lowers the cost, so its ends are in reverse order.
@@ -103,7 +106,8 @@ export function forecastBill({
   if (findProjectionError(model)) return null;
 
   const period = getBillingPeriod(meter.billingStart, now);
-  const summary = summarizeRange(model, tariffs, period);
+  const sortedTariffs = sortByValidFrom(tariffs);
+  const summary = summarizeRange(model, sortedTariffs, period);
   const isTooEarly = hasShortWindow(model.estimator);
   const margin = isTooEarly ? EARLY_MARGIN : MARGIN;
   const daysSinceReading = differenceInCalendarDays(
@@ -116,7 +120,7 @@ export function forecastBill({
     summary,
     margin,
     projectedUsage: calculateUsageRange(summary, margin),
-    advances: summarizeAdvances(advancePayments, period, now),
+    advances: summarizeAdvances(sortByValidFrom(advancePayments), period, now),
     isTooEarly,
     daysSinceReading,
     isReadingStale: daysSinceReading > STALE_READING_DAYS,
@@ -125,7 +129,7 @@ export function forecastBill({
 
   const estimatedUnitPrice = calculateEstimatedUnitPrice(
     model,
-    tariffs,
+    sortedTariffs,
     summary,
   );
   const cost = calculateCostRange(

@@ -211,3 +211,23 @@ describe("missing data", () => {
     },
   );
 });
+
+test("accepts tariffs and advances in any order", () => {
+  const { balance } = forecastBill({
+    ...TEN_A_DAY,
+    tariffs: [...JULY_PRICE_RISE.tariffs].reverse(),
+    advancePayments: [...JULY_PRICE_RISE.advancePayments].reverse(),
+  });
+
+  expect(balance.toString()).toBe("199");
+});
+
+test("rounds each end of the cost range once", () => {
+  const tariffs = [
+    buildTariff({ unitPrice: "0.3001", standingChargeYear: "120" }),
+  ];
+
+  const { cost } = forecastBill({ ...TEN_A_DAY, tariffs });
+
+  expect(listRange(cost)).toEqual(["1051.06", "1215.37", "1379.67"]);
+});

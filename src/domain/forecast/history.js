@@ -1,5 +1,4 @@
 import { summarizeRange } from "../costs/rangeSummary";
-import { calculatePercentChange } from "../readings/trend";
 import { getHistoryRange, listMonthlyUsage } from "../usage/monthlyUsage";
 import {
   getMonthIndex,
@@ -8,6 +7,7 @@ import {
   MONTHS_PER_YEAR,
 } from "../usage/months";
 import { intersectRanges, toInclusiveDates } from "../usage/timeRange";
+import { describeEstimator } from "../usage/usageEstimator";
 import { summarizeMonth } from "./monthSummary";
 
 /** The current month is estimated to its end, so that it compares with whole months. */
@@ -24,24 +24,15 @@ function getPageRange(chartRange, pageIndex) {
   });
 }
 
-function compareMonthWithYearBefore(model, tariffs, monthIndex, chartRange) {
-  const summary = summarizeMonth(model, tariffs, monthIndex, chartRange);
-  const earlierSummary = summarizeMonth(
+/** Returns null unless readings cover the whole month a year before `monthIndex`. */
+function summarizeYearBefore(model, tariffs, monthIndex) {
+  const summary = summarizeMonth(
     model,
     tariffs,
     monthIndex - MONTHS_PER_YEAR,
-    chartRange,
+    model.timeline.range,
   );
-  const yearBefore = earlierSummary?.isPartial ? null : earlierSummary;
-
-  return {
-    ...summary,
-    yearBefore,
-    percentChange:
-      yearBefore && !summary.isPartial
-        ? calculatePercentChange(summary.usage, yearBefore.usage)
-        : null,
-  };
+  return summary?.isPartial ? null : summary;
 }
 
 /**
@@ -59,9 +50,11 @@ export function calculateHistoryPage(model, tariffs, now, requestedPageIndex) {
   return {
     pageIndex,
     pageCount,
-    months: listMonthIndexes(pageRange).map((monthIndex) =>
-      compareMonthWithYearBefore(model, tariffs, monthIndex, chartRange),
-    ),
+    basis: model.estimator && describeEstimator(model.estimator),
+    months: listMonthIndexes(pageRange).map((monthIndex) => ({
+      ...summarizeMonth(model, tariffs, monthIndex, chartRange),
+      yearBefore: summarizeYearBefore(model, tariffs, monthIndex),
+    })),
     total: {
       ...summarizeRange(model, tariffs, pageRange),
       ...toInclusiveDates(pageRange),

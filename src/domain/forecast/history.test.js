@@ -57,18 +57,23 @@ test("marks the month of the first reading as partial", () => {
   });
 });
 
-test("compares a month with the same month a year before", () => {
-  const { yearBefore, percentChange } = findMonth("2026-03");
-
-  expect(yearBefore.usage.toString()).toBe("310");
-  expect(percentChange.toString()).toBe("20");
+test("gives each month the usage of the year before", () => {
+  expect(findMonth("2026-03").yearBefore.usage.toString()).toBe("310");
 });
 
-test("does not compare with a partial month", () => {
-  expect(findMonth("2026-02")).toMatchObject({
-    yearBefore: null,
-    percentChange: null,
-  });
+test("omits a partial month of the year before", () => {
+  expect(findMonth("2026-02").yearBefore).toBeNull();
+});
+
+test("omits an estimated month of the year before", () => {
+  const { months } = calculateHistoryPage(
+    MODEL,
+    TARIFFS,
+    new Date("2027-06-15"),
+    0,
+  );
+
+  expect(months.at(-1).yearBefore).toBeNull();
 });
 
 describe("with readings of the current month only", () => {

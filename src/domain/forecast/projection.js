@@ -2,6 +2,7 @@ import { getBillingPeriod } from "../costs/billingPeriod";
 import { summarizeRange } from "../costs/rangeSummary";
 import { listMonthIndexes } from "../usage/months";
 import { countDays, toInclusiveDates } from "../usage/timeRange";
+import { describeEstimator } from "../usage/usageEstimator";
 import { summarizeMonth } from "./monthSummary";
 
 const MINIMUM_DATA_DAYS = 60;
@@ -27,7 +28,8 @@ export function findProjectionError(model) {
 export function projectMonths(model, tariffs, now) {
   const period = getBillingPeriod(model.meter.billingStart, now);
   return {
-    method: model.estimator.method,
+    basis: describeEstimator(model.estimator),
+    isTooEarly: hasShortWindow(model.estimator),
     months: listMonthIndexes(period).map((monthIndex) =>
       summarizeMonth(model, tariffs, monthIndex, period),
     ),

@@ -8,6 +8,7 @@ import {
   getMonthDegreeDayShare,
 } from "../usage/seasonalWeight";
 import { countDays, intersectRanges } from "../usage/timeRange";
+import { describeEstimator } from "../usage/usageEstimator";
 import { calculateRangeUsage, splitAtReadings } from "../usage/usageModel";
 import { findReadingIndexAt } from "../usage/usageTimeline";
 import { hasShortWindow } from "./projection";
@@ -62,7 +63,7 @@ export function describeProjection({
 
   const window = describeRange(estimator.window, estimator.windowUsage);
   const measured = measuredRange && describeRange(measuredRange, measuredUsage);
-  const dailyUsage = window.usage.dividedBy(window.dayCount);
+  const { dailyUsage } = describeEstimator(estimator);
   const estimatedDays = countDays(period).minus(measured?.dayCount ?? 0);
   const firstReadingIndex = findReadingIndexAt(
     readings,

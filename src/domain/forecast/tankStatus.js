@@ -2,7 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { endOfDay } from "date-fns/endOfDay";
 
 import { toLocalDate } from "../dates";
-import { Decimal, ZERO } from "../decimal";
+import { Decimal } from "../decimal";
 import { convertLevelToLitres } from "../readings/registers";
 import { findLowerBound } from "../usage/binarySearch";
 import { DAYS_PER_YEAR } from "../usage/seasonalWeight";
@@ -24,14 +24,13 @@ function findDepletionDate(estimator, startMs, usage) {
 }
 
 /**
- * Returns a tank's content in litres at its latest reading and, estimated, at
- * `now`; null without a reading. `runLowDate` is null if the tank is already
- * low, has one reading, or lasts more than five years.
+ * Returns a tank's content in litres at its latest reading, or null without a
+ * reading. `runLowDate` is null if the tank is already low, has one reading, or
+ * lasts more than five years.
  */
 export function calculateTankStatus(
   meter,
   readings,
-  now,
   isSouthernHemisphere = false,
 ) {
   const latestReading = readings.at(-1);
@@ -45,25 +44,18 @@ export function calculateTankStatus(
     readings,
     isSouthernHemisphere,
   )?.estimator;
-  const elapsedRange = toTimeRange(latestReading.takenAt, now);
-  const usageSinceReading =
-    estimator && elapsedRange.endMs > elapsedRange.startMs
-      ? estimator.estimateUsage(elapsedRange)
-      : ZERO;
 
   return {
     level,
     capacity: new Decimal(meter.tankCapacity),
     fillRatio: Decimal.min(level.dividedBy(meter.tankCapacity), 1),
-    estimatedLevel: Decimal.max(level.minus(usageSinceReading), 0),
-    lowLevel,
     lowFillRatio: LOW_FILL_RATIO,
     isLow,
     runLowDate:
       estimator && !isLow
         ? findDepletionDate(
             estimator,
-            elapsedRange.startMs,
+            Date.parse(latestReading.takenAt),
             level.minus(lowLevel),
           )
         : null,

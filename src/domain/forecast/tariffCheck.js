@@ -58,7 +58,8 @@ export function parseOfferInput(input, meter, language) {
 }
 
 /**
- * `offer` has a tariff's prices and a first-year `bonus`. A `saving` is
+ * `offer` has a tariff's prices and a first-year `bonus`. A `saving` is the
+ * difference of the costs as they are displayed, in whole currency units. It is
  * negative if the offer costs more, and null without a current tariff.
  * `costRatio` is a cost as a fraction of the highest one.
  */
@@ -70,7 +71,7 @@ export function evaluateOffer({ meter, quantities, current }, offer) {
   function compareCost(cost) {
     return {
       cost,
-      saving: current && current.total.minus(cost),
+      saving: current && current.total.round().minus(cost.round()),
       costRatio: highestCost.isZero()
         ? 0
         : cost.dividedBy(highestCost).toNumber(),

@@ -52,6 +52,19 @@ test("gives the saving against the current tariff", () => {
   ]);
 });
 
+test("takes the saving from costs in whole currency units", () => {
+  const basis = createBasis({}, "730", [
+    { unitPrice: "0.3", standingChargeYear: "120.4" },
+  ]);
+
+  const { laterYears } = evaluateOffer(basis, {
+    ...OFFER,
+    standingChargeYear: "149.6",
+  });
+
+  expect(laterYears.saving.toString()).toBe("43");
+});
+
 test("applies today's tariff to the whole year", () => {
   const { current } = createBasis({}, "730", [
     { validFrom: "2025-01-01", unitPrice: "0.2" },

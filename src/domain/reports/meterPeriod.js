@@ -3,11 +3,11 @@ import { toLocalDate } from "../dates";
 import { Decimal } from "../decimal";
 import { summarizeMonth } from "../forecast/monthSummary";
 import { getRegisters, isMonotonicStep } from "../readings/registers";
+import { mapItems } from "../tasks";
 import { listMonthIndexes } from "../usage/months";
 import { countDays, fromInclusiveDates, toTimeRange } from "../usage/timeRange";
 import { createUsageModel } from "../usage/usageModel";
 import { findReadingIndexAt } from "../usage/usageTimeline";
-import { mapItems } from "./mapItems";
 
 /**
  * Returns the instants that bound `dates`, limited to the time that `readings`

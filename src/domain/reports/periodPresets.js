@@ -1,8 +1,9 @@
-import { addYears } from "date-fns/addYears";
 import { startOfMonth } from "date-fns/startOfMonth";
+import { subMonths } from "date-fns/subMonths";
 
 import { getBillingPeriod } from "../costs/billingPeriod";
 import { toLocalDate } from "../dates";
+import { MONTHS_PER_YEAR } from "../usage/months";
 import { toInclusiveDates } from "../usage/timeRange";
 
 /**
@@ -14,7 +15,7 @@ export function getPeriodPresets({ now, billingStart, firstReadingAt }) {
   const year = now.getFullYear();
   const presets = {
     lastTwelveMonths: {
-      firstDate: toLocalDate(startOfMonth(addYears(now, -1))),
+      firstDate: toLocalDate(startOfMonth(subMonths(now, MONTHS_PER_YEAR - 1))),
       lastDate: today,
     },
     thisYear: { firstDate: `${year}-01-01`, lastDate: today },

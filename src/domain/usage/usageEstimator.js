@@ -1,6 +1,7 @@
 import { MILLISECONDS_PER_DAY } from "../dates";
 import { Decimal } from "../decimal";
 import { calculateWeightedDays, DAYS_PER_YEAR } from "./seasonalWeight";
+import { countDays } from "./timeRange";
 
 export const FULL_WINDOW_MS = DAYS_PER_YEAR * MILLISECONDS_PER_DAY;
 
@@ -95,4 +96,19 @@ export function createUsageEstimator({
         window,
         isSouthernHemisphere,
       });
+}
+
+/** Returns what an estimate rests on. `dailyUsage` is the plain average of `window`. */
+export function describeEstimator({
+  method,
+  window,
+  windowUsage,
+  previousYearUsage,
+}) {
+  return {
+    method,
+    window,
+    dailyUsage: windowUsage.dividedBy(countDays(window)),
+    usesLastBill: previousYearUsage !== null,
+  };
 }

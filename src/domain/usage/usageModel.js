@@ -31,11 +31,11 @@ export function createUsageModel(
 
 /**
  * Returns the model of the monthly history. With under 365 days of data, a
- * meter that is not used for heating continues its latest interval.
+ * linear estimate continues the latest interval instead of the average.
  */
 export function createHistoryModel(meter, readings, isSouthernHemisphere) {
   const model = createUsageModel(meter, readings, isSouthernHemisphere);
-  if (!model || meter.isUsedForHeating) return model;
+  if (model?.estimator?.method !== "linear") return model;
 
   const { timeline } = model;
   const { startMs, endMs } = timeline.range;
@@ -43,10 +43,10 @@ export function createHistoryModel(meter, readings, isSouthernHemisphere) {
 
   const previousReading = readings[findReadingIndexAt(readings, endMs - 1)];
   const window = { startMs: Date.parse(previousReading.takenAt), endMs };
-  return {
-    ...model,
-    estimator: createUsageEstimator({ meter, timeline, window }),
-  };
+  if (window.startMs === startMs) return model;
+
+  const estimator = createUsageEstimator({ meter, timeline, window });
+  return { ...model, estimator: { ...estimator, method: "latestInterval" } };
 }
 
 /** Splits `range` at the first and the latest reading. An empty part is null. */

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 
 import ListGroup from "../../../components/ListGroup";
 import SelectRow from "../../../components/SelectRow";
+import { findComparableRange } from "../../domain/forecast/comparisons";
 import { selectUsageModel } from "../../redux/usageSelectors";
 import MissingReadingsCard from "../history/MissingReadingsCard";
 import DateRangeComparison from "./DateRangeComparison";
@@ -14,12 +15,12 @@ const KINDS = ["years", "readingPeriods", "dateRanges"];
 
 export default function CompareTab({ meter }) {
   const { t } = useTranslation();
-  const [kind, setKind] = useState("years");
-  const hasUsage = useSelector(
-    (state) => selectUsageModel(state, meter.id) !== null,
+  const model = useSelector((state) => selectUsageModel(state, meter.id));
+  const [kind, setKind] = useState(
+    model && findComparableRange(model) ? "years" : "readingPeriods",
   );
 
-  if (!hasUsage) return <MissingReadingsCard meter={meter} />;
+  if (!model) return <MissingReadingsCard meter={meter} />;
 
   return (
     <>

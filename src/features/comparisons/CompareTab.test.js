@@ -4,12 +4,16 @@ import { buildRecords } from "../../../testing/buildRecords";
 import { renderApp } from "../../../testing/renderApp";
 import { pickDate, pressControl } from "../../../testing/userActions";
 
-async function renderComparison(kind, values) {
-  await renderApp({
+function renderTab(values) {
+  return renderApp({
     route: ["MeterDetail", { meterId: "meter-1", tab: "compare" }],
     records: buildRecords({ values }),
   });
-  await pressControl("Years");
+}
+
+async function renderComparison(kind, values) {
+  await renderTab(values);
+  await pressControl("Compare");
   await pressControl(kind, "radio");
 }
 
@@ -17,6 +21,15 @@ async function setDate(label, date) {
   await pressControl(new RegExp(`^${label}`));
   await pickDate(date);
 }
+
+test.each([
+  ["2024-01-01", "Years"],
+  ["2025-01-01", "Reading periods"],
+])("with readings since %s, opens on %s", async (firstDate, expected) => {
+  await renderTab({ [firstDate]: "0", "2025-04-01": "1000" });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
 
 describe("years", () => {
   test("shows the percent difference to the year before", async () => {

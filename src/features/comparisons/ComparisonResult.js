@@ -6,14 +6,8 @@ import Figure from "../../../components/Figure";
 import ValueRow from "../../../components/ValueRow";
 import { getChangeDirection } from "../../domain/readings/trend";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useReadingTexts } from "../readings/useReadingTexts";
 import ComparisonSide from "./ComparisonSide";
-
-function getChangeColor(meter, direction) {
-  if (direction === "steady") return "text";
-  return direction === (meter.isFeedIn ? "more" : "less")
-    ? "success"
-    : "warning";
-}
 
 function getBarRatio(value, otherValue) {
   if (!value || value.isZero()) return 0;
@@ -26,6 +20,7 @@ function getBarRatio(value, otherValue) {
 export default function ComparisonResult({ meter, comparison, isDaily }) {
   const { t } = useTranslation();
   const { formatPercent, formatQuantity } = useFormatters();
+  const { describeTrend } = useReadingTexts(meter);
   const { current, previous, difference, percentChange, dailyPercentChange } =
     comparison;
   const currentValue = isDaily ? current.dailyUsage : current.usage;
@@ -40,20 +35,17 @@ export default function ComparisonResult({ meter, comparison, isDaily }) {
       );
 
     const direction = getChangeDirection(currentValue, previousValue);
-    const percent = isDaily ? dailyPercentChange : percentChange;
-    const text =
-      direction === "steady" || percent === null
-        ? t(`readings.trend.${direction}`)
-        : t(`readings.trend.percent.${direction}`, {
-            percent: formatPercent(percent.abs()),
-          });
+    const { label, tone } = describeTrend({
+      direction,
+      percentChange: isDaily ? dailyPercentChange : percentChange,
+    });
     return (
       <Figure
-        value={text}
+        value={label}
         suffix={
           isDaily && direction !== "steady" && t("history.compare.perDay")
         }
-        color={getChangeColor(meter, direction)}
+        color={tone}
       />
     );
   }

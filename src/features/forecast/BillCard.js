@@ -16,7 +16,7 @@ import BillPill from "./BillPill";
 import { useBillTexts } from "./useBillTexts";
 
 function ForecastSummary({ bill }) {
-  const { formatQuantity } = useFormatters();
+  const { formatDate, formatQuantity } = useFormatters();
   const { translate, formatAmount, formatCost } = useBillTexts(bill);
   const {
     advances,
@@ -26,6 +26,20 @@ function ForecastSummary({ bill }) {
     isTooEarly,
     summary,
   } = bill.forecast;
+
+  function getWarning() {
+    if (bill.status === "ready" && advances.isIncomplete)
+      return translate("states.lateAdvance.title", {
+        date: formatDate(advances.groups[0].firstDate),
+      });
+    if (isReadingStale)
+      return translate("states.staleReading.title", {
+        count: daysSinceReading,
+      });
+    return isTooEarly ? translate("states.roughEstimate.title") : null;
+  }
+
+  const warning = getWarning();
 
   return (
     <View style={styles.summary}>
@@ -40,13 +54,9 @@ function ForecastSummary({ bill }) {
                 quantity: formatQuantity(summary.usage, bill.meter.unit),
               })}
         </AppText>
-        {(isReadingStale || isTooEarly) && (
+        {warning && (
           <AppText variant="captionStrong" color="warning">
-            {isReadingStale
-              ? translate("states.staleReading.title", {
-                  count: daysSinceReading,
-                })
-              : translate("states.roughEstimate.title")}
+            {warning}
           </AppText>
         )}
       </View>

@@ -8,7 +8,7 @@ import ListRow from "../../../components/ListRow";
 import Screen from "../../../components/Screen";
 import { supportsTariffCheck } from "../../domain/forecast/tariffCheck";
 import { selectBill } from "../../redux/forecastSelectors";
-import UnavailableMeter from "../readings/UnavailableMeter";
+import UnavailableMeterScreen from "../meters/UnavailableMeterScreen";
 import AdvanceSuggestion from "./AdvanceSuggestion";
 import BillExplanation from "./explanation/BillExplanation";
 import LockedState from "./LockedState";
@@ -17,13 +17,12 @@ import RadarNotices from "./RadarNotices";
 import RadarSummaryCard from "./RadarSummaryCard";
 import UnavailableState from "./UnavailableState";
 
-function RadarContent({ meterId }) {
+function RadarContent({ bill }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const bill = useSelector((state) => selectBill(state, meterId));
   const { meter, status, forecast } = bill;
+  const meterId = meter.id;
 
-  if (!meter || meter.deletedAt) return <UnavailableMeter meter={meter} />;
   if (status === "locked") return <LockedState feature="radar" />;
   if (!forecast) return <UnavailableState reason={status} meterId={meterId} />;
 
@@ -55,10 +54,16 @@ function RadarContent({ meterId }) {
 
 export default function BillingRadarScreen({ route }) {
   const { t } = useTranslation();
+  const bill = useSelector((state) => selectBill(state, route.params.meterId));
+  const { meter } = bill;
+  const title = t("forecast.radar.title");
+
+  if (!meter || meter.deletedAt)
+    return <UnavailableMeterScreen meter={meter} title={title} />;
 
   return (
-    <Screen title={t("forecast.radar.title")}>
-      <RadarContent meterId={route.params.meterId} />
+    <Screen title={title}>
+      <RadarContent bill={bill} />
     </Screen>
   );
 }

@@ -178,6 +178,12 @@ describe("incomplete data", () => {
     expectTexts("since 1 Feb 2025; earlier days are estimated");
   });
 
+  test("says that no reading covers a new billing period", async () => {
+    await renderRadar({}, { now: "2026-02-01T12:00:00.000Z" });
+
+    expectTexts("no reading in this period yet");
+  });
+
   test("says how old a stale reading is", async () => {
     await renderRadar({}, { now: "2025-09-01T12:00:00.000Z" });
 

@@ -9,25 +9,16 @@ import EmptyState from "../../../components/EmptyState";
 import SectionTitle from "../../../components/SectionTitle";
 import TabScreen from "../../../components/TabScreen";
 import { selectAreBillsLocked } from "../../redux/forecastSelectors";
-import { selectPropertyGroups } from "../../redux/propertySelectors";
+import { selectMeterListItems } from "../../redux/propertySelectors";
 import BillCard from "./BillCard";
 import BillTotals from "./BillTotals";
 import LockedState from "./LockedState";
 
-function listItems(propertyGroups) {
-  return propertyGroups.flatMap(({ property, meters }) =>
-    meters.map((meter, index) => ({
-      meterId: meter.id,
-      sectionTitle: index === 0 ? property.name : null,
-    })),
-  );
-}
-
-function renderItem({ meterId, sectionTitle }) {
+function renderItem({ meter, sectionTitle }) {
   return (
     <>
       {Boolean(sectionTitle) && <SectionTitle title={sectionTitle} />}
-      <BillCard meterId={meterId} />
+      <BillCard meterId={meter.id} />
     </>
   );
 }
@@ -35,7 +26,7 @@ function renderItem({ meterId, sectionTitle }) {
 export default function BillsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const items = listItems(useSelector(selectPropertyGroups));
+  const items = useSelector(selectMeterListItems);
   const isLocked = useSelector(selectAreBillsLocked);
 
   if (items.length === 0) {
@@ -60,7 +51,7 @@ export default function BillsScreen() {
     <TabScreen title={t("common.tabs.bills")} isScrollable={false}>
       <CardList
         items={items}
-        getKey={({ meterId }) => meterId}
+        getKey={({ meter }) => meter.id}
         renderItem={renderItem}
         header={
           isLocked ? (

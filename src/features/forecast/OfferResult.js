@@ -6,15 +6,13 @@ import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
 import Notice from "../../../components/Notice";
 import ValueRow from "../../../components/ValueRow";
-import { getWholeAmountSign } from "../../domain/forecast/balanceDisplay";
 import { useFormatters } from "../../hooks/useFormatters";
 import CostBar from "./CostBar";
 import Headline from "./Headline";
 
 function getSavingAppearance(saving) {
-  const sign = getWholeAmountSign(saving);
-  if (sign > 0) return { kind: "cheaper", tone: "success" };
-  return sign < 0
+  if (saving.greaterThan(0)) return { kind: "cheaper", tone: "success" };
+  return saving.lessThan(0)
     ? { kind: "moreExpensive", tone: "warning" }
     : { kind: "equal", tone: "neutral" };
 }
@@ -66,8 +64,7 @@ export default function OfferResult({ meter, evaluation }) {
   }
 
   const { kind, tone } = getSavingAppearance(firstYear.saving);
-  const dependsOnBonus =
-    kind === "cheaper" && getWholeAmountSign(laterYears.saving) < 0;
+  const dependsOnBonus = kind === "cheaper" && laterYears.saving.lessThan(0);
   return (
     <>
       <Card>

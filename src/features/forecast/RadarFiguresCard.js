@@ -57,21 +57,25 @@ export default function RadarFiguresCard({ bill }) {
   const { translate } = useBillTexts(bill);
   const { unit } = bill.meter;
   const { cost, method, summary } = bill.forecast;
-  const { earlier } = useSelector((state) =>
+  const { earlier, measured } = useSelector((state) =>
     selectProjectionBasis(state, bill.meter.id),
   );
+
+  function describeCoverage() {
+    if (!measured) return translate("figures.notMeasured");
+    return earlier?.dayCount.greaterThanOrEqualTo(1)
+      ? translate("figures.measuredSince", {
+          date: formatDate(earlier.range.endMs),
+        })
+      : null;
+  }
 
   return (
     <Card style={styles.card}>
       <ValueRow
         label={translate("figures.measured")}
         value={formatQuantity(summary.measuredUsage, unit)}
-        detail={
-          earlier?.dayCount.greaterThanOrEqualTo(1) &&
-          translate("figures.measuredSince", {
-            date: formatDate(earlier.range.endMs),
-          })
-        }
+        detail={describeCoverage()}
       />
       <ValueRow
         label={translate("figures.projected")}

@@ -4,12 +4,12 @@ import { useSelector } from "react-redux";
 import Card from "../../../components/Card";
 import CardHeader from "../../../components/CardHeader";
 import MeterIcon from "../../../components/MeterIcon";
-import Pill from "../../../components/Pill";
 import ValueRow from "../../../components/ValueRow";
 import { getPricedUnit } from "../../domain/meters/meterTypes";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectProjectionBasis } from "../../redux/forecastSelectors";
 import { usePriceFormatters } from "../tariffs/usePriceFormatters";
+import EstimatePill from "./EstimatePill";
 
 /** What an offer is compared with: the user's yearly usage and its cost today. */
 export default function YearlyUsageCard({
@@ -27,13 +27,7 @@ export default function YearlyUsageCard({
       <CardHeader
         leading={<MeterIcon meter={meter} />}
         title={meter.name}
-        trailing={
-          isTooEarly ? (
-            <Pill tone="warning" label={t("forecast.check.roughEstimate")} />
-          ) : (
-            <Pill label={t("common.estimate")} />
-          )
-        }
+        trailing={<EstimatePill isRough={isTooEarly} />}
       />
       <ValueRow
         label={t("forecast.check.yearlyUsage")}

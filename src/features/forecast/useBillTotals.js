@@ -3,13 +3,13 @@ import { useCallback, useState } from "react";
 import { useSelector, useStore } from "react-redux";
 
 import { calculateBillTotals } from "../../domain/forecast/billTotals";
+import { mapItems } from "../../domain/tasks";
 import { selectBill, selectBillInputs } from "../../redux/forecastSelectors";
-
-const BATCH_SIZE = 25;
+import { runTaskAsync, TaskCancelledError } from "../../utils/runTaskAsync";
 
 /**
- * Forecasts all active meters in batches while the screen has focus, so that
- * hundreds of meters do not block input. `result` is the latest complete
+ * Forecasts all active meters in time slices while the screen has focus, so
+ * that hundreds of meters do not block input. `result` is the latest complete
  * `calculateBillTotals`, or null before the first; `progress` runs from 0 to 1.
  */
 export function useBillTotals() {
@@ -20,27 +20,16 @@ export function useBillTotals() {
 
   useFocusEffect(
     useCallback(() => {
-      const { meters } = inputs;
-      const bills = [];
-      let timeoutId;
+      const controller = new AbortController();
+      const state = store.getState();
+      const task = mapItems(inputs.meters, ({ id }) => selectBill(state, id));
 
-      function calculateBatch() {
-        for (const meter of meters.slice(
-          bills.length,
-          bills.length + BATCH_SIZE,
-        )) {
-          bills.push(selectBill(store.getState(), meter.id));
-        }
-        if (bills.length === meters.length) {
-          setResult(calculateBillTotals(bills));
-          return;
-        }
-        setProgress(bills.length / meters.length);
-        timeoutId = setTimeout(calculateBatch);
-      }
-
-      calculateBatch();
-      return () => clearTimeout(timeoutId);
+      runTaskAsync(task, { signal: controller.signal, onProgress: setProgress })
+        .then((bills) => setResult(calculateBillTotals(bills)))
+        .catch((error) => {
+          if (!(error instanceof TaskCancelledError)) throw error;
+        });
+      return () => controller.abort();
     }, [inputs, store]),
   );
 

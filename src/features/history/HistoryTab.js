@@ -8,6 +8,7 @@ import SegmentedControl from "../../../components/SegmentedControl";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectHistoryPage } from "../../redux/usageSelectors";
 import CostNote from "./CostNote";
+import EstimateNote from "./EstimateNote";
 import MissingReadingsCard from "./MissingReadingsCard";
 import MonthChart from "./MonthChart";
 import { useCostFormatter } from "./useCostFormatter";
@@ -25,7 +26,7 @@ export default function HistoryTab({ meter }) {
 
   if (!page) return <MissingReadingsCard meter={meter} />;
 
-  const { months, total } = page;
+  const { basis, months, total } = page;
   const totalUsage = formatQuantity(total.usage, meter.unit);
 
   return (
@@ -68,10 +69,22 @@ export default function HistoryTab({ meter }) {
               ? `${totalUsage} · ${formatCost(total.cost)}`
               : totalUsage
           }
+          detail={
+            total.isEstimated &&
+            t("history.estimatedPart", {
+              quantity: formatQuantity(total.estimatedUsage, meter.unit),
+            })
+          }
           pageIndex={page.pageIndex}
           pageCount={page.pageCount}
           onChange={setPageIndex}
         />
+        {total.isEstimated && (
+          <>
+            <Divider />
+            <EstimateNote meter={meter} basis={basis} />
+          </>
+        )}
       </Card>
       <CostNote meter={meter} summary={total} />
     </>

@@ -1,4 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
 
 import { buildTariff } from "../../../testing/builders";
 import { buildRecords } from "../../../testing/buildRecords";
@@ -25,6 +29,31 @@ test.each(["history", "projection"])(
   },
 );
 
+test.each([
+  ["history", {}, /your latest 20 kWh a day \(1 Apr to 11 Apr\).*can differ/],
+  ["projection", {}, /your average of 11 kWh a day \(1 Jan to 11 Apr\)/],
+  [
+    "history",
+    { isUsedForHeating: true },
+    /heating season, based on your usage/,
+  ],
+  [
+    "history",
+    { isUsedForHeating: true, previousYearUsage: "2000" },
+    /based on your last bill/,
+  ],
+])(
+  "explains the estimate on the %s tab of meter %j",
+  async (tab, meter, expected) => {
+    await renderTab(tab, {
+      meter,
+      values: { "2025-01-01": "0", "2025-04-01": "900", "2025-04-11": "1100" },
+    });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
+
 describe("history", () => {
   test("labels the current month as an estimate", async () => {
     await renderTab("history", { values: TEN_A_DAY });
@@ -37,7 +66,7 @@ describe("history", () => {
 
     expect(
       screen.getByRole("button", {
-        name: "April 2025, 300 kWh, 100 kWh measured, the rest estimated",
+        name: "April 2025, 300 kWh, 100 kWh measured, rest estimated",
       }),
     ).toBeOnTheScreen();
   });
@@ -48,6 +77,33 @@ describe("history", () => {
     await pressControl(/^February 2025/);
 
     expect(screen.getByText("280 kWh")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [150, "February 2025"],
+    [-30, "January 2025"],
+  ])("selects the bar under a drag to x = %d", async (x, expected) => {
+    await renderTab("history", { values: TEN_A_DAY });
+    const bar = screen.getByRole("button", { name: /^April 2025/ });
+    await act(async () =>
+      fireEvent(bar, "layout", { nativeEvent: { layout: { width: 400 } } }),
+    );
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId("column-drag"), [
+        { x: 390 },
+        { x: 380 },
+        { x },
+      ]),
+    );
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test("says how much of the total is estimated", async () => {
+    await renderTab("history", { values: TEN_A_DAY });
+
+    expect(screen.getByText("of which 200 kWh estimated")).toBeOnTheScreen();
   });
 
   test("pages back by twelve months", async () => {
@@ -102,6 +158,14 @@ describe("projection", () => {
     expect(
       screen.getByText("Only your supplier's bill is binding."),
     ).toBeOnTheScreen();
+  });
+
+  test("calls a projection from under 60 days rough", async () => {
+    await renderTab("projection", {
+      values: { "2025-04-01": "0", "2025-04-11": "100" },
+    });
+
+    expect(screen.getByText("Rough estimate")).toBeOnTheScreen();
   });
 
   test("does not project feed-in from less than a year", async () => {

@@ -8,7 +8,7 @@ import BarChart from "../../../components/charts/BarChart";
 import Figure from "../../../components/Figure";
 import Row from "../../../components/Row";
 import { useServices } from "../../context/ServicesContext";
-import { toLocalDate } from "../../domain/dates";
+import { getMonthIndex, toMonthKey } from "../../domain/usage/months";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectNow } from "../../redux/appSlice";
 import ChartLegend from "./ChartLegend";
@@ -24,10 +24,7 @@ export default function MonthChart({ meter, months, metric = "usage" }) {
   const formatCost = useCostFormatter();
   const { describeMonth, formatMonthDetail, formatUsageSuffix } =
     useMonthTexts(meter);
-  const currentMonthKey = toLocalDate(useSelector(selectNow)).slice(
-    0,
-    "YYYY-MM".length,
-  );
+  const currentMonthKey = toMonthKey(getMonthIndex(useSelector(selectNow)));
   const [selectedKey, setSelectedKey] = useState(currentMonthKey);
 
   const selectedMonth =
@@ -41,6 +38,7 @@ export default function MonthChart({ meter, months, metric = "usage" }) {
   }));
 
   function handleSelect(key) {
+    if (key === selectedMonth.month) return;
     haptics.notifySelection();
     setSelectedKey(key);
   }

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/AppText";
@@ -10,10 +9,9 @@ import { useCostFormatter } from "./useCostFormatter";
 import { useMonthTexts } from "./useMonthTexts";
 
 export default function MonthTable({ meter, months }) {
-  const { t } = useTranslation();
   const { formatDateRange, formatMonthYear, formatQuantity } = useFormatters();
   const formatCost = useCostFormatter();
-  const { describeMonth } = useMonthTexts(meter);
+  const { describeMonth, formatMeasuredShare } = useMonthTexts(meter);
 
   return (
     <ListGroup>
@@ -31,9 +29,7 @@ export default function MonthTable({ meter, months }) {
                 : formatMonthYear(month.month)}
             </AppText>
             <AppText variant="caption" color="secondaryText">
-              {month.isEstimated
-                ? t("history.estimated")
-                : t("history.measured")}
+              {formatMeasuredShare(month)}
             </AppText>
           </View>
           <View style={styles.values}>
@@ -54,6 +50,6 @@ export default function MonthTable({ meter, months }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  month: { flexShrink: 1 },
+  month: { flexGrow: 1, flexBasis: "55%" },
   values: { flexGrow: 1, alignItems: "flex-end" },
 });

@@ -4,7 +4,6 @@ import { useSelector } from "react-redux";
 import AppText from "../../../components/AppText";
 import Card from "../../../components/Card";
 import Figure from "../../../components/Figure";
-import Pill from "../../../components/Pill";
 import Row from "../../../components/Row";
 import ValueRow from "../../../components/ValueRow";
 import { useFormatters } from "../../hooks/useFormatters";
@@ -12,7 +11,9 @@ import {
   selectMonthlyProjection,
   selectProjectionError,
 } from "../../redux/usageSelectors";
+import EstimatePill from "../forecast/EstimatePill";
 import CostNote from "./CostNote";
+import EstimateNote from "./EstimateNote";
 import MissingReadingsCard from "./MissingReadingsCard";
 import MonthChart from "./MonthChart";
 import MonthTable from "./MonthTable";
@@ -31,7 +32,7 @@ export default function ProjectionTab({ meter }) {
 
   if (error) return <MissingReadingsCard meter={meter} reason={error} />;
 
-  const { method, months, total } = projection;
+  const { basis, isTooEarly, months, total } = projection;
 
   return (
     <>
@@ -40,7 +41,7 @@ export default function ProjectionTab({ meter }) {
           <AppText variant="overline" color="secondaryText">
             {formatDateRange(total.firstDate, total.lastDate)}
           </AppText>
-          <Pill label={t("common.estimate")} />
+          <EstimatePill isRough={isTooEarly} />
         </Row>
         <Figure
           value={formatUsage(total.usage)}
@@ -53,9 +54,7 @@ export default function ProjectionTab({ meter }) {
             isStrong
           />
         )}
-        <AppText variant="caption" color="secondaryText">
-          {t(`history.methods.${method}`)}
-        </AppText>
+        <EstimateNote meter={meter} basis={basis} />
       </Card>
       <Card>
         <MonthChart meter={meter} months={months} />

@@ -9,6 +9,7 @@ import { spacing } from "../../theme/metrics";
 export default function YearPager({
   title,
   subtitle,
+  detail,
   pageIndex,
   pageCount,
   onChange,
@@ -27,11 +28,16 @@ export default function YearPager({
         <AppText variant="labelStrong" isCentered>
           {title}
         </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="secondaryText" isCentered>
-            {subtitle}
+        {[subtitle, detail].filter(Boolean).map((text) => (
+          <AppText
+            key={text}
+            variant="caption"
+            color="secondaryText"
+            isCentered
+          >
+            {text}
           </AppText>
-        )}
+        ))}
       </View>
       <IconButton
         icon="chevron-right"

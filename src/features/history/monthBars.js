@@ -5,23 +5,18 @@ function getMeasuredRatio({ usage, measuredUsage, isEstimated }) {
   return measuredUsage.toNumber() / usage.toNumber();
 }
 
-// A month that readings cover only in part would understate the year before.
-function getComparableYearBefore({ yearBefore }) {
-  return yearBefore?.isPartial ? null : yearBefore;
-}
-
 export function toUsageBar(month) {
   return {
     key: month.month,
     value: month.usage.toNumber(),
     measuredRatio: getMeasuredRatio(month),
-    markerValue: getComparableYearBefore(month)?.usage.toNumber(),
+    markerValue: month.yearBefore?.usage.toNumber(),
   };
 }
 
 /** Feed-in earnings are negative costs, and are drawn upwards too. */
 export function toCostBar(month) {
-  const costBefore = getComparableYearBefore(month)?.cost;
+  const costBefore = month.yearBefore?.cost;
   const hasSameCurrency = costBefore?.currency === month.cost.currency;
 
   return {

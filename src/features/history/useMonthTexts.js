@@ -28,8 +28,7 @@ export function useMonthTexts(meter) {
       return t("history.partialMonth", {
         dates: formatDateRange(month.firstDate, month.lastDate),
       });
-    if (!month.yearBefore || month.yearBefore.isPartial)
-      return formatMeasuredShare(month);
+    if (!month.yearBefore) return formatMeasuredShare(month);
     return t("history.yearBeforeUsage", {
       quantity: formatQuantity(month.yearBefore.usage, meter.unit),
     });
@@ -47,5 +46,10 @@ export function useMonthTexts(meter) {
       .join(", ");
   }
 
-  return { describeMonth, formatMonthDetail, formatUsageSuffix };
+  return {
+    describeMonth,
+    formatMeasuredShare,
+    formatMonthDetail,
+    formatUsageSuffix,
+  };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
+import Notice from "../../../components/Notice";
 import ProgressBar from "../../../components/ProgressBar";
 import { spacing } from "../../theme/metrics";
 import { useDocumentOutput } from "./useDocumentOutput";
@@ -15,7 +16,7 @@ export default function DocumentActions({
   isDisabled,
 }) {
   const { t } = useTranslation();
-  const { runningAction, progress, startOutput, cancelOutput } =
+  const { runningAction, progress, error, startOutput, cancelOutput } =
     useDocumentOutput(createTask, language);
 
   if (progress !== null) {
@@ -42,19 +43,22 @@ export default function DocumentActions({
         label={t(`reports.actions.${action}`)}
         isLoading={runningAction === action}
         isDisabled={isDisabled || runningAction !== null}
-        onPress={() => {
-          startOutput(action);
-        }}
+        onPress={() => startOutput(action)}
         style={styles.button}
       />
     );
   }
 
   return (
-    <View style={styles.buttons}>
-      {renderButton("print", "printer-outline")}
-      {renderButton("share", "share-variant-outline")}
-    </View>
+    <>
+      {error && (
+        <Notice tone="error" message={t(`reports.actions.${error.code}`)} />
+      )}
+      <View style={styles.buttons}>
+        {renderButton("print", "printer-outline")}
+        {renderButton("share", "share-variant-outline")}
+      </View>
+    </>
   );
 }
 

@@ -18,7 +18,7 @@ export default function NoMetersScreen({ title, property }) {
       >
         <Button
           icon="plus"
-          label={t("reports.noMeters.action")}
+          label={t("meters.add")}
           onPress={() =>
             navigation.navigate("MeterEditor", { propertyId: property?.id })
           }

@@ -7,11 +7,9 @@ import Screen from "../../../components/Screen";
 import SwitchRow from "../../../components/SwitchRow";
 import { getPeriodPresets } from "../../domain/reports/periodPresets";
 import { selectNow } from "../../redux/appSlice";
+import { selectPropertyMeters } from "../../redux/propertySelectors";
 import { selectProperty } from "../../redux/recordSelectors";
-import {
-  selectMeterSource,
-  selectPropertyMeters,
-} from "../../redux/reportSelectors";
+import { selectMeterSource } from "../../redux/reportSelectors";
 import DocumentActions from "./DocumentActions";
 import { buildPropertyReport } from "./documents/buildPropertyReport";
 import LanguageRow from "./LanguageRow";

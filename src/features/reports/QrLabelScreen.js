@@ -3,9 +3,9 @@ import { useSelector } from "react-redux";
 
 import Notice from "../../../components/Notice";
 import Screen from "../../../components/Screen";
+import { selectPropertyMeters } from "../../redux/propertySelectors";
 import { selectMeter, selectProperty } from "../../redux/recordSelectors";
-import { selectPropertyMeters } from "../../redux/reportSelectors";
-import MissingMeterScreen from "../meters/MissingMeterScreen";
+import UnavailableMeterScreen from "../meters/UnavailableMeterScreen";
 import DocumentActions from "./DocumentActions";
 import { buildLabelSheet } from "./documents/buildLabelSheet";
 import NoMetersScreen from "./NoMetersScreen";
@@ -25,8 +25,9 @@ export default function QrLabelScreen({ route }) {
   const meters = singleMeter ? [singleMeter] : propertyMeters;
   const title = t("reports.label.title", { count: meters.length });
 
-  if (meterId && !singleMeter) return <MissingMeterScreen />;
-  if (meters.length === 0)
+  if (meterId && (!singleMeter || singleMeter.deletedAt))
+    return <UnavailableMeterScreen meter={singleMeter} />;
+  if (!meterId && (!property || meters.length === 0))
     return <NoMetersScreen title={title} property={property} />;
 
   function createTask(locale) {

@@ -1,11 +1,10 @@
-import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useState } from "react";
 import { useSelector } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext";
-import { useToast } from "../../context/ToastContext";
 import { selectRegionCode } from "../../redux/appSlice";
-import { runTaskAsync, TaskCancelledError } from "../../utils/runTaskAsync";
+import { runTaskAsync } from "../../utils/runTaskAsync";
+import { useFileTask } from "../files/useFileTask";
 import { createDocumentLocale } from "./documents/documentLocale";
 
 /**
@@ -13,45 +12,33 @@ import { createDocumentLocale } from "./documents/documentLocale";
  * action is "share" or "print". `progress` is null unless building takes long.
  */
 export function useDocumentOutput(createTask, language) {
-  const { t } = useTranslation();
-  const { crashReporter, printer } = useServices();
-  const showToast = useToast();
+  const { printer } = useServices();
   const regionCode = useSelector(selectRegionCode);
-  const [runningAction, setRunningAction] = useState(null);
-  const [progress, setProgress] = useState(null);
-  const controllerRef = useRef(null);
+  const { isRunning, progress, error, run, cancel } = useFileTask();
+  const [latestAction, setLatestAction] = useState(null);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  async function outputDocument(action, taskOptions) {
+    const locale = createDocumentLocale({ language, regionCode });
+    const document = await runTaskAsync(createTask(locale), taskOptions);
+    taskOptions.onProgress(null);
+    await (action === "print"
+      ? printer.printDocument(document)
+      : printer.sharePdf(document));
+  }
 
-  async function startOutput(action) {
-    if (controllerRef.current) return;
-    controllerRef.current = new AbortController();
-    setRunningAction(action);
-    try {
-      const document = await runTaskAsync(
-        createTask(createDocumentLocale({ language, regionCode })),
-        {
-          signal: controllerRef.current.signal,
-          onProgress: setProgress,
-        },
-      ).finally(() => setProgress(null));
-      await (action === "print"
-        ? printer.printDocument(document)
-        : printer.sharePdf(document));
-    } catch (error) {
-      if (error instanceof TaskCancelledError) return;
-      crashReporter.captureException(error);
-      showToast(t(`reports.actions.${action}Failed`));
-    } finally {
-      controllerRef.current = null;
-      setRunningAction(null);
-    }
+  function startOutput(action) {
+    setLatestAction(action);
+    run(
+      (taskOptions) => outputDocument(action, taskOptions),
+      `${action}Failed`,
+    );
   }
 
   return {
-    runningAction,
+    runningAction: isRunning ? latestAction : null,
     progress,
+    error,
     startOutput,
-    cancelOutput: () => controllerRef.current?.abort(),
+    cancelOutput: cancel,
   };
 }

@@ -104,6 +104,25 @@ test("says which dates the readings cover", () => {
   ).toContain("The readings cover 1 Jan to 11 Apr 2025");
 });
 
+describe("with a reading at 18:00 on the first day", () => {
+  const yearOptions = {
+    ...ELECTRICITY,
+    start: { takenAt: "2025-01-01T18:00:00Z" },
+  };
+
+  test("shows the days of the standing charge", () => {
+    expect(getReportText(yearOptions)).toContain(
+      "Standing charge 364.25 days €120.00/year €119.75",
+    );
+  });
+
+  test("says that the time of day counts", () => {
+    expect(getReportText(yearOptions)).toContain(
+      "from or up to its time of day",
+    );
+  });
+});
+
 test("reports a single reading without usage", () => {
   expect(
     getReportText(ELECTRICITY, { readings: [buildReading({ value: "100" })] }),

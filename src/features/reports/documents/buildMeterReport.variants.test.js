@@ -30,7 +30,7 @@ test("adds a delivery to a tank's usage", () => {
     },
   });
 
-  expect(text).toContain("2,200 l 300 l 0.82 l Delivery of 500 l.");
+  expect(text).toContain("2,200 L 300 L 0.82 L Delivery of 500 L.");
 });
 
 test("shows a percent tank's level in percent and its usage in litres", () => {
@@ -40,7 +40,7 @@ test("shows a percent tank's level in percent and its usage in litres", () => {
     end: { value: "30" },
   });
 
-  expect(text).toMatch(/30 ?% 1,500 l/);
+  expect(text).toMatch(/30 ?% 1,500 L/);
 });
 
 test("shows an allocator's usage across a reset, without a cost", () => {
@@ -67,7 +67,7 @@ test("prices the day and the night register separately", () => {
   });
 
   expect(text).toContain(
-    "Day rate 2,000 kWh €0.30/kWh €600.00 Night rate 1,000 kWh €0.14/kWh €140.00 Standing charge €120.00/year €120.00 Total €860.00",
+    "Day rate 2,000 kWh €0.30/kWh €600.00 Night rate 1,000 kWh €0.14/kWh €140.00 Standing charge 365 days €120.00/year €120.00 Total €860.00",
   );
 });
 
@@ -93,7 +93,7 @@ test("lists sewage as its own charge", () => {
   });
 
   expect(text).toContain(
-    "Sewage 80 m³ €2.36/m³ €188.80 Standing charge €120.19/year €120.19 Total €440.99",
+    "Sewage 80 m³ €2.36/m³ €188.80 Standing charge 365 days €120.19/year €120.19 Total €440.99",
   );
 });
 

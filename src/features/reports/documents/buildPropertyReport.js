@@ -1,7 +1,7 @@
 import { buildFileName } from "../../../domain/fileNames";
 import { html } from "../../../domain/reports/html";
-import { mapItems } from "../../../domain/reports/mapItems";
 import { summarizeMeterPeriod } from "../../../domain/reports/meterPeriod";
+import { mapItems } from "../../../domain/tasks";
 import {
   createMeterRows,
   createPropertyTable,

@@ -1,3 +1,4 @@
+import { countCalendarDays } from "../../../domain/costs/standingCharge";
 import { getPricedUnit } from "../../../domain/meters/meterTypes";
 import { toInclusiveDates } from "../../../domain/usage/timeRange";
 import {
@@ -39,7 +40,7 @@ function createSegmentRows(columns, segment, meter, locale) {
           item: t(`reports.charges.${meter.isFeedIn ? "feedIn" : kind}`),
           quantity: appendUnit(
             formatNumber(quantity, {
-              maxDecimals: segment.energy ? 2 : meter.decimals,
+              maxDecimals: segment.energy ? 2 : Math.max(meter.decimals, 2),
             }),
             pricedUnit,
           ),
@@ -55,8 +56,13 @@ function createSegmentRows(columns, segment, meter, locale) {
   );
   if (segment.standingCharge.isZero()) return chargeRows;
 
+  const dayCount = countCalendarDays(segment.range);
   const standingChargeRow = createTableRow(columns, {
     item: t("reports.charges.standing"),
+    quantity: t("forecast.explanation.days", {
+      count: dayCount.toNumber(),
+      value: formatNumber(dayCount),
+    }),
     price: t("reports.document.perYear", {
       amount: formatMoney(standingChargeYear, currency),
     }),

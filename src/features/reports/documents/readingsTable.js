@@ -1,6 +1,6 @@
 import { calculateInterval } from "../../../domain/readings/intervals";
 import { isTank } from "../../../domain/readings/registers";
-import { mapItems } from "../../../domain/reports/mapItems";
+import { mapItems } from "../../../domain/tasks";
 import {
   describeTransitions,
   formatMeterUsage,
@@ -50,7 +50,7 @@ export function* createReadingsTable(
   const { t, formatDateTime } = locale;
   const columns = listColumns(meter, locale);
 
-  function createReadingRow(reading, rowIndex) {
+  function createReadingRow([rowIndex, reading]) {
     // The interval that ends at the first row lies before the period.
     const interval =
       rowIndex > 0
@@ -71,7 +71,7 @@ export function* createReadingsTable(
   }
 
   const rows = yield* mapItems(
-    readings.slice(firstIndex, lastIndex + 1),
+    [...readings.slice(firstIndex, lastIndex + 1).entries()],
     createReadingRow,
   );
   return createTable(t("reports.document.readings"), columns, rows);

@@ -10,6 +10,10 @@ export function createReportNotes(periods, { t }) {
   return createNotes(t("reports.notes.title"), [
     t("reports.notes.source"),
     summaries.length > 0 && t("reports.notes.interpolation"),
+    periods.some(
+      ({ summary, start, end }) =>
+        summary && !(start.isInterpolated && end.isInterpolated),
+    ) && t("reports.notes.readingTime"),
     periods.some(({ start, end }) =>
       [...start.values, ...end.values].includes(null),
     ) && t("reports.notes.unknownValue"),
