@@ -1,17 +1,17 @@
 import { readEnvelope } from "../domain/sync/readEnvelope";
+import { mapItems } from "../domain/tasks";
 import { runTaskAsync } from "../utils/runTaskAsync";
 import { selectQuarantine, selectSyncStatus } from "./syncSelectors";
 
-/** A task that yields after each envelope, because decrypting a whole page would block the UI. */
-function* addEntries(entries, envelopes, run) {
-  for (const [index, envelope] of envelopes.entries()) {
-    run.throwIfCancelled();
+/** Decrypts in time slices, because a whole page would block the UI. */
+function addEntries(entries, envelopes, { keys, signal }) {
+  const task = mapItems(envelopes, (envelope) =>
     entries.set(envelope.id, {
       envelope,
-      version: readEnvelope(envelope, run.keys),
-    });
-    yield (index + 1) / envelopes.length;
-  }
+      version: readEnvelope(envelope, keys),
+    }),
+  );
+  return runTaskAsync(task, { signal });
 }
 
 /**
@@ -27,8 +27,7 @@ export function downloadChanges(run, sinceRevision) {
         keyId: run.keys.keyId,
         sinceRevision: page.nextRevision,
       });
-      await runTaskAsync(addEntries(entries, page.records, run));
-      run.throwIfCancelled();
+      await addEntries(entries, page.records, run);
       if (page.hasMore) {
         const ratio =
           (page.nextRevision - sinceRevision) /
@@ -56,8 +55,7 @@ export function downloadWithQuarantine(run, sinceRevision) {
       const envelopes = selectQuarantine(getState()).filter(
         ({ id }) => !entries.has(id),
       );
-      await runTaskAsync(addEntries(entries, envelopes, run));
-      run.throwIfCancelled();
+      await addEntries(entries, envelopes, run);
     }
     return download;
   };

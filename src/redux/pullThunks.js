@@ -1,9 +1,9 @@
 import { dropConflictingTombstones } from "../domain/sync/conflictingTombstones";
 import { mergeVersions } from "../domain/sync/mergeVersions";
 import { isTombstone } from "../domain/sync/versions";
-import { commitActions } from "./commitThunks";
+import { runTaskAsync } from "../utils/runTaskAsync";
+import { commitInBatches } from "./batchedCommitThunks";
 import { downloadChanges, downloadWithQuarantine } from "./downloadThunks";
-import { recordsChanged } from "./recordActions";
 import { selectAllRecords } from "./recordSelectors";
 import { selectSettings, settingsChanged } from "./settingsSlice";
 import { selectPendingChanges, selectRevision } from "./syncSelectors";
@@ -20,17 +20,16 @@ function revertsLocalDeletion(download, pending) {
   );
 }
 
-/** Returns the actions that merge `download` into `records` and `pending`. */
-function createMergeActions(state, download, { records, pending }) {
+/** A task that returns the changes which merge `download` into `records` and `pending`. */
+function* planMerge(baseState, download, { records, pending }) {
   const remoteVersions = getVersions(download);
-  const { upserts, removals, ...merge } = mergeVersions({
+  const { upserts, removals, ...merge } = yield* mergeVersions({
     records,
     pending,
     remoteVersions,
     serverTime: download.serverTime,
   });
-  const actions = [
-    recordsChanged({ upserts, removals, origin: "remote" }),
+  const extraActions = [
     pullApplied({
       revision: download.revision,
       pending: merge.pending,
@@ -41,10 +40,36 @@ function createMergeActions(state, download, { records, pending }) {
         .map(({ envelope }) => envelope),
     }),
   ];
-  if (upserts.meters && !selectSettings(state).isOnboarded) {
-    actions.push(settingsChanged({ isOnboarded: true }));
+  if (upserts.meters && !selectSettings(baseState).isOnboarded) {
+    extraActions.push(settingsChanged({ isOnboarded: true }));
   }
-  return actions;
+  return { upserts, removals, extraActions };
+}
+
+function* planReplacement(baseState, download, { uid, keyId }) {
+  const { upserts, extraActions } = yield* planMerge(baseState, download, {
+    records: {},
+    pending: [],
+  });
+  return {
+    upserts,
+    removals: selectAllRecords(baseState),
+    extraActions: [
+      accountLinked({ link: { uid, keyId }, pending: [] }),
+      ...extraActions,
+    ],
+  };
+}
+
+/** Commits the result of the task `planChanges(baseState)`. Resolves to false if a local edit intervened. */
+function commitDownload({ signal }, planChanges) {
+  return async (dispatch, getState) => {
+    const baseState = getState();
+    const changes = await runTaskAsync(planChanges(baseState), { signal });
+    return dispatch(
+      commitInBatches({ ...changes, baseState, origin: "remote" }, { signal }),
+    );
+  };
 }
 
 /**
@@ -56,18 +81,19 @@ export function pullChanges(run) {
     let download = await dispatch(
       downloadWithQuarantine(run, selectRevision(getState())),
     );
-    if (revertsLocalDeletion(download, selectPendingChanges(getState()))) {
-      // Only the server still has the deleted records.
-      download = await dispatch(downloadWithQuarantine(run, 0));
-    }
+    const planChanges = (baseState) =>
+      planMerge(baseState, download, {
+        records: selectAllRecords(baseState),
+        pending: selectPendingChanges(baseState),
+      });
 
-    if (download.entries.size > 0) {
-      const state = getState();
-      const local = {
-        records: selectAllRecords(state),
-        pending: selectPendingChanges(state),
-      };
-      await dispatch(commitActions(createMergeActions(state, download, local)));
+    let isApplied = download.entries.size === 0;
+    while (!isApplied) {
+      if (revertsLocalDeletion(download, selectPendingChanges(getState()))) {
+        // Only the server still has the deleted records.
+        download = await dispatch(downloadWithQuarantine(run, 0));
+      }
+      isApplied = await dispatch(commitDownload(run, planChanges));
     }
     return { revision: download.revision, serverTime: download.serverTime };
   };
@@ -75,21 +101,13 @@ export function pullChanges(run) {
 
 /** Links the device to the account and replaces its records, once the whole download has succeeded. */
 export function pullReplacement(run) {
-  return async (dispatch, getState) => {
+  return async (dispatch) => {
     const download = await dispatch(downloadChanges(run, 0));
-    const { uid, keyId } = run.keys;
-    await dispatch(
-      commitActions([
-        recordsChanged({
-          removals: selectAllRecords(getState()),
-          origin: "remote",
-        }),
-        accountLinked({ link: { uid, keyId }, pending: [] }),
-        ...createMergeActions(getState(), download, {
-          records: {},
-          pending: [],
-        }),
-      ]),
-    );
+    const planChanges = (baseState) =>
+      planReplacement(baseState, download, run.keys);
+
+    let isApplied = false;
+    while (!isApplied)
+      isApplied = await dispatch(commitDownload(run, planChanges));
   };
 }

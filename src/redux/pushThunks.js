@@ -1,6 +1,7 @@
 import { encryptVersion } from "../domain/sync/encryption";
 import { getPendingVersions } from "../domain/sync/pendingChanges";
 import { createPurgeTombstones } from "../domain/sync/purge";
+import { throwIfAborted } from "../utils/runTaskAsync";
 import { commitActions } from "./commitThunks";
 import { selectAllRecords } from "./recordSelectors";
 import { selectPendingChanges, selectQuarantine } from "./syncSelectors";
@@ -52,7 +53,7 @@ export function pushPendingChanges(run, baseRevision) {
         const result = await dispatch(pushBatch(run, revision, batch));
         revision = result.revision;
         sent.push(...result.sent);
-        run.throwIfCancelled();
+        throwIfAborted(run.signal);
       }
     } finally {
       // One commit, because each commit rewrites the queue. If the app is killed
@@ -76,16 +77,16 @@ export function pushPendingChanges(run, baseRevision) {
  */
 export function pushPurgeTombstones(run, baseRevision, serverTime) {
   return async (dispatch, getState) => {
-    const { properties, meters } = selectAllRecords(getState());
+    const { properties, meters } = getState();
     const tombstones = createPurgeTombstones({
-      properties,
-      meters,
+      properties: Object.values(properties),
+      meters: Object.values(meters),
       quarantine: selectQuarantine(getState()),
       serverTime,
     }).slice(0, MAX_PUSH_RECORD_COUNT);
     if (tombstones.length > 0) {
       await dispatch(pushBatch(run, baseRevision, tombstones));
-      run.throwIfCancelled();
+      throwIfAborted(run.signal);
     }
     return tombstones.length;
   };

@@ -2,6 +2,7 @@ import { nanoid } from "@reduxjs/toolkit";
 
 import { deriveKeys } from "../domain/sync/keys";
 import { SyncError } from "../domain/sync/SyncError";
+import { throwIfAborted } from "../utils/runTaskAsync";
 import {
   selectAccountId,
   selectIsSyncing,
@@ -32,18 +33,18 @@ function loadKeys() {
 /**
  * Dispatches `createThunk(run)` unless a sync is running, and records a failure
  * in the sync status. The thunk ends the run with `syncCompleted` or
- * `accountLinked`. It must call `run.throwIfCancelled()` after each request,
+ * `accountLinked`. It must call `throwIfAborted(run.signal)` after each request,
  * because the user can cancel or sign out meanwhile.
  */
 export function runExclusively(createThunk) {
   return async (dispatch, getState) => {
     if (selectIsSyncing(getState())) return;
     const runId = nanoid();
-    const isCurrent = () => selectSyncStatus(getState()).runId === runId;
-
-    function throwIfCancelled() {
-      if (!isCurrent()) throw new SyncError("cancelled");
-    }
+    const signal = {
+      get aborted() {
+        return selectSyncStatus(getState()).runId !== runId;
+      },
+    };
 
     function reportProgress(progress) {
       dispatch(syncProgressed(progress));
@@ -52,10 +53,10 @@ export function runExclusively(createThunk) {
     dispatch(syncStarted(runId));
     try {
       const keys = await dispatch(loadKeys());
-      throwIfCancelled();
-      await dispatch(createThunk({ keys, throwIfCancelled, reportProgress }));
+      throwIfAborted(signal);
+      await dispatch(createThunk({ keys, signal, reportProgress }));
     } catch (error) {
-      if (!isCurrent()) return;
+      if (signal.aborted) return;
       const errorCode = dispatch(reportSyncError(error));
       dispatch(syncFailed(errorCode));
       if (errorCode === "keyMismatch")

@@ -1,4 +1,5 @@
 import { SyncError } from "../domain/sync/SyncError";
+import { throwIfAborted } from "../utils/runTaskAsync";
 import { pullChanges } from "./pullThunks";
 import { pushPendingChanges, pushPurgeTombstones } from "./pushThunks";
 import { runExclusively } from "./syncRun";
@@ -41,7 +42,7 @@ function runRounds(run) {
       } catch (error) {
         if (error.code !== "pullRequired") throw error;
       }
-      run.throwIfCancelled();
+      throwIfAborted(run.signal);
     }
     throw new SyncError("pullRequired");
   };

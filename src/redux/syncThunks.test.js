@@ -1,3 +1,5 @@
+import { setTimeout as yieldToTimers } from "node:timers/promises";
+
 import { createSampleHouse } from "../../dev/sampleData/createSampleHouse";
 import { buildReading } from "../../testing/builders";
 import {
@@ -133,6 +135,28 @@ test("sends an edit that was made while its record was being pushed", async () =
   await syncInTurn(phone, tablet);
 
   expect(tablet.getRecord("meters", "meter-1").name).toBe("Garage");
+});
+
+test("sends an edit that was made between two time slices of a merge", async () => {
+  const { phone, tablet } = await createSyncedDevices();
+  await tablet.editRecord("meters", "meter-1", { name: "Cellar" });
+  await tablet.runSync();
+  let elapsedMs = 0;
+  const nowSpy = jest
+    .spyOn(performance, "now")
+    .mockImplementation(() => (elapsedMs += 1000));
+
+  const sync = phone.runSync();
+  for (const reading of buildHourlyReadings(5)) {
+    await yieldToTimers();
+    await phone.saveRecords({ readings: [reading] });
+  }
+  await sync;
+  nowSpy.mockRestore();
+  await tablet.runSync();
+
+  expect(tablet.getIds("readings")).toHaveLength(7);
+  expect(tablet.getRecords()).toEqual(phone.getRecords());
 });
 
 test("does not send a record again after a lost response", async () => {

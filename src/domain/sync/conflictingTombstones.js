@@ -26,6 +26,7 @@ function dropTombstones(pending, remoteVersions, parentType, getParentId) {
  * records, and the tombstone of a property that a changed meter belongs to.
  */
 export function dropConflictingTombstones(pending, remoteVersions) {
+  if (!pending.some((change) => change.isTombstone)) return pending;
   const remaining = dropTombstones(
     pending,
     remoteVersions,

@@ -64,22 +64,24 @@ function getRecordChanges({ local, result }) {
 }
 
 /**
- * Merges the versions of one complete pull into the local `records` and the
- * `pending` queue. Returns the `upserts` and `removals` to apply, the new queue,
+ * A task that merges the versions of one complete pull into the local `records`
+ * and the `pending` queue. Returns the `upserts` and `removals` to apply, the new queue,
  * the `orphanIds` to quarantine, and the `keptMeterIds` of the meters that one
  * device deleted while another changed them.
  */
-export function mergeVersions({
+export function* mergeVersions({
   records,
   pending,
   remoteVersions,
   serverTime,
 }) {
   const local = indexLocalVersions(records, remoteVersions);
+  yield 0.1;
   const orphanIds = findOrphanIds(remoteVersions, [
     ...local.keys(),
     ...pending.map(({ id }) => id),
   ]);
+  yield 0.2;
   const accepted = remoteVersions.filter(({ id }) => !orphanIds.has(id));
   const merge = {
     local,
@@ -87,18 +89,24 @@ export function mergeVersions({
     result: new Map(local),
     pending: indexById(dropConflictingTombstones(pending, accepted)),
   };
+  yield 0.4;
 
   const remotelyDeletedIds = findConflictingMeterIds(merge, serverTime);
   applyLastWriteWins(merge);
+  yield 0.6;
   republishMeters(merge, new Set(remotelyDeletedIds));
   republishPropertiesInUse(merge);
+  yield 0.7;
   deleteRecordsOfDeletedMeters(merge);
+  yield 0.8;
+  const recordChanges = getRecordChanges(merge);
+  yield 1;
 
   const locallyDeletedIds = pending
     .filter((change) => change.type === "meters" && change.isTombstone)
     .map(({ id }) => id);
   return {
-    ...getRecordChanges(merge),
+    ...recordChanges,
     pending: [...merge.pending.values()],
     orphanIds,
     keptMeterIds: [...remotelyDeletedIds, ...locallyDeletedIds].filter(

@@ -57,6 +57,7 @@ function republishVersion({ result, pending }, version, deletedAt) {
 
 /** Republishes the local version of each meter, and all of its records that either side still has. */
 export function republishMeters(merge, meterIds) {
+  if (meterIds.size === 0) return;
   const { local, remote, result } = merge;
   for (const [id, merged] of result) {
     const version =
