@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import {
   selectActiveMeters,
@@ -19,7 +19,7 @@ const REPLACEMENT = {
 };
 
 async function exportDeleteAndImport(readings) {
-  const { services, store } = await renderApp({
+  const { services, store, navigation } = await renderApp({
     records: {
       properties: [buildProperty()],
       meters: [buildMeter({ digits: 5 })],
@@ -39,8 +39,7 @@ async function exportDeleteAndImport(readings) {
 
   const [{ name, text }] = services.files.getSharedFiles();
   services.files.setPickedFile({ name, content: text });
-  await pressControl("Settings", "tab");
-  await pressControl("Import, export and backup");
+  await act(async () => navigation.navigate("ImportExport"));
   await pressControl("Import CSV");
   await pressControl("Choose CSV file");
   await pressControl("Continue");

@@ -22,9 +22,9 @@ export function forEachItem(items, processItem) {
 /** Yields after each item, for a `mapItem` that is too slow for `forEachItem`. */
 export function* mapItems(items, mapItem) {
   const results = [];
-  for (const item of items) {
-    results.push(mapItem(item));
-    yield results.length / items.length;
+  for (const [index, item] of items.entries()) {
+    results.push(mapItem(item, index));
+    yield (index + 1) / items.length;
   }
   return results;
 }

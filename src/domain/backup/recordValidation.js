@@ -27,26 +27,19 @@ import {
   isTimeOfDay,
 } from "./fieldChecks";
 
-const TRANSITION_CHECKS = new Map([
-  [
-    "rollover",
-    allowObject({ digits: allowMissing(allowIntegers(DIGITS_RANGE)) }),
-  ],
-  [
-    "replacement",
-    allowObject({
-      oldFinalValue: isDecimal,
-      newInitialValue: isDecimal,
-      oldNumber: allowMissing(isString),
-      newNumber: allowMissing(isString),
-    }),
-  ],
-  ["reset", allowObject({ finalValue: isDecimal })],
-  ["delivery", allowObject({ deliveredAmount: isDecimal })],
-]);
+function requireDecimalFor(kind) {
+  return requireWhen((transition) => transition.kind === kind, isDecimal);
+}
 
 export const isValidTransition = allowObject({
-  kind: (kind, transition) => TRANSITION_CHECKS.get(kind)?.(transition),
+  kind: allowValues(["rollover", "replacement", "reset", "delivery"]),
+  digits: allowMissing(allowIntegers(DIGITS_RANGE)),
+  oldFinalValue: requireDecimalFor("replacement"),
+  newInitialValue: requireDecimalFor("replacement"),
+  oldNumber: allowMissing(isString),
+  newNumber: allowMissing(isString),
+  finalValue: requireDecimalFor("reset"),
+  deliveredAmount: requireDecimalFor("delivery"),
   carriedOffset: allowMissing(isSignedDecimal),
 });
 

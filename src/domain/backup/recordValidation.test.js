@@ -23,6 +23,7 @@ test.each([
   { takenAt: "2025-01-01" },
   { takenAt: "2025-02-30T00:00:00.000Z" },
   { transition: { kind: "toString" } },
+  { transition: { kind: "rollover", newInitialValue: "." } },
   { transition: { kind: "replacement", oldFinalValue: "5" } },
 ])("rejects a reading with %j", (fields) => {
   expect(isValidRecord("readings", { ...buildReading(), ...fields })).toBe(

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildProperty } from "../../../testing/builders";
 import { seriesListArbitrary } from "../../../testing/seriesArbitrary";

@@ -5,13 +5,13 @@ import { useFormatters } from "../../hooks/useFormatters";
 /** Returns `formatError(error)` for the errors of a whole file and of a row. */
 export function useCsvErrorText() {
   const { t } = useTranslation();
-  const { formatExactNumber } = useFormatters();
+  const { formatExactNumber, formatInputNumber } = useFormatters();
 
-  return function formatError({ code, limit = 0, value = 0, ...values }) {
+  return function formatError({ code, limit = 0, value, ...values }) {
     return t([`csv.errors.${code}`, `common.errors.${code}`], {
       ...values,
       limit: formatExactNumber(limit),
-      value: formatExactNumber(value),
+      value: formatInputNumber(value),
     });
   };
 }

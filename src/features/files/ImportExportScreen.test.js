@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "../../../dev/fakes/createFakeServices";
 import {
@@ -16,22 +16,18 @@ const ENGLISH_BACKUP = JSON.stringify({
   settings: { ...version1.settings, language: "en" },
 });
 
-async function openHub() {
-  await pressControl("Settings", "tab");
-  await pressControl("Import, export and backup");
-}
-
 async function renderHub() {
-  const { services, store } = await renderApp({
+  const { services, store, navigation } = await renderApp({
     entitlement: "expired",
+    route: ["ImportExport"],
     records: {
       properties: [buildProperty()],
       meters: [buildMeter(), buildMeter({ id: "meter-2", name: "Garage" })],
       readings: [buildReading(), buildReading({ meterId: "meter-2" })],
     },
   });
-  await openHub();
   return {
+    navigation,
     files: services.files,
     listMeterNames: () =>
       selectActiveMeters(store.getState()).map(({ name }) => name),
@@ -63,8 +59,9 @@ test("shows the date of the last backup in Settings", async () => {
 
   await pressControl("Back up now");
   await pressControl("Back");
+  await pressControl("Settings", "tab");
 
-  expect(await screen.findByText(/^Last backup .+/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Last backup .+/)).toBeOnTheScreen();
 });
 
 test("does not count a backup that could not be written", async () => {
@@ -96,13 +93,12 @@ test("keeps the data when the confirmation is declined", async () => {
 });
 
 test("brings back the data that a restore replaced", async () => {
-  const { files, listMeterNames } = await renderHub();
+  const { files, navigation, listMeterNames } = await renderHub();
   await openBackup(files, ENGLISH_BACKUP);
   await confirmRestore();
   expect(listMeterNames()).toEqual(["Strom"]);
 
-  await openHub();
-  await pressControl("Restore a backup");
+  await act(async () => navigation.navigate("RestoreBackup"));
   await pressControl("Your data just before that restore");
   await confirmRestore();
 

@@ -1,6 +1,18 @@
+import { isDuplicateTransition } from "../../readings/duplicateTransitions";
 import { findStepError } from "../../readings/readingValidation";
 import { isMonotonicStep } from "../../readings/registers";
+import { forEachItem } from "../../tasks";
 import { isImported, listNextStoredReadings } from "./events";
+
+const MAX_PREDECESSORS = 3;
+
+/** Returns `[previous, reading]` for each stored reading with a transition. */
+function listStoredEventSteps(readings, transitionKey) {
+  const stored = readings.filter((reading) => !isImported(reading));
+  return stored.flatMap((reading, index) =>
+    index > 0 && reading[transitionKey] ? [[stored[index - 1], reading]] : [],
+  );
+}
 
 /**
  * Returns the longest subsequence in which `canFollow` holds for each pair, in
@@ -27,46 +39,76 @@ function findLongestChain(items, canFollow) {
 }
 
 /**
- * Returns the sorted `readings` without the fewest imported ones that
+ * A task that returns the sorted `readings` without the fewest imported ones that
  * contradict the others on `register`, so that one mistyped value rejects one
  * row and not all rows after it. Stored readings always remain.
  */
-export function keepConsistentReadings(meter, readings, register) {
+export function* keepConsistentReadings(meter, readings, register) {
   const { valueKey, transitionKey } = register;
   const nextStoredReadings = listNextStoredReadings(readings);
+  const storedEventSteps = listStoredEventSteps(readings, transitionKey);
   const keptReadings = [];
   // An anchor is a stored reading or one with a transition; `run` lies between two.
   let anchor = null;
   let run = [];
+  // A transition that repeats the one before it counts once, so it is checked with that one.
+  let lastEventReading = null;
 
   function canFollow(previous, reading) {
     if (!previous || !reading) return true;
-    return reading[transitionKey]
-      ? !findStepError(meter, [previous, reading], 1, register)
-      : isMonotonicStep(meter, previous[valueKey], reading[valueKey]);
+    if (!reading[transitionKey])
+      return isMonotonicStep(meter, previous[valueKey], reading[valueKey]);
+    const steps = [lastEventReading ?? previous, previous, reading];
+    return !findStepError(meter, steps, 2, register);
   }
 
   function closeRun(nextAnchor) {
-    const candidates = run.filter(
-      (reading) => canFollow(anchor, reading) && canFollow(reading, nextAnchor),
+    const followers = run.filter((reading) => canFollow(anchor, reading));
+    const last = followers.findLast((reading) =>
+      canFollow(reading, nextAnchor),
+    );
+    const candidates = followers.filter(
+      (reading) =>
+        canFollow(reading, nextAnchor) ||
+        (reading.takenAt < last?.takenAt && canFollow(reading, last)),
     );
     for (const reading of findLongestChain(candidates, canFollow))
       keptReadings.push(reading);
     if (nextAnchor) keptReadings.push(nextAnchor);
+    if (nextAnchor?.[transitionKey]) lastEventReading = nextAnchor;
     anchor = nextAnchor;
     run = [];
   }
 
-  function fitsAsAnchor(reading, nextStored) {
-    // A transition on the next stored reading may be the same event, which must not count twice.
+  /** An event that a later stored reading may record too must not count twice. */
+  function repeatsStoredEvent(reading, nextStored) {
+    if (nextStored?.[transitionKey]) return true;
+    const step = storedEventSteps.find(
+      ([, { takenAt }]) => takenAt > reading.takenAt,
+    );
     return (
-      canFollow(anchor, reading) &&
-      !nextStored?.[transitionKey] &&
+      step !== undefined &&
+      isDuplicateTransition(meter, [reading, ...step], 2, register)
+    );
+  }
+
+  function fitsAsAnchor(reading, nextStored) {
+    const hasPredecessor =
+      canFollow(anchor, reading) ||
+      run
+        .slice(-MAX_PREDECESSORS)
+        .some(
+          (previous) =>
+            canFollow(anchor, previous) && canFollow(previous, reading),
+        );
+    return (
+      hasPredecessor &&
+      !repeatsStoredEvent(reading, nextStored) &&
       canFollow(reading, nextStored)
     );
   }
 
-  readings.forEach((reading, index) => {
+  yield* forEachItem(readings, (reading, index) => {
     if (!isImported(reading)) closeRun(reading);
     else if (!reading[transitionKey]) run.push(reading);
     else if (fitsAsAnchor(reading, nextStoredReadings[index]))

@@ -1,4 +1,5 @@
 import { getRegisters, isMonotonicStep } from "../../readings/registers";
+import { forEachItem } from "../../tasks";
 import { inferInstantTransition, inferStepTransition } from "./inferTransition";
 
 const CONTEXT_SIZE = 3;
@@ -57,19 +58,19 @@ function inferRegisterEvent(
 }
 
 /**
- * Finds the replacements, rollovers, resets and deliveries that the imported
- * `readings` imply but do not state. Returns `{ readings, events, errors }`.
+ * A task that finds the replacements, rollovers, resets and deliveries that the
+ * imported readings imply but do not state. Returns `{ readings, events, errors }`.
  * Each event is `{ line, takenAt, valueBefore, value, transition, isAccepted }`;
  * its reading has the transition unless its line is in `declinedLines`.
  */
-export function applyImpliedEvents(meter, sortedReadings, declinedLines) {
+export function* applyImpliedEvents(meter, sortedReadings, declinedLines) {
   const readings = [...sortedReadings];
   const nextStoredReadings = listNextStoredReadings(readings);
   const registers = getRegisters(meter);
   const events = [];
   const errors = [];
 
-  sortedReadings.forEach((reading, index) => {
+  yield* forEachItem(sortedReadings, (reading, index) => {
     if (!isImported(reading)) return;
     const { line, takenAt, beforeEvent } = reading;
 

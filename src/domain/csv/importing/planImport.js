@@ -5,6 +5,7 @@ import { mapTasks } from "../../tasks";
 import { sortErrorsByLine } from "../parsing/series";
 import { joinRegisters } from "./joinRegisters";
 import { fitCounterLayout } from "./newMeterFields";
+import { canHaveNightRegister } from "./pairRegisters";
 import { planMeterImport } from "./planMeterImport";
 
 const NO_CHANGES = { readings: [], events: [], errors: [], existingCount: 0 };
@@ -13,7 +14,7 @@ const WIDEST_LAYOUT = {
   decimals: DECIMALS_RANGE.max,
 };
 
-export function isMeterTarget({ kind }) {
+function isMeterTarget({ kind }) {
   return kind === "new" || kind === "existing";
 }
 
@@ -55,7 +56,7 @@ function* planSeries({
     Boolean(nightSeries) ||
     joined.readings.some(({ nightValue }) => nightValue);
   const hasNightRegister =
-    hasNightValues && target.newMeter.type === "electricity";
+    hasNightValues && canHaveNightRegister(target.newMeter);
   const meter = isNew
     ? {
         ...target.newMeter,

@@ -103,6 +103,18 @@ describe("day and night registers", () => {
     expect(listUsage(records)).toEqual(["25"]);
   });
 
+  test("adds nothing when both columns are imported a second time", () => {
+    const lines = buildDailyLines("HT;NT", ["100;50", "120;55"]);
+
+    const { plan } = importLines(lines, { stored: importLines(lines).records });
+
+    expect(plan).toMatchObject({
+      readingCount: 0,
+      existingCount: 2,
+      hasProblem: false,
+    });
+  });
+
   test("rejects the rows that lack either value", () => {
     const { plan } = importLines(
       buildDailyLines("HT;NT", ["100;50", "110;", ";55"]),
@@ -130,6 +142,17 @@ describe("day and night registers", () => {
     const { plan } = importIntoMeter([1], {}, { hasNightRegister: true });
 
     expect(plan.entries[0].problem).toBe("nightSeriesRequired");
+  });
+
+  test("imports each feed-in register as a meter of its own", () => {
+    const { records } = importLines(
+      buildDailyLines("Einspeisung HT;Einspeisung NT", ["100;50"]),
+    );
+
+    expect(records.meters).toMatchObject([
+      { isFeedIn: true },
+      { isFeedIn: true },
+    ]);
   });
 
   test("requires the day series of a night series", () => {

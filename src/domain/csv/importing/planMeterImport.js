@@ -1,6 +1,6 @@
 import { getRegisters, isTank } from "../../readings/registers";
 import { validateValue } from "../../readings/valueValidation";
-import { forEachItem, scaleProgress } from "../../tasks";
+import { forEachItem, mapTasks, scaleProgress } from "../../tasks";
 import { compareByTakenAt } from "../parsing/series";
 import { keepConsistentReadings } from "./consistentReadings";
 import { applyImpliedEvents, isImported } from "./events";
@@ -70,6 +70,39 @@ function hasEqualValues(left, right) {
   );
 }
 
+/** A task that returns the `readings` that agree on every register, and `errors` for the others. */
+function* rejectContradictions(meter, allReadings) {
+  const errors = [];
+  let readings = allReadings;
+
+  function* checkRegister(register) {
+    const keptReadings = yield* keepConsistentReadings(
+      meter,
+      readings,
+      register,
+    );
+    let keptIndex = 0;
+    for (const reading of readings) {
+      if (reading === keptReadings[keptIndex]) keptIndex += 1;
+      else
+        errors.push({
+          line: reading.line,
+          code: "outOfSequence",
+          value: reading[register.valueKey],
+        });
+    }
+    readings = keptReadings;
+  }
+
+  // A row that one register rejects may have held a transition of the other.
+  let previousCount;
+  do {
+    previousCount = readings.length;
+    yield* mapTasks(getRegisters(meter), checkRegister);
+  } while (meter.hasNightRegister && readings.length < previousCount);
+  return { readings, errors };
+}
+
 /**
  * A task that validates the sorted `readings` of a file against `meter`, each
  * other and `storedReadings`. Returns `{ readings, events, errors,
@@ -90,31 +123,21 @@ export function* planMeterImport({
     storedReadings.length === 0
       ? screened.candidates
       : storedReadings.concat(screened.candidates).sort(compareByTakenAt);
-  const implied = applyImpliedEvents(meter, merged, declinedLines);
-  const errors = screened.errors.concat(implied.errors);
-  yield 0.6;
+  const implied = yield* scaleProgress(
+    applyImpliedEvents(meter, merged, declinedLines),
+    0.4,
+    0.7,
+  );
+  const consistent = yield* scaleProgress(
+    rejectContradictions(meter, implied.readings),
+    0.7,
+    1,
+  );
 
-  let remaining = implied.readings;
-  for (const register of getRegisters(meter)) {
-    const kept = keepConsistentReadings(meter, remaining, register);
-    let keptIndex = 0;
-    for (const reading of remaining) {
-      if (reading === kept[keptIndex]) keptIndex += 1;
-      else
-        errors.push({
-          line: reading.line,
-          code: "outOfSequence",
-          value: reading[register.valueKey],
-        });
-    }
-    remaining = kept;
-    yield 0.9;
-  }
-
-  const newReadings = remaining.filter(isImported);
+  const errors = screened.errors.concat(implied.errors, consistent.errors);
   const rejectedLines = new Set(errors.map(({ line }) => line));
   return {
-    readings: newReadings,
+    readings: consistent.readings.filter(isImported),
     events: implied.events.filter(
       ({ line, isAccepted }) => !isAccepted || !rejectedLines.has(line),
     ),

@@ -1,7 +1,3 @@
-import {
-  getDayRegisterStem,
-  getNightRegisterStem,
-} from "../mapping/meterKeywords";
 import { isUsageSeries } from "../parseReadingsCsv";
 import {
   createCompatibilityCheck,
@@ -10,6 +6,7 @@ import {
   normalizeName,
 } from "./meterMatching";
 import { findStatedType, suggestMeterFields } from "./newMeterFields";
+import { pairRegisters } from "./pairRegisters";
 
 /*
  * A target says where one series goes:
@@ -44,44 +41,6 @@ function findOnlyEmptyMeter(series, { meters, readingsByMeterId }, fileTitle) {
       !readingsByMeterId[meter.id] && meter.type === (type ?? meter.type),
   );
   return candidates.length === 1 ? candidates[0] : undefined;
-}
-
-/** Returns the index of the series whose night register is the one at `index`, or -1. */
-function findDayIndex(index, seriesList, targets, overlap) {
-  if (overlap?.valueKey === "nightValue") {
-    return targets.findIndex(({ meterId }) => meterId === overlap.meter.id);
-  }
-  const { name, meterFields } = seriesList[index];
-  const stem = getNightRegisterStem(name);
-  if (stem === null || meterFields.digits) return -1;
-  return seriesList.findIndex(
-    (series, dayIndex) =>
-      targets[dayIndex].kind === "new" &&
-      targets[dayIndex].newMeter.type === "electricity" &&
-      series.meterFields.propertyName === meterFields.propertyName &&
-      getDayRegisterStem(series.name) === stem,
-  );
-}
-
-/** Makes each night series the register of its day series, whose new meter loses the "HT" in its name. */
-function pairRegisters(targets, seriesList, overlaps) {
-  const pairedTargets = [...targets];
-  targets.forEach(({ kind, newMeter }, index) => {
-    const dayIndex =
-      kind === "new"
-        ? findDayIndex(index, seriesList, targets, overlaps[index])
-        : -1;
-    if (dayIndex === -1) return;
-
-    const dayMeter = targets[dayIndex].newMeter;
-    const name = getDayRegisterStem(dayMeter.name) || dayMeter.name;
-    pairedTargets[dayIndex] = {
-      ...targets[dayIndex],
-      newMeter: { ...dayMeter, name },
-    };
-    pairedTargets[index] = { kind: "night", dayIndex, newMeter };
-  });
-  return pairedTargets;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { createCompatibilityCheck } from "./meterMatching";
+import { canHaveNightRegister } from "./pairRegisters";
 
 /**
  * Returns where else the series at `index` can go: the stored `meters` that no
@@ -23,7 +24,7 @@ export function listTargetChoices(
     )
       return false;
     return targets[dayIndex].kind === "new"
-      ? meter.type === "electricity"
+      ? canHaveNightRegister(meter)
       : meter.hasNightRegister;
   }
 

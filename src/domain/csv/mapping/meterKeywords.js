@@ -52,12 +52,12 @@ function removeKeyword(name, pattern) {
     : stem.replace(/\(\)|^[\s-]+|[\s-]+$/g, "").trim();
 }
 
-/** Returns "strom" for "Strom NT", or null if `name` is not that of a night register. */
+/** Returns "Strom" for "Strom NT", or null if `name` is not that of a night register. */
 export function getNightRegisterStem(name) {
   return removeKeyword(name, NIGHT_REGISTER);
 }
 
-/** Returns "strom" for "Strom HT", or null if `name` is not that of a day register. */
+/** Returns "Strom" for "Strom HT", or null if `name` is not that of a day register. */
 export function getDayRegisterStem(name) {
   return getNightRegisterStem(name) === null
     ? removeKeyword(name, DAY_REGISTER)
