@@ -18,10 +18,15 @@ function findChromium() {
   return executablePath;
 }
 
-function launchBrowser() {
+function launchBrowser(extraArgs = []) {
   return chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-    args: ["--disable-gpu", "--disable-quic", "--font-render-hinting=none"],
+    args: [
+      "--disable-gpu",
+      "--disable-quic",
+      "--font-render-hinting=none",
+      ...extraArgs,
+    ],
   });
 }
 

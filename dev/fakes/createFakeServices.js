@@ -18,6 +18,7 @@ import { createFakeStorage } from "./createFakeStorage";
 import { createFakeSystemUi } from "./createFakeSystemUi";
 import { createFakeTextSharer } from "./createFakeTextSharer";
 import { createFakeWidget } from "./createFakeWidget";
+import FakeAppleSignInButton from "./FakeAppleSignInButton";
 import FakeDatePicker from "./FakeDatePicker";
 
 const DEFAULT_LOCALE = {
@@ -36,6 +37,7 @@ export function createFakeServices({
   const clock = createFakeClock(now);
 
   return {
+    AppleSignInButton: FakeAppleSignInButton,
     appVersion: "1.0.0",
     backend: createFakeBackend({ clock }),
     billing: createFakeBilling({ clock, status: entitlement }),
