@@ -1,91 +1,84 @@
 import { buildMeter, buildReading } from "../../../testing/builders";
+import { buildReadingSeries } from "../../../testing/buildReadingSeries";
 import { calculateIntervals } from "./intervals";
 import { validateReading } from "./readingValidation";
 
-const NOW = new Date("2025-06-01T00:00:00Z");
 const METER = buildMeter({ digits: 5 });
-const ROLLOVER = { kind: "rollover", digits: 5 };
 const REPLACEMENT = {
   kind: "replacement",
   oldFinalValue: "5422",
   newInitialValue: "2",
 };
+const ROLLOVER_READINGS = buildReadingSeries({
+  "2025-01-01": "99990",
+  "2025-03-01": { value: "10", transition: { kind: "rollover" } },
+});
+const REPLACEMENT_READINGS = buildReadingSeries({
+  "2025-01-01": "5400",
+  "2025-03-01": { value: "8", transition: REPLACEMENT },
+});
 
-function buildMonthReading(month, value, fields) {
-  return buildReading({ takenAt: `2025-0${month}-01`, value, ...fields });
-}
-
-function listUsages({ readings }) {
-  return calculateIntervals(METER, readings).map(({ usage }) =>
-    usage.toString(),
+function insertInFebruary(storedReadings, fields, meter = METER) {
+  const reading = buildReading({ takenAt: "2025-02-01", ...fields });
+  return validateReading(
+    meter,
+    storedReadings,
+    reading,
+    new Date("2025-06-01"),
   );
 }
 
-const rollover = [
-  buildMonthReading(1, "99990"),
-  buildMonthReading(3, "10", { transition: ROLLOVER }),
-];
-const replacement = [
-  buildMonthReading(1, "5400"),
-  buildMonthReading(3, "8", { transition: REPLACEMENT }),
-];
-
 test.each([
-  ["before the rollover", rollover, "99995", ["5", "15"]],
-  ["after the rollover", rollover, "4", ["14", "6"]],
-  ["of the old meter", replacement, "5410", ["10", "18"]],
-  ["of the new meter", replacement, "5", ["25", "3"]],
-])("accepts a value %s", (_name, stored, value, expected) => {
+  ["before the rollover", ROLLOVER_READINGS, "99995", ["5", "15"]],
+  ["after the rollover", ROLLOVER_READINGS, "4", ["14", "6"]],
+  ["of the old meter", REPLACEMENT_READINGS, "5410", ["10", "18"]],
+  ["of the new meter", REPLACEMENT_READINGS, "5", ["25", "3"]],
+])("accepts a value %s", (_name, storedReadings, value, expected) => {
+  const { readings } = insertInFebruary(storedReadings, { value });
+
   expect(
-    listUsages(
-      validateReading(METER, stored, buildMonthReading(2, value), NOW),
-    ),
+    calculateIntervals(METER, readings).map(({ usage }) => usage.toString()),
   ).toEqual(expected);
 });
 
 test("moves the transition to a reading that lies after the event", () => {
-  const { changedReadings } = validateReading(
-    METER,
-    rollover,
-    buildMonthReading(2, "4"),
-    NOW,
-  );
+  const { changedReadings } = insertInFebruary(ROLLOVER_READINGS, {
+    value: "4",
+  });
 
   expect(changedReadings.map(({ transition }) => transition)).toEqual([
-    ROLLOVER,
+    { kind: "rollover" },
     undefined,
   ]);
 });
 
 test.each([
-  ["rollover", rollover, "50"],
-  ["replacement", replacement, "5425"],
-])("rejects a value on neither side of the %s", (_name, stored, value) => {
-  expect(
-    validateReading(METER, stored, buildMonthReading(2, value), NOW).error.code,
-  ).toBe("conflictsWithTransition");
-});
+  ["rollover", ROLLOVER_READINGS, "50"],
+  ["replacement", REPLACEMENT_READINGS, "5425"],
+])(
+  "rejects a value on neither side of the %s",
+  (_name, storedReadings, value) => {
+    const { error } = insertInFebruary(storedReadings, { value });
+
+    expect(error.code).toBe("conflictsWithTransition");
+  },
+);
 
 test("moves a replacement on both registers when only one value shows it", () => {
-  const nightTransition = { ...REPLACEMENT, oldFinalValue: "60" };
-  const stored = [
-    buildMonthReading(1, "5400", { nightValue: "50" }),
-    buildMonthReading(3, "8", {
-      nightValue: "70",
-      transition: REPLACEMENT,
-      nightTransition,
-    }),
-  ];
+  const transitions = {
+    transition: REPLACEMENT,
+    nightTransition: { ...REPLACEMENT, oldFinalValue: "60" },
+  };
+  const storedReadings = buildReadingSeries({
+    "2025-01-01": { value: "5400", nightValue: "50" },
+    "2025-03-01": { value: "8", nightValue: "70", ...transitions },
+  });
 
-  const { changedReadings } = validateReading(
+  const { changedReadings } = insertInFebruary(
+    storedReadings,
+    { value: "5", nightValue: "55" },
     { ...METER, hasNightRegister: true },
-    stored,
-    buildMonthReading(2, "5", { nightValue: "55" }),
-    NOW,
   );
 
-  expect(changedReadings[0]).toMatchObject({
-    transition: REPLACEMENT,
-    nightTransition,
-  });
+  expect(changedReadings[0]).toMatchObject(transitions);
 });

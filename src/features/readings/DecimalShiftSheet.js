@@ -20,26 +20,6 @@ export default function DecimalShiftSheet({
     <Sheet
       title={t("readings.shift.title", { value: formatValue(suggestedValue) })}
       onClose={onClose}
-      footer={
-        <>
-          <Button
-            label={t("readings.shift.accept", {
-              value: formatValue(suggestedValue),
-            })}
-            onPress={() => onConfirm(suggestedValue)}
-          />
-          <Button
-            label={t("readings.shift.reject", { value: formatValue(value) })}
-            variant="neutral"
-            onPress={() => onConfirm(value)}
-          />
-          <Button
-            label={t("readings.prompt.correct")}
-            variant="text"
-            onPress={onClose}
-          />
-        </>
-      }
     >
       <AppText color="secondaryText">
         {t("readings.shift.message", {
@@ -47,6 +27,22 @@ export default function DecimalShiftSheet({
           previous: describeNeighbour(previous, register),
         })}
       </AppText>
+      <Button
+        label={t("readings.shift.accept", {
+          value: formatValue(suggestedValue),
+        })}
+        onPress={() => onConfirm(suggestedValue)}
+      />
+      <Button
+        label={t("readings.shift.reject", { value: formatValue(value) })}
+        variant="neutral"
+        onPress={() => onConfirm(value)}
+      />
+      <Button
+        label={t("readings.prompt.correct")}
+        variant="text"
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

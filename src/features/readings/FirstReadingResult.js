@@ -11,6 +11,7 @@ export default function FirstReadingResult({ meter, reading }) {
   const hasLaterReadings = useSelector(
     (state) => selectReadings(state, meter.id).length > 1,
   );
+  const context = hasLaterReadings ? "earliest" : getTextContext(meter);
 
   return (
     <>
@@ -21,14 +22,8 @@ export default function FirstReadingResult({ meter, reading }) {
       />
       <Notice
         icon="flag-outline"
-        title={t("readings.result.firstTitle")}
-        message={
-          hasLaterReadings
-            ? t("readings.result.earliestMessage")
-            : t("readings.result.firstMessage", {
-                context: getTextContext(meter),
-              })
-        }
+        title={t("readings.result.firstTitle", { context })}
+        message={t("readings.result.firstMessage", { context })}
       />
     </>
   );

@@ -46,7 +46,7 @@ test("continues with an empty form for the property's next meter", async () => {
   await pressControl("Save and next");
 
   expect(screen.getByText("Meter 2 of 2")).toBeOnTheScreen();
-  expect(screen.getByText("Kitchen")).toBeOnTheScreen();
+  expect(screen.getByText("Kitchen (Garden flat)")).toBeOnTheScreen();
   expect(screen.getByLabelText("Meter reading")).toHaveDisplayValue("");
 });
 

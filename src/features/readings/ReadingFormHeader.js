@@ -8,6 +8,7 @@ import { useServices } from "../../context/ServicesContext";
 import { findPreviousIndex } from "../../domain/readings/intervals";
 import { getTakenAt } from "../../domain/readings/readingForm";
 import { useFormatters } from "../../hooks/useFormatters";
+import { selectMeterLabel } from "../../redux/meterLabelSelectors";
 import { selectReadings } from "../../redux/recordSelectors";
 import { useReadingTexts } from "./useReadingTexts";
 
@@ -18,6 +19,7 @@ export default function ReadingFormHeader({ meter }) {
   const { formatDate } = useFormatters();
   const { formatReading } = useReadingTexts(meter);
   const { values } = useFormikContext();
+  const label = useSelector((state) => selectMeterLabel(state, meter));
   const readings = useSelector((state) => selectReadings(state, meter.id));
   const previous =
     readings[
@@ -37,7 +39,7 @@ export default function ReadingFormHeader({ meter }) {
   return (
     <CardHeader
       leading={<MeterIcon meter={meter} />}
-      title={meter.name}
+      title={label}
       subtitle={subtitle}
     />
   );

@@ -4,7 +4,7 @@ import {
   renderReadingScreen,
   submitReading,
 } from "../../../testing/renderReadingScreen";
-import { pickDate, pressControl } from "../../../testing/userActions";
+import { pressControl } from "../../../testing/userActions";
 import { firstReadingUsed } from "../../redux/entitlementSlice";
 
 async function renderReadingsList(options) {

@@ -7,6 +7,7 @@ import IconCircle from "../../../components/IconCircle";
 import Sheet from "../../../components/Sheet";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectNow } from "../../redux/appSlice";
+import { selectMeterLabel } from "../../redux/meterLabelSelectors";
 import NotificationPermissionNotice from "../reminders/NotificationPermissionNotice";
 import { useNotificationPermission } from "../reminders/useNotificationPermission";
 import CostTiles from "./CostTiles";
@@ -19,6 +20,7 @@ export default function ResultSheet({ meter, summary, onEdit, onClose }) {
   const { t } = useTranslation();
   const { formatDate, formatDateRange } = useFormatters();
   const now = useSelector(selectNow);
+  const label = useSelector((state) => selectMeterLabel(state, meter));
   const shareReading = useShareReading(meter);
   const permission = useNotificationPermission();
   const { reading, interval } = summary;
@@ -44,7 +46,7 @@ export default function ResultSheet({ meter, summary, onEdit, onClose }) {
       <CardHeader
         leading={<IconCircle icon="check" tone="success" />}
         title={t("readings.result.title")}
-        subtitle={`${meter.name} · ${period}`}
+        subtitle={`${label} · ${period}`}
       />
       {interval ? (
         <>

@@ -1,11 +1,16 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { buildTariff } from "../../../testing/builders";
 import {
   renderReadingScreen,
   submitReading,
 } from "../../../testing/renderReadingScreen";
-import { fillField, pressControl } from "../../../testing/userActions";
+import {
+  fillField,
+  pickDate,
+  pressControl,
+} from "../../../testing/userActions";
+import { recordsChanged } from "../../redux/recordActions";
 
 const TEN_A_DAY_IN_APRIL = { "2025-04-01": "1000", "2025-05-01": "1300" };
 
@@ -84,6 +89,35 @@ test("returns to the screen that opened the form", async () => {
   await submitReading("120");
 
   await pressControl("Done");
+
+  expect(navigation.getCurrentRoute().name).toBe("Home");
+});
+
+test("calls a reading before all others the earliest", async () => {
+  await renderReadingScreen("AddReading", { readings: TEN_A_DAY_IN_APRIL });
+  await pressControl("Date and time");
+  await pickDate("2025-03-01 12:00");
+
+  await submitReading("700");
+
+  expect(
+    await screen.findByText("This is your earliest reading"),
+  ).toBeOnTheScreen();
+});
+
+test("closes when sync deletes the reading", async () => {
+  const { navigation, store, getReadings } =
+    await renderReadingScreen("AddReading");
+  await submitReading("120");
+
+  await act(async () =>
+    store.dispatch(
+      recordsChanged({
+        removals: { readings: getReadings() },
+        origin: "remote",
+      }),
+    ),
+  );
 
   expect(navigation.getCurrentRoute().name).toBe("Home");
 });

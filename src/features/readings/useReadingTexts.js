@@ -16,7 +16,8 @@ export function getTextContext(meter) {
 function getTrendTone(meter, { direction, isUnusual, isSeasonal }) {
   if (direction === "steady" || isSeasonal) return "neutral";
   const favourableDirection = meter.isFeedIn ? "more" : "less";
-  if (direction === favourableDirection) return "success";
+  if (direction === favourableDirection)
+    return isUnusual ? "warning" : "success";
   return isUnusual ? "error" : "warning";
 }
 
