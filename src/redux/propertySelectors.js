@@ -2,7 +2,11 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { getTranslator } from "../i18n/i18n";
 import { selectLanguage } from "./localeSelectors";
-import { selectActiveMeters, selectProperties } from "./recordSelectors";
+import {
+  selectActiveMeters,
+  selectActiveMetersByAge,
+  selectProperties,
+} from "./recordSelectors";
 
 /** The `property.id` of the group of meters whose property record is missing. */
 export const MISSING_PROPERTY_ID = "missing-property";
@@ -13,6 +17,14 @@ export const selectPropertyMeters = createSelector(
   (meters, propertyId) =>
     meters.filter((meter) => meter.propertyId === propertyId),
 );
+
+/** The property to preselect for a new meter: that of the newest meter, else the first. */
+export function selectDefaultPropertyId(state) {
+  return (
+    selectActiveMetersByAge(state).at(-1)?.propertyId ??
+    selectProperties(state)[0]?.id
+  );
+}
 
 /** `{ property, meters }` for each property. Every active meter is in exactly one group. */
 export const selectPropertyGroups = createSelector(

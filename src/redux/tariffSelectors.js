@@ -1,43 +1,48 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { toLocalDate } from "../domain/dates";
-import {
-  findTariffCurrency,
-  findValidRecord,
-} from "../domain/tariffs/validity";
+import { findTariff } from "../domain/costs/validity";
+import { parseLocalDate, toLocalDate } from "../domain/dates";
+import { findValidRecord } from "../domain/tariffs/validity";
 import { selectNow } from "./appSlice";
-import { selectAdvancePayments, selectTariffs } from "./recordSelectors";
+import {
+  selectActiveMeters,
+  selectAdvancePayments,
+  selectReadings,
+  selectTariffs,
+} from "./recordSelectors";
 import { selectSettings } from "./settingsSlice";
 
-function selectToday(state) {
-  return toLocalDate(selectNow(state));
-}
-
 export function selectCurrentTariff(state, meterId) {
-  return findValidRecord(selectTariffs(state, meterId), selectToday(state));
+  return findTariff(selectTariffs(state, meterId), selectNow(state));
 }
 
 export function selectCurrentAdvancePayment(state, meterId) {
   return findValidRecord(
     selectAdvancePayments(state, meterId),
-    selectToday(state),
+    toLocalDate(selectNow(state)),
   );
 }
 
-/** The currency of a meter's tariffs on `localDate`. A meter without any has that of the settings. */
-export function selectTariffCurrency(
-  state,
-  meterId,
-  localDate = selectToday(state),
-) {
+/** The currency of a meter's tariffs on `localDate`, by default today. A meter without any has that of the settings. */
+export function selectTariffCurrency(state, meterId, localDate) {
+  const instant = localDate ? parseLocalDate(localDate) : selectNow(state);
   return (
-    findTariffCurrency(selectTariffs(state, meterId), localDate) ??
+    findTariff(selectTariffs(state, meterId), instant)?.currency ??
     selectSettings(state).currency
   );
 }
 
-/** The Set of the currencies of all tariffs. */
-export const selectUsedCurrencies = createSelector(
-  [(state) => state.tariffs],
-  (tariffs) => new Set(Object.values(tariffs).map(({ currency }) => currency)),
+export const selectTariffsInCurrency = createSelector(
+  [(state) => state.tariffs, (_state, currency) => currency],
+  (tariffs, currency) =>
+    Object.values(tariffs).filter((tariff) => tariff.currency === currency),
 );
+
+/** True if an active meter has the tariff and the two readings that a cost needs. */
+export function selectHasCosts(state) {
+  return selectActiveMeters(state).some(
+    ({ id }) =>
+      selectTariffs(state, id).length > 0 &&
+      selectReadings(state, id).length > 1,
+  );
+}

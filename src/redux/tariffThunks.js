@@ -1,4 +1,5 @@
 import { commitRecords } from "./commitThunks";
+import { selectTariffsInCurrency } from "./tariffSelectors";
 
 /** Adds a tariff, or replaces the one with `id`. */
 export function saveTariff({ id, ...fields }) {
@@ -17,9 +18,9 @@ export function deleteTariff(tariff) {
 /** Relabels every tariff in `currency` without converting its prices. */
 export function replaceTariffCurrency(currency, newCurrency) {
   return (dispatch, getState) => {
-    const tariffs = Object.values(getState().tariffs)
-      .filter((tariff) => tariff.currency === currency)
-      .map((tariff) => ({ ...tariff, currency: newCurrency }));
+    const tariffs = selectTariffsInCurrency(getState(), currency).map(
+      (tariff) => ({ ...tariff, currency: newCurrency }),
+    );
     return dispatch(commitRecords({ upserts: { tariffs } }));
   };
 }

@@ -72,6 +72,26 @@ module.exports = [
     entitlement: "expired",
   },
   {
+    name: "home-percent-tank",
+    records: {
+      properties: [property],
+      meters: [
+        {
+          ...meter,
+          name: "Oil tank",
+          type: "heatingOil",
+          unit: "l",
+          digits: 4,
+          decimals: 0,
+          measurementMode: "tankLevel",
+          tankCapacity: "3000",
+          tankLevelUnit: "percent",
+        },
+      ],
+      readings: [createReading("2026-11-09T08:00:00.000Z", "15")],
+    },
+  },
+  {
     name: "home-search",
     sample: "landlord",
     run: ({ fill, t }) => fill(t("home.search"), "gas"),
@@ -100,6 +120,10 @@ module.exports = [
   createDetailScene("compare-years", "gas", "compare"),
   createDetailScene("compare-uncovered", "new", "compare", {
     records: createRecords(2),
+    async run({ press, t }) {
+      await press(t("history.compare.kinds.readingPeriods"));
+      await press(t("history.compare.kinds.years"), "radio");
+    },
   }),
   createDetailScene("compare-periods", "electricity", "compare", {
     run: (driver) => selectComparison(driver, "readingPeriods"),

@@ -4,8 +4,9 @@ import { DEFAULT_GAS_FACTORS } from "./meterTypes";
 
 const DEFAULT_MEGAJOULE_VALUE = "39.5";
 
-/** True while `meter` has only ever had the factors that the form presets, which come from no bill. */
+/** True while `meter` has had no factors but those that the form presets, which come from no bill. */
 export function hasPresetGasFactors(meter) {
+  if (!meter.calorificValue) return true;
   if (meter.previousGasFactors?.length > 0) return false;
   if (meter.calorificUnit === "MJ")
     return meter.calorificValue === DEFAULT_MEGAJOULE_VALUE;

@@ -82,6 +82,12 @@ test("drops the notice period without a contract end", () => {
   ).toBeUndefined();
 });
 
+test("drops the contract end of an export meter", () => {
+  expect(
+    parseInput({ variant: "feedIn", contractEnd: "2026-03-31" }).contractEnd,
+  ).toBeUndefined();
+});
+
 test("never treats an export meter as heating", () => {
   expect(
     parseInput({ variant: "feedIn", isUsedForHeating: true }).isUsedForHeating,

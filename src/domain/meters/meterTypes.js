@@ -42,9 +42,12 @@ export function isGasVolumeMeter(meter) {
   return meter.type === "gas" && meter.unit === "m3";
 }
 
-/** True for the types whose supply contract can be cancelled. */
+/** True for a meter whose supply contract can be cancelled. */
 export function hasSupplyContract(meter) {
-  return ["electricity", "gas", "districtHeating"].includes(meter.type);
+  return (
+    !meter.isFeedIn &&
+    ["electricity", "gas", "districtHeating"].includes(meter.type)
+  );
 }
 
 /** Returns the unit that a tariff's `unitPrice` refers to. */

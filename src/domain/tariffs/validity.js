@@ -9,11 +9,6 @@ export function findValidRecord(records, localDate) {
   return records.findLast((record) => record.validFrom <= localDate);
 }
 
-/** Before the first of `tariffs` starts, its currency applies. */
-export function findTariffCurrency(tariffs, localDate) {
-  return (findValidRecord(tariffs, localDate) ?? tariffs[0])?.currency;
-}
-
 function getPeriodStartDate(meter, instant) {
   return toLocalDate(getBillingPeriod(meter.billingStart, instant).startMs);
 }

@@ -41,17 +41,11 @@ export default function HomeScreen({ navigation }) {
       />
     </>
   );
-  const notices = (
-    <>
-      <SyncHomeNotice />
-      <ProBanner />
-    </>
-  );
 
   if (meterCount === 0) {
     return (
       <TabScreen title={t("common.tabs.meters")} actions={actions}>
-        {notices}
+        <SyncHomeNotice />
         <EmptyState
           icon="counter"
           title={t("home.empty.title")}
@@ -68,6 +62,7 @@ export default function HomeScreen({ navigation }) {
             onPress={() => navigation.navigate("ImportExport")}
           />
         </EmptyState>
+        <ProBanner />
       </TabScreen>
     );
   }
@@ -83,7 +78,14 @@ export default function HomeScreen({ navigation }) {
       )}
       <MeterList
         query={query}
-        header={query === "" && notices}
+        header={
+          query === "" && (
+            <>
+              <SyncHomeNotice />
+              <ProBanner />
+            </>
+          )
+        }
         onOpenPropertyMenu={setMenuProperty}
       />
       {menuProperty && (

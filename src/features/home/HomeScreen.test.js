@@ -56,6 +56,20 @@ test("estimates the cost of the current month", async () => {
   expect(screen.getByText("June estimate €90")).toBeOnTheScreen();
 });
 
+test.each([
+  [{ "2025-05-01": "1300" }, 0],
+  [TEN_A_DAY, 1],
+])(
+  "with a tariff and the readings %j shows %i disclaimers",
+  async (values, expected) => {
+    await renderApp({
+      records: buildRecords({ values, tariffs: [buildTariff()] }),
+    });
+
+    expect(screen.queryAllByText(/bill is binding/)).toHaveLength(expected);
+  },
+);
+
 test("explains that usage needs a second reading", async () => {
   await renderApp({
     records: buildRecords({ values: { "2025-05-01": "1300" } }),

@@ -9,7 +9,7 @@ import EmptyState from "../../../components/EmptyState";
 import EstimateDisclaimer from "../../../components/EstimateDisclaimer";
 import { filterPropertyGroups } from "../../domain/meters/meterSearch";
 import { selectPropertyGroups } from "../../redux/propertySelectors";
-import { selectUsedCurrencies } from "../../redux/tariffSelectors";
+import { selectHasCosts } from "../../redux/tariffSelectors";
 import { spacing } from "../../theme/metrics";
 import MeterCard from "./MeterCard";
 import PropertyHeader from "./PropertyHeader";
@@ -31,9 +31,7 @@ export default function MeterList({ query, header, onOpenPropertyMenu }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const groups = filterPropertyGroups(useSelector(selectPropertyGroups), query);
-  const hasTariff = useSelector(
-    (state) => selectUsedCurrencies(state).size > 0,
-  );
+  const hasCosts = useSelector(selectHasCosts);
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -73,7 +71,7 @@ export default function MeterList({ query, header, onOpenPropertyMenu }) {
         />
       }
       ListFooterComponent={
-        hasTariff && groups.length > 0 ? <EstimateDisclaimer /> : null
+        hasCosts && groups.length > 0 ? <EstimateDisclaimer /> : null
       }
       ListFooterComponentStyle={styles.followingCard}
       maintainVisibleContentPosition={{ disabled: true }}

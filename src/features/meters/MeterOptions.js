@@ -2,6 +2,7 @@ import { useFormikContext } from "formik";
 import { useTranslation } from "react-i18next";
 
 import FormSection from "../../../components/forms/FormSection";
+import { getMeterKind } from "../../domain/meters/meterInput";
 import {
   hasSupplyContract,
   isGasVolumeMeter,
@@ -26,12 +27,12 @@ export const OPTION_FIELD_NAMES = [
 
 export default function MeterOptions({ hasReadings }) {
   const { t } = useTranslation();
-  const { values } = useFormikContext();
+  const meter = getMeterKind(useFormikContext().values);
 
   return (
     <>
       <CounterFields hasReadings={hasReadings} />
-      {isGasVolumeMeter(values) && (
+      {isGasVolumeMeter(meter) && (
         <>
           <FormSection title={t("meters.sections.gas")}>
             <GasFactorFields />
@@ -41,7 +42,7 @@ export default function MeterOptions({ hasReadings }) {
         </>
       )}
       <EstimateFields />
-      {hasSupplyContract(values) && <ContractFields />}
+      {hasSupplyContract(meter) && <ContractFields />}
     </>
   );
 }

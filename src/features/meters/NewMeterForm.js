@@ -7,7 +7,7 @@ import FormSection from "../../../components/forms/FormSection";
 import { getMeterKind } from "../../domain/meters/meterInput";
 import { selectNow } from "../../redux/appSlice";
 import { addMeter } from "../../redux/meterThunks";
-import { selectProperties } from "../../redux/recordSelectors";
+import { selectDefaultPropertyId } from "../../redux/propertySelectors";
 import { selectSettings } from "../../redux/settingsSlice";
 import AdvancePaymentFields from "../tariffs/AdvancePaymentFields";
 import TariffFields from "../tariffs/TariffFields";
@@ -65,9 +65,9 @@ export default function NewMeterForm({ propertyId, children, ...formProps }) {
   const dispatch = useDispatch();
   const now = useSelector(selectNow);
   const { currency, language } = useSelector(selectSettings);
-  const [firstProperty] = useSelector(selectProperties);
+  const defaultPropertyId = useSelector(selectDefaultPropertyId);
   const meter = createDraftMeter({
-    propertyId: propertyId ?? firstProperty?.id,
+    propertyId: propertyId ?? defaultPropertyId,
     currency,
     now,
     t,

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import Card from "../../../components/Card";
-import CardHeader from "../../../components/CardHeader";
 import IconButton from "../../../components/IconButton";
+import ListGroup from "../../../components/ListGroup";
+import ListRow from "../../../components/ListRow";
 import MeterIcon from "../../../components/MeterIcon";
 import { useCommit } from "../../hooks/useCommit";
 import { moveMeterInProperty } from "../../redux/propertyThunks";
@@ -18,9 +18,9 @@ export default function MeterOrderCard({ meter, index, meterCount }) {
   }
 
   return (
-    <Card>
-      <CardHeader
-        leading={<MeterIcon meter={meter} />}
+    <ListGroup>
+      <ListRow
+        leading={<MeterIcon meter={meter} size={32} />}
         title={meter.name}
         subtitle={meter.number}
         trailing={
@@ -42,10 +42,10 @@ export default function MeterOrderCard({ meter, index, meterCount }) {
           </View>
         }
       />
-    </Card>
+    </ListGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: spacing.sm, marginLeft: "auto" },
+  buttons: { flexDirection: "row", gap: spacing.xs },
 });

@@ -8,7 +8,7 @@ import { useCommit } from "../../hooks/useCommit";
 import { useFormatters } from "../../hooks/useFormatters";
 import { commitActions } from "../../redux/commitThunks";
 import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
-import { selectUsedCurrencies } from "../../redux/tariffSelectors";
+import { selectTariffsInCurrency } from "../../redux/tariffSelectors";
 import { replaceTariffCurrency } from "../../redux/tariffThunks";
 
 const EXAMPLE_AMOUNT = 90;
@@ -20,7 +20,9 @@ export default function CurrencyRow() {
   const commit = useCommit();
   const confirm = useConfirm();
   const { currency } = useSelector(selectSettings);
-  const hasTariffs = useSelector(selectUsedCurrencies).has(currency);
+  const hasTariffs = useSelector(
+    (state) => selectTariffsInCurrency(state, currency).length > 0,
+  );
 
   async function handleChange(newCurrency) {
     if (newCurrency === currency) return;

@@ -21,6 +21,18 @@ test("shows today's price and advance", async () => {
   expect(screen.getByText("30 ct/kWh · €90.00 a month")).toBeOnTheScreen();
 });
 
+test("shows a first tariff that starts later, because costs already use it", async () => {
+  const tariffs = [buildTariff({ validFrom: "2025-07-01", unitPrice: "0.4" })];
+
+  await renderApp({
+    route,
+    records: buildRecords({ tariffs }),
+    now: "2025-06-01T12:00:00Z",
+  });
+
+  expect(screen.getByText("40 ct/kWh · no advance")).toBeOnTheScreen();
+});
+
 test("shows both prices of a day and night meter", async () => {
   const records = buildRecords({
     meter: { hasNightRegister: true },

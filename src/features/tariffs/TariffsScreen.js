@@ -5,8 +5,9 @@ import Card from "../../../components/Card";
 import CardHeader from "../../../components/CardHeader";
 import MeterIcon from "../../../components/MeterIcon";
 import Screen from "../../../components/Screen";
+import { findTariff } from "../../domain/costs/validity";
+import { parseLocalDate } from "../../domain/dates";
 import { DEFAULT_PAYMENTS_PER_YEAR } from "../../domain/tariffs/prices";
-import { findTariffCurrency } from "../../domain/tariffs/validity";
 import { useFormatters } from "../../hooks/useFormatters";
 import {
   selectAdvancePayments,
@@ -53,7 +54,8 @@ function MeterTariffs({ meter, navigation }) {
     return {
       amount: formatMoney(
         monthlyAmount,
-        findTariffCurrency(tariffs, validFrom) ?? settings.currency,
+        findTariff(tariffs, parseLocalDate(validFrom))?.currency ??
+          settings.currency,
       ),
       details: [t("tariffs.paymentsPerYear.detail", { paymentsPerYear })],
     };
