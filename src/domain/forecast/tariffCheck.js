@@ -5,7 +5,10 @@ import { findTariff } from "../costs/validity";
 import { Decimal } from "../decimal";
 import { parseDecimalInput } from "../decimalInput";
 import { isGasVolumeMeter } from "../meters/meterTypes";
-import { parseTariffInput } from "../tariffs/tariffInput";
+import {
+  createEmptyTariffInput,
+  parseTariffInput,
+} from "../tariffs/tariffInput";
 import { convertGasToEnergy, getGasFactors } from "../usage/gasEnergy";
 import { calculateRangeUsage } from "../usage/usageModel";
 
@@ -49,6 +52,13 @@ export function createTariffCheckBasis(model, tariffs, now) {
     quantities,
     current: tariff ? calculateYearlyCost(meter, tariff, quantities) : null,
   };
+}
+
+/** An offer's standing charge is per year, except in a currency whose offers state it per day. */
+export function createEmptyOfferInput(meter, currency) {
+  const input = createEmptyTariffInput(meter, currency);
+  const chargePeriod = input.chargePeriod === "day" ? "day" : "year";
+  return { ...input, chargePeriod, bonus: "" };
 }
 
 /** Returns an offer from validated form values. A blank bonus is 0. */

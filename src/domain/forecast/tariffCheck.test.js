@@ -2,6 +2,7 @@ import { buildMeter, buildTariff } from "../../../testing/builders";
 import { buildReadingSeries } from "../../../testing/buildReadingSeries";
 import { createUsageModel } from "../usage/usageModel";
 import {
+  createEmptyOfferInput,
   createTariffCheckBasis,
   evaluateOffer,
   supportsTariffCheck,
@@ -120,4 +121,13 @@ test.each([
   [{ type: "electricity", isFeedIn: true }, false],
 ])("supportsTariffCheck of %j is %s", (meterFields, expected) => {
   expect(supportsTariffCheck(buildMeter(meterFields))).toBe(expected);
+});
+
+test.each([
+  ["EUR", "year"],
+  ["GBP", "day"],
+])("asks for the standing charge in %s per %s", (currency, expected) => {
+  expect(createEmptyOfferInput(buildMeter(), currency).chargePeriod).toBe(
+    expected,
+  );
 });

@@ -6,10 +6,10 @@ import Button from "../../../components/Button";
 import EstimateDisclaimer from "../../../components/EstimateDisclaimer";
 import Screen from "../../../components/Screen";
 import {
+  createEmptyOfferInput,
   evaluateOffer,
   parseOfferInput,
 } from "../../domain/forecast/tariffCheck";
-import { createEmptyTariffInput } from "../../domain/tariffs/tariffInput";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectTariffCheckBasis } from "../../redux/forecastSelectors";
 import OfferExplanation from "./explanation/OfferExplanation";
@@ -23,11 +23,9 @@ export default function OfferCheck({ meter, currency }) {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const basis = useSelector((state) => selectTariffCheckBasis(state, meter.id));
-  const [offerInput, setOfferInput] = useState({
-    ...createEmptyTariffInput(meter, currency),
-    chargePeriod: "year",
-    bonus: "",
-  });
+  const [offerInput, setOfferInput] = useState(() =>
+    createEmptyOfferInput(meter, currency),
+  );
   const [isEditing, setIsEditing] = useState(true);
 
   function handleSubmit(values) {

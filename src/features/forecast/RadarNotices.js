@@ -39,6 +39,15 @@ export default function RadarNotices({ bill }) {
 
   return (
     <>
+      {status === "ready" && advances.isIncomplete && (
+        <RadarNotice
+          bill={bill}
+          name="lateAdvance"
+          values={{ date: formatDate(advances.groups[0].firstDate) }}
+          routeName="Tariffs"
+          tone="warning"
+        />
+      )}
       {forecast.isReadingStale && (
         <RadarNotice
           bill={bill}
@@ -80,15 +89,6 @@ export default function RadarNotices({ bill }) {
           bill={bill}
           name="noAdvance"
           routeName="AdvancePaymentEditor"
-        />
-      )}
-      {status === "ready" && advances.isIncomplete && (
-        <RadarNotice
-          bill={bill}
-          name="lateAdvance"
-          values={{ date: formatDate(advances.groups[0].firstDate) }}
-          routeName="Tariffs"
-          tone="warning"
         />
       )}
       {summary.cost?.isPriceAssumed && (

@@ -27,6 +27,8 @@ export default function HistoryTab({ meter }) {
   if (!page) return <MissingReadingsCard meter={meter} />;
 
   const { basis, months, total } = page;
+  const start = formatDatePattern(total.firstDate, "MMM yyyy");
+  const end = formatDatePattern(total.lastDate, "MMM yyyy");
   const totalUsage = formatQuantity(total.usage, meter.unit);
 
   return (
@@ -60,10 +62,7 @@ export default function HistoryTab({ meter }) {
         )}
         <Divider />
         <YearPager
-          title={t("common.range", {
-            start: formatDatePattern(total.firstDate, "MMM yyyy"),
-            end: formatDatePattern(total.lastDate, "MMM yyyy"),
-          })}
+          title={start === end ? start : t("common.range", { start, end })}
           subtitle={
             total.cost
               ? `${totalUsage} · ${formatCost(total.cost)}`

@@ -106,6 +106,14 @@ describe("history", () => {
     expect(screen.getByText("of which 200 kWh estimated")).toBeOnTheScreen();
   });
 
+  test("titles a single month without a range", async () => {
+    await renderTab("history", {
+      values: { "2025-04-01": "0", "2025-04-11": "100" },
+    });
+
+    expect(screen.getByText("Apr 2025")).toBeOnTheScreen();
+  });
+
   test("pages back by twelve months", async () => {
     await renderTab("history", {
       values: { "2023-01-01": "0", "2025-04-11": "8310" },

@@ -16,6 +16,9 @@ import { toCostBar, toUsageBar } from "./monthBars";
 import { useCostFormatter } from "./useCostFormatter";
 import { useMonthTexts } from "./useMonthTexts";
 
+// With more bars, a label has room for the month's initial only.
+const MAX_NAMED_MONTH_COUNT = 5;
+
 /** The monthly bars, under the figures of the selected month. `metric` is "usage" or "cost". */
 export default function MonthChart({ meter, months, metric = "usage" }) {
   const { t } = useTranslation();
@@ -31,9 +34,10 @@ export default function MonthChart({ meter, months, metric = "usage" }) {
     months.find(({ month }) => month === selectedKey) ?? months.at(-1);
   const monthName = formatMonthYear(selectedMonth.month);
   const color = `${meter.type}Bar`;
+  const labelPattern = months.length > MAX_NAMED_MONTH_COUNT ? "LLLLL" : "LLL";
   const bars = months.map((month) => ({
     ...(metric === "cost" ? toCostBar(month) : toUsageBar(month)),
-    label: formatDatePattern(month.month, "LLLLL"),
+    label: formatDatePattern(month.month, labelPattern),
     description: describeMonth(month),
   }));
 

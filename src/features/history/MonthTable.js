@@ -51,5 +51,5 @@ export default function MonthTable({ meter, months }) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   month: { flexGrow: 1, flexBasis: "55%" },
-  values: { flexGrow: 1, alignItems: "flex-end" },
+  values: { marginLeft: "auto", alignItems: "flex-end" },
 });

@@ -50,7 +50,7 @@ export function* createReadingsTable(
   const { t, formatDateTime } = locale;
   const columns = listColumns(meter, locale);
 
-  function createReadingRow([rowIndex, reading]) {
+  function createReadingRow(reading, rowIndex) {
     // The interval that ends at the first row lies before the period.
     const interval =
       rowIndex > 0
@@ -71,7 +71,7 @@ export function* createReadingsTable(
   }
 
   const rows = yield* mapItems(
-    [...readings.slice(firstIndex, lastIndex + 1).entries()],
+    readings.slice(firstIndex, lastIndex + 1),
     createReadingRow,
   );
   return createTable(t("reports.document.readings"), columns, rows);
