@@ -37,7 +37,11 @@ async function completeFirstSync(driver) {
 async function failSync(driver, errorCode) {
   await completeFirstSync(driver);
   await driver.evaluate(({ services, store }, code) => {
-    services.backend.failNextRequest("syncPull", code);
+    const { syncPull, failNextRequest } = services.backend;
+    services.backend.syncPull = (data) => {
+      failNextRequest("syncPull", code);
+      return syncPull(data);
+    };
     const upserts = { meters: Object.values(store.getState().meters) };
     store.dispatch({
       type: "records/changed",
@@ -45,7 +49,6 @@ async function failSync(driver, errorCode) {
     });
   }, errorCode);
   await driver.press(driver.t("account.status.syncNow"));
-  await driver.evaluate(({ services }) => services.backend.setReachable(false));
 }
 
 async function syncAndSignOut(driver) {

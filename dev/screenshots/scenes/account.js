@@ -100,6 +100,13 @@ const SCENES = [
     },
   },
   {
+    name: "account-stalled-on-home",
+    run: async (driver) => {
+      await failSync(driver, "refused");
+      await driver.press(driver.t("common.back"));
+    },
+  },
+  {
     name: "account-notices",
     run: async (driver) => {
       await completeFirstSync(driver);

@@ -35,6 +35,17 @@ describe("without an account", () => {
     expect(services.backend.getRequests()).toEqual([]);
   });
 
+  test("links to the privacy text during onboarding", async () => {
+    await renderApp({ settings: { isOnboarded: false } });
+    await pressControl("I already have an account");
+
+    await pressControl("Privacy");
+
+    expect(
+      await screen.findByText("Sync is end-to-end encrypted"),
+    ).toBeOnTheScreen();
+  });
+
   test("says that sync is unavailable in a build without Firebase settings", async () => {
     const backend = { ...createFakeBackend(), isConfigured: false };
 

@@ -9,7 +9,7 @@ import AccountActions from "./AccountActions";
 import DataChoiceCard from "./DataChoiceCard";
 import PhraseSetupCard from "./PhraseSetupCard";
 import PromptCard from "./PromptCard";
-import ProviderButton from "./ProviderButton";
+import SignInButton from "./SignInButton";
 import SyncNotices from "./SyncNotices";
 import SyncStatusCard from "./SyncStatusCard";
 
@@ -28,7 +28,7 @@ export default function SignedInView({ account, signInError, onSignIn }) {
           message={t("account.expired.message")}
         >
           {signInError && <Notice tone="error" message={signInError} />}
-          <ProviderButton
+          <SignInButton
             provider={account.provider}
             onPress={() => onSignIn(account.provider)}
           />

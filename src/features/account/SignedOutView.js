@@ -9,7 +9,7 @@ import ListRow from "../../../components/ListRow";
 import Notice from "../../../components/Notice";
 import Screen from "../../../components/Screen";
 import { useServices } from "../../context/ServicesContext";
-import ProviderButton from "./ProviderButton";
+import SignInButton from "./SignInButton";
 
 const BENEFITS = [
   { key: "encryption", icon: "lock-outline", tone: "success" },
@@ -26,7 +26,7 @@ export default function SignedOutView({ signInError, onSignIn }) {
     <Screen
       title={t("account.title")}
       footer={signIn.providers.map((provider) => (
-        <ProviderButton
+        <SignInButton
           key={provider}
           provider={provider}
           onPress={() => onSignIn(provider)}

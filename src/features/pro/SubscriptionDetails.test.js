@@ -2,7 +2,10 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "../../../testing/renderApp";
 import { pressControl } from "../../../testing/userActions";
-import { storeEntitlementReceived } from "../../redux/entitlementSlice";
+import {
+  accountEntitlementReceived,
+  storeEntitlementReceived,
+} from "../../redux/entitlementSlice";
 
 function openSubscription(entitlement) {
   return renderApp({
@@ -54,6 +57,24 @@ test("warns while a renewal is unconfirmed", async () => {
   });
 
   expect(screen.getByText(/renewal is not confirmed yet/)).toBeOnTheScreen();
+});
+
+test("does not mention another account's claim on an expired purchase", async () => {
+  const { store } = await openSubscription("expired");
+
+  await act(async () =>
+    store.dispatch(
+      accountEntitlementReceived({
+        status: "active",
+        isProofLinkedElsewhere: true,
+      }),
+    ),
+  );
+
+  expect(
+    screen.getByText(/comes from your Meterblick account/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/another Meterblick account/)).toBeNull();
 });
 
 test("opens the store's subscription page", async () => {
