@@ -1,8 +1,9 @@
+import { RECORD_TYPES } from "../domain/recordTypes";
 import { mapItems, scaleProgress } from "../domain/tasks";
 import { runTaskAsync, throwIfAborted } from "../utils/runTaskAsync";
 import { commitActions } from "./commitThunks";
 import { applyReadingChanges } from "./readingsSlice";
-import { RECORD_TYPES, recordsChanged } from "./recordActions";
+import { recordsChanged } from "./recordActions";
 import { stampChanges } from "./stampRecords";
 import reduceSync from "./syncSlice";
 

@@ -151,7 +151,8 @@ export const selectAllRecords = createSelector(
   (properties, meters, readings, tariffs, advancePayments, reminders) => ({
     properties: Object.values(properties),
     meters: Object.values(meters),
-    readings: Object.values(readings).flat(),
+    // `flat()` takes 30 times as long.
+    readings: [].concat(...Object.values(readings)),
     tariffs: Object.values(tariffs),
     advancePayments: Object.values(advancePayments),
     reminders: Object.values(reminders),

@@ -1,11 +1,11 @@
 import { combineReducers, createAction } from "@reduxjs/toolkit";
 
+import { RECORD_TYPES } from "../domain/recordTypes";
 import appReducer from "./appSlice";
 import { createRecordReducer } from "./createRecordReducer";
 import entitlementReducer from "./entitlementSlice";
 import loadReducer from "./loadSlice";
 import readingsReducer from "./readingsSlice";
-import { RECORD_TYPES } from "./recordActions";
 import settingsReducer from "./settingsSlice";
 import syncReducer from "./syncSlice";
 import syncStatusReducer from "./syncStatusSlice";
