@@ -1,3 +1,4 @@
+import { findAbsentRecords } from "../domain/backup/absentRecords";
 import { MAX_BACKUP_MEGABYTES } from "../domain/backup/backupFormat";
 import {
   buildRestorePointName,
@@ -8,8 +9,8 @@ import { serializeBackup } from "../domain/backup/serializeBackup";
 import { toLocalDate } from "../domain/dates";
 import { buildFileName } from "../domain/fileNames";
 import { BYTES_PER_MEGABYTE } from "../utils/readTextFile";
-import { runTaskAsync } from "../utils/runTaskAsync";
-import { commitRecords } from "./commitThunks";
+import { runTaskAsync, scaleTaskOptions } from "../utils/runTaskAsync";
+import { commitInBatches } from "./batchedCommitThunks";
 import { selectBackupRecords } from "./fileSelectors";
 import { selectAllRecords } from "./recordSelectors";
 import { selectSettings, settingsChanged } from "./settingsSlice";
@@ -33,21 +34,6 @@ async function serializeState(state, now, taskOptions) {
     : { text };
 }
 
-function findAbsentRecords(storedRecords, restoredRecords) {
-  return Object.fromEntries(
-    Object.entries(storedRecords).map(([recordType, records]) => {
-      const restoredById = new Map(
-        restoredRecords[recordType].map((record) => [record.id, record]),
-      );
-      // Readings are stored per meter, so one that changes its meter must be removed there.
-      const isAbsent = ({ id, meterId }) =>
-        !restoredById.has(id) ||
-        (recordType === "readings" && restoredById.get(id).meterId !== meterId);
-      return [recordType, records.filter(isAbsent)];
-    }),
-  );
-}
-
 /** Opens the share sheet with a backup. Resolves to `{}` or `{ error }`. */
 export function shareBackup(taskOptions) {
   return async (dispatch, getState, { clock, files }) => {
@@ -65,47 +51,73 @@ export function shareBackup(taskOptions) {
   };
 }
 
+/** Resolves to `{ name }`, to `{}` if `state` has nothing to keep, or to `{ error }`. */
+async function writeRestorePoint(state, { clock, files }, taskOptions) {
+  if (selectAllRecords(state).properties.length === 0) return {};
+
+  const now = clock.getNow();
+  const { text, error } = await serializeState(state, now, taskOptions);
+  if (error) return { error };
+
+  const name = buildRestorePointName(files.listPrivateFiles(), now);
+  await files.writePrivateFile({ name, text });
+  return { name };
+}
+
+function deleteOldRestorePoints(files) {
+  const restorePoints = findRestorePoints(files.listPrivateFiles());
+  for (const { file } of restorePoints.slice(MAX_RESTORE_POINTS))
+    files.deletePrivateFile(file.name);
+}
+
+/** Resolves to false, and changes nothing, if the records are no longer those of `baseState`. */
+function replaceRecords(baseState, { records, settings }, taskOptions) {
+  return async (dispatch) => {
+    const removals = await runTaskAsync(
+      findAbsentRecords(selectAllRecords(baseState), records),
+      scaleTaskOptions(taskOptions, 0, 0.1),
+    );
+    const extraActions = [settingsChanged({ ...settings, isOnboarded: true })];
+    return dispatch(
+      commitInBatches(
+        { baseState, upserts: records, removals, extraActions },
+        scaleTaskOptions(taskOptions, 0.1, 1),
+      ),
+    );
+  };
+}
+
 /**
  * Saves the current data as a restore point, then replaces it with `backup` in
- * one commit. Resolves to `{}` or `{ error }`; after a rejection nothing has changed.
+ * one commit. It starts over if a sync changes the data in between, so that the
+ * restore point holds all that is replaced. Resolves to `{}` or `{ error }`;
+ * after a rejection nothing has changed.
  */
 export function restoreBackup(backup, taskOptions) {
-  return async (dispatch, getState, { clock, files }) => {
-    const now = clock.getNow();
-    const name = buildRestorePointName(files.listPrivateFiles(), now);
-    const needsRestorePoint = selectAllRecords(getState()).meters.length > 0;
-    if (needsRestorePoint) {
-      const { text, error } = await serializeState(
-        getState(),
-        now,
-        taskOptions,
-      );
-      if (error) return { error };
-      await files.writePrivateFile({ name, text });
-    }
-
-    const removals = findAbsentRecords(
-      selectAllRecords(getState()),
-      backup.records,
+  return async (dispatch, getState, services) => {
+    const baseState = getState();
+    const { name, error } = await writeRestorePoint(
+      baseState,
+      services,
+      scaleTaskOptions(taskOptions, 0, 0.3),
     );
-    const settingsAction = settingsChanged({
-      ...backup.settings,
-      isOnboarded: true,
-    });
-    try {
-      await dispatch(
-        commitRecords({ upserts: backup.records, removals }, [settingsAction]),
-      );
-    } catch (error) {
-      if (needsRestorePoint) files.deletePrivateFile(name);
-      throw error;
-    }
+    if (error) return { error };
 
-    for (const { file } of findRestorePoints(files.listPrivateFiles()).slice(
-      MAX_RESTORE_POINTS,
-    )) {
-      files.deletePrivateFile(file.name);
+    let isCommitted = false;
+    try {
+      isCommitted = await dispatch(
+        replaceRecords(
+          baseState,
+          backup,
+          scaleTaskOptions(taskOptions, 0.3, 1),
+        ),
+      );
+    } finally {
+      if (name && !isCommitted) services.files.deletePrivateFile(name);
     }
+    if (!isCommitted) return dispatch(restoreBackup(backup, taskOptions));
+
+    deleteOldRestorePoints(services.files);
     return {};
   };
 }

@@ -109,6 +109,36 @@ describe("restoreBackup", () => {
     expect(backup.records).toEqual(replacedRecords);
   });
 
+  test("brings every replaced record back from the restore point", async () => {
+    const { dispatch, files, getRecords } = await createDevice(
+      createSampleHouse(new Date("2025-06-01T00:00:00Z")),
+    );
+    const replacedRecords = getRecords();
+    await dispatch(restoreBackup(FIXTURE_BACKUP));
+
+    const { backup } = await readBackupFile(files.listPrivateFiles()[0]);
+    await dispatch(restoreBackup(backup));
+
+    expect(omitUpdatedAt(getRecords())).toEqual(omitUpdatedAt(replacedRecords));
+  });
+
+  test("keeps a reading that arrives while the restore point is written", async () => {
+    const { dispatch, files } = await createDevice(ONE_READING);
+    const { writePrivateFile } = files;
+    const readings = [buildReading({ id: "late" })];
+    jest
+      .spyOn(files, "writePrivateFile")
+      .mockImplementationOnce(async (file) => {
+        await dispatch(commitRecords({ upserts: { readings } }));
+        await writePrivateFile(file);
+      });
+
+    await dispatch(restoreBackup(FIXTURE_BACKUP));
+
+    const { backup } = await readBackupFile(files.listPrivateFiles()[0]);
+    expect(backup.records.readings.map(({ id }) => id)).toContain("late");
+  });
+
   test("keeps the three newest restore points", async () => {
     const { dispatch, files } = await createDevice(ONE_READING);
 

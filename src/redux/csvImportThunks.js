@@ -1,12 +1,15 @@
 import { createImportRecords } from "../domain/csv/importing/importRecords";
 import { planImport } from "../domain/csv/importing/planImport";
-import { suggestTargets } from "../domain/csv/importing/suggestTargets";
+import {
+  getFileTitle,
+  suggestTargets,
+} from "../domain/csv/importing/suggestTargets";
 import { MAX_CSV_MEGABYTES } from "../domain/csv/limits";
 import { analyzeCsv, remapTable } from "../domain/csv/parseReadingsCsv";
 import { getNextSortIndex } from "../domain/meters/meterOrder";
 import { readTextFile } from "../utils/readTextFile";
-import { runTaskAsync } from "../utils/runTaskAsync";
-import { commitRecords } from "./commitThunks";
+import { runTaskAsync, scaleTaskOptions } from "../utils/runTaskAsync";
+import { commitInBatches } from "./batchedCommitThunks";
 import { selectImportContext } from "./fileSelectors";
 import { selectSettings } from "./settingsSlice";
 
@@ -62,7 +65,7 @@ export function changeCsvMapping(
 export function planCsvImport(draft, taskOptions) {
   return async (_dispatch, getState) => {
     const context = selectImportContext(getState());
-    const fileTitle = draft.fileName.replace(/(.)\.\w+$/, "$1");
+    const fileTitle = getFileTitle(draft.table, draft.fileName);
     const targets =
       draft.targets ?? suggestTargets(draft.series, context, fileTitle);
     const plan = await runTaskAsync(
@@ -85,15 +88,22 @@ export function commitCsvImport(draft, taskOptions) {
       sortIndex: getNextSortIndex(draft.context.meters),
       now: clock.getNow(),
     });
-    const upserts = await runTaskAsync(task, taskOptions);
+    const upserts = await runTaskAsync(
+      task,
+      scaleTaskOptions(taskOptions, 0, 0.4),
+    );
 
-    if (selectImportContext(getState()) !== draft.context) {
-      return {
-        ...(await dispatch(planCsvImport(draft, taskOptions))),
-        error: { code: "outdatedPlan" },
-      };
-    }
-    await dispatch(commitRecords({ upserts }));
-    return { draft };
+    const baseState = getState();
+    const commit = commitInBatches(
+      { baseState, upserts },
+      scaleTaskOptions(taskOptions, 0.4, 1),
+    );
+    const isPlanCurrent = selectImportContext(baseState) === draft.context;
+    if (isPlanCurrent && (await dispatch(commit))) return { draft };
+
+    return {
+      ...(await dispatch(planCsvImport(draft, taskOptions))),
+      error: { code: "outdatedPlan" },
+    };
   };
 }

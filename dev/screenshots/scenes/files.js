@@ -15,6 +15,9 @@ const TANK_LOG = `Date,Oil tank in %
 2024-06-21,92
 2024-11-15,83`;
 const AMBIGUOUS_LOG = "Date;Water\n01/02/2024;1.130\n01/03/2024;1.142";
+const DOUBTFUL_LOG = `Zähler;Datum;Verbrauch;Einheit
+Strom;01.01.2024;10200500;Wh
+Gas;01.01.2024;7012;m³`;
 const USAGE_LOG = [8, 6, 9, 7, 11, 5, 8, 6]
   .map((usage, index) => `2024010${index + 1},${usage}`)
   .join("\n");
@@ -72,6 +75,10 @@ module.exports = [
   createImportScene("columns", SPREADSHEET, { height: 1100 }),
   createImportScene("questions", AMBIGUOUS_LOG),
   createImportScene("usage", USAGE_LOG),
+  createImportScene("warnings", DOUBTFUL_LOG, {
+    height: 1100,
+    listButtons: (t) => [t("common.continue")],
+  }),
   createImportScene("review", SPREADSHEET, {
     height: 1300,
     listButtons: (t) => [t("common.continue")],

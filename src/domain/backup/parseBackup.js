@@ -1,8 +1,8 @@
 import { CURRENCY_CODES } from "../currencies";
+import { RECORD_TYPES } from "../recordTypes";
 import { forEachItem, scaleProgress } from "../tasks";
 import {
   BACKUP_FORMAT,
-  BACKUP_RECORD_TYPES,
   BACKUP_SCHEMA_VERSION,
   pickPortableSettings,
 } from "./backupFormat";
@@ -43,9 +43,7 @@ function findDocumentErrorCode(document) {
   }
   const isComplete =
     hasValidHeader(document) &&
-    BACKUP_RECORD_TYPES.every((recordType) =>
-      Array.isArray(document[recordType]),
-    );
+    RECORD_TYPES.every((recordType) => Array.isArray(document[recordType]));
   return isComplete ? null : "damaged";
 }
 
@@ -67,7 +65,7 @@ function* countInvalidRecords(records) {
   const recordTypesById = new Map();
   let checkedCount = 0;
 
-  for (const recordType of BACKUP_RECORD_TYPES) {
+  for (const recordType of RECORD_TYPES) {
     const task = forEachItem(records[recordType], (record) => {
       if (
         isValidRecord(recordType, record) &&
@@ -98,7 +96,7 @@ export function* parseBackup(text) {
   if (code) return { error: { code } };
 
   const records = Object.fromEntries(
-    BACKUP_RECORD_TYPES.map((recordType) => [recordType, document[recordType]]),
+    RECORD_TYPES.map((recordType) => [recordType, document[recordType]]),
   );
   const count = yield* countInvalidRecords(records);
   if (count > 0) return { error: { code: "invalidRecords", count } };

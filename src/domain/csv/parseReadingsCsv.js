@@ -3,6 +3,7 @@ import { createMapping } from "./mapping/columnFormats";
 import { suggestMapping } from "./mapping/suggestMapping";
 import { collectSeries, sortErrorsByLine } from "./parsing/series";
 import { readTable } from "./parsing/table";
+import { findSeriesWarning, isLeftOut } from "./seriesWarnings";
 
 /**
  * A task that parses CSV `text` with `mapping`, or with the suggested mapping.
@@ -46,25 +47,22 @@ export function* remapTable(table, { roles, answers, language, now }) {
   };
 }
 
-export function isUsageSeries(series) {
-  return series.trend === "fluctuating";
-}
-
 /**
  * The synchronous form of `analyzeCsv`. Returns `{ series, errors, questions }`.
- * A series of usage per period is left out and reported as "usageValues".
+ * A series that is left out becomes an error with the code of its warning.
  */
 export function parseReadingsCsv(text, options) {
   const { series, errors, mapping, error } = runTask(analyzeCsv(text, options));
   if (error)
     return { series: [], errors: [{ line: 1, ...error }], questions: [] };
 
-  const usageErrors = series
-    .filter(isUsageSeries)
-    .map(({ readings }) => ({ line: readings[0].line, code: "usageValues" }));
+  const seriesErrors = series.filter(isLeftOut).map((leftOutSeries) => ({
+    line: leftOutSeries.readings[0].line,
+    code: findSeriesWarning(leftOutSeries).code,
+  }));
   return {
-    series: series.filter((candidate) => !isUsageSeries(candidate)),
-    errors: sortErrorsByLine(errors.concat(usageErrors)),
+    series: series.filter((candidate) => !isLeftOut(candidate)),
+    errors: sortErrorsByLine(errors.concat(seriesErrors)),
     questions: mapping.questions ?? [],
   };
 }

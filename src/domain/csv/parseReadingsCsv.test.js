@@ -20,6 +20,10 @@ describe("layouts", () => {
       ['\uFEFF"date","value"', '"2025-01-31","10,5"', '"2025-02-28","20"'],
     ],
     [
+      "a total row",
+      ["date,value", "2025-01-31,10.5", "2025-02-28,20", "Total,9.5"],
+    ],
+    [
       "blank values",
       [
         "date,value",

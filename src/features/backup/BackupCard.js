@@ -41,7 +41,7 @@ export default function BackupCard() {
           )
         }
         title={t("backup.card.title")}
-        subtitle={t("backup.card.onThisPhone", {
+        subtitle={t("backup.card.contents", {
           contents: formatContents(summary),
         })}
       />

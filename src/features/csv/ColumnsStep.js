@@ -2,15 +2,15 @@ import { useTranslation } from "react-i18next";
 
 import CardList from "../../../components/CardList";
 import ListGroup from "../../../components/ListGroup";
-import Notice from "../../../components/Notice";
 import SectionTitle from "../../../components/SectionTitle";
 import { SELECTABLE_ROLES } from "../../domain/csv/mapping/columnRoles";
-import { isUsageSeries } from "../../domain/csv/parseReadingsCsv";
+import { isLeftOut } from "../../domain/csv/seriesWarnings";
 import ColumnRow from "./ColumnRow";
 import ErrorReport from "./ErrorReport";
 import FilePreview from "./FilePreview";
 import FormatQuestion from "./FormatQuestion";
 import ImportStepScreen from "./ImportStepScreen";
+import SeriesWarning from "./SeriesWarning";
 
 const COLUMNS_PER_CARD = 12;
 
@@ -55,12 +55,8 @@ export default function ColumnsStep({
           onAnswer={onAnswer}
         />
       ))}
-      {!blocker && series.every(isUsageSeries) && (
-        <Notice
-          tone="warning"
-          title={t("csv.usage.title")}
-          message={t("csv.usage.message")}
-        />
+      {!blocker && series.every(isLeftOut) && (
+        <SeriesWarning series={series[0]} />
       )}
       <FilePreview draft={draft} />
       <ErrorReport errors={errors} />

@@ -8,10 +8,10 @@ import MeterIcon from "../../../components/MeterIcon";
 import Notice from "../../../components/Notice";
 import Pill from "../../../components/Pill";
 import ValueRow from "../../../components/ValueRow";
-import { isUsageSeries } from "../../domain/csv/parseReadingsCsv";
 import { useFormatters } from "../../hooks/useFormatters";
 import { spacing } from "../../theme/metrics";
 import { useCountTexts } from "../files/useCountTexts";
+import SeriesWarning from "./SeriesWarning";
 
 export default function SeriesOverview({
   series,
@@ -67,13 +67,7 @@ export default function SeriesOverview({
           detail={meter.hasNightRegister && t("csv.review.dayAndNight")}
         />
       )}
-      {isUsageSeries(series) && !meter?.measurementMode && (
-        <Notice
-          tone="warning"
-          title={t("csv.usage.title")}
-          message={t("csv.usage.message")}
-        />
-      )}
+      {!meter?.measurementMode && <SeriesWarning series={series} />}
       {problem && (
         <Notice tone="warning" message={t(`csv.problems.${problem}`)}>
           {problem === "capacityRequired" && (

@@ -4,8 +4,9 @@ const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)/;
 const YEAR_LAST_DATE = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)/;
 const COMPACT_DATE = /^((?:19|20)\d\d)([01]\d)([0-3]\d)(?=$|[T ])/;
 const DAY_AND_MONTH_NAME =
-  /^(\d\d?)\.?[ -]?([a-zä]{3,9})\.?[ -](\d{4}|\d\d)(?![\d:])/i;
-const MONTH_NAME_AND_DAY = /^([a-zä]{3,9})\.? (\d\d?),? (\d{4})/i;
+  /^(\d\d?)(?:\.|st|nd|rd|th)?[ -]?([a-zä]{3,9})\.?[ -](\d{4}|\d\d)(?![\d:])/i;
+const MONTH_NAME_AND_DAY =
+  /^([a-zä]{3,9})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})/i;
 const WEEKDAY_PREFIX = /^(mo|tu|we|th|fr|sa|su|di|mi|do|so)[a-z]*\.?,? +/i;
 const TIME =
   /^[T, ]*(\d\d?):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)?\s*(?:([ap])m|uhr)? ?(z|utc|[+-]\d\d(?::?\d\d)?)?$/i;

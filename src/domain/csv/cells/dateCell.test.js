@@ -11,7 +11,9 @@ test.each([
   "5 Mar 2024",
   "5. März 2024",
   "05-Mar-24",
+  "5th Mar 2024",
   "March 5, 2024",
+  "March 5th, 2024",
   "Di, 05.03.2024",
 ])("reads %j as 5 March 2024", (cell) => {
   expect(parseDateCell(cell)).toEqual(new Date("2024-03-05T00:00:00Z"));

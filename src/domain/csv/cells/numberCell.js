@@ -2,7 +2,8 @@ import { Decimal } from "../../decimal";
 import { parseDecimalInput } from "../../decimalInput";
 import { DECIMALS_RANGE } from "../../meters/limits";
 
-const BLANK = /^(|[-–—?]+|n\.?\/?a\.?|nan|null|none|#n\/?[av]|k\. ?a\.)$/i;
+const BLANK =
+  /^(|[-–—?]+|n\.?\/?a\.?|nan|null|none|unknown|unavailable|#n\/?[av]|k\. ?a\.)$/i;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}(?![\d.,]|e[+-]?\d)/i;
 // Captures the digits of a plain number without its leading and trailing zeros.
 const PLAIN_NUMBER = /^0*(\d+)(?:[.,](\d{0,2}[1-9])?0*)?$/;

@@ -1,6 +1,6 @@
 import { isDuplicateTransition } from "../../readings/duplicateTransitions";
 import { findStepError } from "../../readings/readingValidation";
-import { isMonotonicStep } from "../../readings/registers";
+import { isMonotonicStep, isTank } from "../../readings/registers";
 import { forEachItem } from "../../tasks";
 import { isImported, listNextStoredReadings } from "./events";
 
@@ -14,9 +14,19 @@ function listStoredEventSteps(readings, transitionKey) {
   );
 }
 
+/** A zero after a higher counter value stands for a missing one, however many rows agree on it. */
+function omitPlaceholderZeros(run, valueKey) {
+  const isNonZero = (reading) => reading[valueKey] !== "0";
+  const firstIndex = run.findIndex(isNonZero);
+  return firstIndex === -1
+    ? run
+    : run.filter((reading, index) => index < firstIndex || isNonZero(reading));
+}
+
 /**
  * Returns the longest subsequence in which `canFollow` holds for each pair, in
- * O(n log n). It is built from the end, so that a tie keeps the earlier items.
+ * O(n log n). It is built from the end, so that a tie keeps the earlier items,
+ * except at the end: of two last items, an outlier would block all later readings.
  */
 function findLongestChain(items, canFollow) {
   // `heads[n]` starts the best chain of n + 1 items found so far.
@@ -35,6 +45,12 @@ function findLongestChain(items, canFollow) {
 
   const chain = [];
   for (let node = heads.at(-1); node; node = node.next) chain.push(node.item);
+  if (chain.length > 1) {
+    const previous = chain.at(-2);
+    chain[chain.length - 1] = items.findLast((item) =>
+      canFollow(previous, item),
+    );
+  }
   return chain;
 }
 
@@ -63,7 +79,12 @@ export function* keepConsistentReadings(meter, readings, register) {
   }
 
   function closeRun(nextAnchor) {
-    const followers = run.filter((reading) => canFollow(anchor, reading));
+    const plausibleRun = isTank(meter)
+      ? run
+      : omitPlaceholderZeros(run, valueKey);
+    const followers = plausibleRun.filter((reading) =>
+      canFollow(anchor, reading),
+    );
     const last = followers.findLast((reading) =>
       canFollow(reading, nextAnchor),
     );

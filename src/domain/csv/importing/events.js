@@ -21,6 +21,13 @@ export function listNextStoredReadings(readings) {
   return nextStoredReadings;
 }
 
+/** Skips the readings that repeat the value at `index`: zeros for missing values prove no new counter. */
+function listLaterReadings(readings, index, valueKey) {
+  let start = index + 1;
+  while (readings[start]?.[valueKey] === readings[index][valueKey]) start += 1;
+  return readings.slice(start, start + CONTEXT_SIZE);
+}
+
 function inferRegisterEvent(
   meter,
   readings,
@@ -47,7 +54,7 @@ function inferRegisterEvent(
     0,
     earlier.findLastIndex((other) => other[transitionKey]),
   );
-  const later = readings.slice(index + 1, index + 1 + CONTEXT_SIZE);
+  const later = listLaterReadings(readings, index, valueKey);
   const getValue = (other) => other[valueKey] ?? "0";
   return inferStepTransition(
     meter,

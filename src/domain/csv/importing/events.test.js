@@ -93,6 +93,12 @@ describe("counters", () => {
     expect(listTransitions(result)).toMatchObject([{ kind: "replacement" }]);
   });
 
+  test("does not take a missing digit for a rollover", () => {
+    const { plan } = importLines(buildDailyLines("Gas", [95000, 9510]));
+
+    expect(plan.errors).toMatchObject([{ line: 3, code: "outOfSequence" }]);
+  });
+
   test("offers the drop of a heat cost allocator as a reset", () => {
     const result = importLines(
       buildDailyLines("Heizkostenverteiler", [850, 12]),

@@ -12,6 +12,7 @@ const MIN_DELIVERY_SHARE = 0.02;
 const MAX_RESTART_SHARE = 0.5;
 const MIN_ROLLOVER_SHARE = 0.9;
 const MAX_ROLLOVER_STEP_RATIO = 4;
+const MAX_UNCONFIRMED_ROLLOVER_SHARE = 0.02;
 
 /** A smaller rise is an imprecise gauge. */
 function inferDelivery(meter, levelBefore, level) {
@@ -30,7 +31,7 @@ function findFinalValue(values) {
   return values.findLast(continuesEarlier) ?? values[0];
 }
 
-/** The counter must be nearly full, and the implied usage near that of the steps between `values`. */
+/** The counter must be nearly full, and the implied usage near that of the steps between `values`, or small. */
 function isPlausibleRollover(valueBefore, value, values) {
   const digits = countIntegerDigits(valueBefore);
   if (
@@ -42,11 +43,11 @@ function isPlausibleRollover(valueBefore, value, values) {
   const largestStep = Math.max(
     ...values.slice(1).map((later, index) => later - values[index]),
   );
-  return (
-    largestStep <= 0 ||
-    10 ** digits - valueBefore + Number(value) <=
-      largestStep * MAX_ROLLOVER_STEP_RATIO
-  );
+  const maxUsage =
+    largestStep > 0
+      ? largestStep * MAX_ROLLOVER_STEP_RATIO
+      : 10 ** digits * MAX_UNCONFIRMED_ROLLOVER_SHARE;
+  return 10 ** digits - valueBefore + Number(value) <= maxUsage;
 }
 
 /** Returns the event between two values at one instant, or null. */

@@ -20,7 +20,7 @@ function getPairKey({ name, meterFields }, getStem) {
  * Makes each night series the register of its day series, going by their names
  * or by `overlaps` with a stored meter. The new meter's name loses its "HT".
  */
-export function pairRegisters(targets, seriesList, overlaps) {
+export function pairRegisters(targets, seriesList, overlaps, fileTitle) {
   const indexesByMeterId = new Map(
     targets.map(({ meterId }, index) => [meterId, index]),
   );
@@ -46,7 +46,8 @@ export function pairRegisters(targets, seriesList, overlaps) {
     if (kind !== "new" || dayIndex === undefined) return;
 
     const dayMeter = targets[dayIndex].newMeter;
-    const name = getDayRegisterStem(dayMeter.name) || dayMeter.name;
+    const name =
+      (getDayRegisterStem(dayMeter.name) ?? dayMeter.name) || fileTitle;
     pairedTargets[dayIndex] = {
       ...targets[dayIndex],
       newMeter: { ...dayMeter, name },

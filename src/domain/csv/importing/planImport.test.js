@@ -7,6 +7,12 @@ import {
   listValues,
 } from "../../../../testing/csvImport";
 
+const REPLACEMENT = {
+  kind: "replacement",
+  oldFinalValue: "5422",
+  newInitialValue: "0",
+};
+
 function importIntoMeter(cells, storedEntries, meterFields) {
   const stored = {
     meters: [buildMeter(meterFields)],
@@ -24,6 +30,23 @@ describe("a new meter", () => {
 
     expect(plan.errors).toMatchObject([{ line: 3, code: "outOfSequence" }]);
     expect(listValues(records.readings)).toEqual(["100", "300", "400"]);
+  });
+
+  test("rejects a too high value in the last row but one", () => {
+    const { records } = importLines(
+      buildDailyLines("Gas", [100, 200, 3000, 400]),
+    );
+
+    expect(listValues(records.readings)).toEqual(["100", "200", "400"]);
+  });
+
+  test.each([
+    ["between", [100, 0, 0, 0, 0, 0, 200]],
+    ["after", [100, 200, 0, 0, 0, 0, 0]],
+  ])("rejects a run of zeros %s the readings", (_description, cells) => {
+    const { records } = importLines(buildDailyLines("Gas", cells));
+
+    expect(listValues(records.readings)).toEqual(["100", "200"]);
   });
 
   test("widens the counter until the values fit", () => {
@@ -78,18 +101,30 @@ describe("an existing meter", () => {
   });
 
   test("does not repeat a replacement that a later stored reading records", () => {
-    const transition = {
-      kind: "replacement",
-      oldFinalValue: "5422",
-      newInitialValue: "0",
-    };
-
     const { plan } = importIntoMeter([2, 4], {
       "2024-12-01": "5400",
-      "2025-02-01": { value: "8", transition },
+      "2025-02-01": { value: "8", transition: REPLACEMENT },
     });
 
     expect(plan.entries[0]).toMatchObject({ events: [], readings: [] });
+  });
+
+  test("rejects a stated replacement that is stored with a later date", () => {
+    const readings = buildReadingSeries({
+      "2024-12-01": "5400",
+      "2025-02-01": "5410",
+      "2025-03-01": { value: "8", transition: REPLACEMENT },
+    });
+    const lines = buildDailyLines(
+      "Electricity;transition;old_final_value;new_initial_value",
+      ["3;replacement;5422;0"],
+    );
+
+    const { plan } = importLines(lines, {
+      stored: { meters: [buildMeter()], readings },
+    });
+
+    expect(plan.errors).toMatchObject([{ line: 2, code: "outOfSequence" }]);
   });
 });
 

@@ -1,4 +1,6 @@
-import { isUsageSeries } from "../parseReadingsCsv";
+import { MAX_NAME_LENGTH } from "../../meters/limits";
+import { findMeterType } from "../mapping/meterKeywords";
+import { isLeftOut } from "../seriesWarnings";
 import {
   createCompatibilityCheck,
   createMeterLookup,
@@ -43,10 +45,17 @@ function findOnlyEmptyMeter(series, { meters, readingsByMeterId }, fileTitle) {
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 
+/** Returns the title above the table if it names a meter type, else `fileName` without its extension. */
+export function getFileTitle({ title }, fileName) {
+  const text = findMeterType(title)
+    ? title
+    : fileName.replace(/(.)\.\w+$/, "$1");
+  return text.slice(0, MAX_NAME_LENGTH);
+}
+
 /**
  * Returns one target per series. `stored` is `{ properties, meters,
- * readingsByMeterId }` without the bin; `fileTitle` is the file's name without
- * its extension.
+ * readingsByMeterId }` without the bin; `fileTitle` comes from `getFileTitle`.
  */
 export function suggestTargets(seriesList, stored, fileTitle) {
   const findMeter = createMeterLookup(stored);
@@ -72,7 +81,7 @@ export function suggestTargets(seriesList, stored, fileTitle) {
       ),
       ...findProperty(series.meterFields),
     };
-    if (isUsageSeries(series)) return { kind: "skip", newMeter };
+    if (isLeftOut(series)) return { kind: "skip", newMeter };
 
     const meter = [
       overlaps[index]?.valueKey === "value" && overlaps[index].meter,
@@ -84,5 +93,5 @@ export function suggestTargets(seriesList, stored, fileTitle) {
     return { kind: "existing", meterId: meter.id, newMeter };
   });
 
-  return pairRegisters(targets, seriesList, overlaps);
+  return pairRegisters(targets, seriesList, overlaps, fileTitle);
 }

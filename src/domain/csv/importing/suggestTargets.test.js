@@ -4,6 +4,7 @@ import {
   buildReading,
 } from "../../../../testing/builders";
 import { buildDailyLines, importLines } from "../../../../testing/csvImport";
+import { getFileTitle } from "./suggestTargets";
 
 test.each([
   ["Gaszähler (kWh)", { type: "gas", unit: "kWh" }],
@@ -34,6 +35,16 @@ test("takes the name and the type from the file's name if the label is generic",
     type: "gas",
   });
 });
+
+test.each([
+  ["Wasser", "Wasser"],
+  ["Created on Monday", "export"],
+])(
+  "given the title row %j in export.csv, the file's title is %j",
+  (title, expected) => {
+    expect(getFileTitle({ title }, "export.csv")).toBe(expected);
+  },
+);
 
 test("suggests an NT column as the night register of its HT column", () => {
   const { targets } = importLines(

@@ -1,13 +1,14 @@
+import { mentionsTotal } from "./headerNames";
+
 // The search tries up to 3^n combinations of n columns.
 const MAX_COLUMNS = 8;
 const MIN_ROWS = 3;
 const MAX_ROWS = 12;
 // The sums only classify columns, so doubles with a tolerance are enough.
 const TOLERANCE = 0.0005;
-const TOTAL_LABEL = /total|sum|gesamt|saldo|balance|net|minus|plus/i;
 
 function hasTotalLabel({ label }) {
-  return TOTAL_LABEL.test(label);
+  return mentionsTotal(label);
 }
 
 /** Returns whether `remainder` is a sum of at least two of `vectors`, each added or subtracted. */

@@ -18,6 +18,9 @@ const UNIT_PATTERNS = Object.entries({
   percent: /%|percent|prozent/i,
 });
 
+const UNSUPPORTED_UNIT =
+  /(?:^|[\s([_])(wh|gj|ft3|ft³|[ch]cf|gal|gallons?|therms?|cm|kg)(?:$|[\s)\]])/i;
+const DELIVERY = /deliver|refill|liefer|getankt/i;
 const TANK = /tank|level|füllstand/i;
 const FEED_IN = /feed.?in|export|einspeis|\b2\.8\.\d/i;
 const NIGHT_REGISTER = /\b(nt|night|nacht|off.?peak|niedertarif)\b|\.8\.2/gi;
@@ -35,6 +38,15 @@ export function findMeterType(text) {
 /** Returns the meter unit that `text` mentions, "percent", or undefined. */
 export function findUnit(text) {
   return findMatchingKey(UNIT_PATTERNS, text);
+}
+
+/** Returns the unit in `text` that no meter can have, or undefined. */
+export function findUnsupportedUnit(text) {
+  return UNSUPPORTED_UNIT.exec(text)?.[1];
+}
+
+export function mentionsDelivery(text) {
+  return DELIVERY.test(text);
 }
 
 export function mentionsTank(text) {

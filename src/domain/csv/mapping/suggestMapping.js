@@ -2,9 +2,11 @@ import { runTask } from "../../tasks";
 import { parseNumberCell } from "../cells/numberCell";
 import { collectSeries } from "../parsing/series";
 import { createMapping } from "./columnFormats";
-import { listValueColumns, sampleColumn, suggestRoles } from "./columnRoles";
+import { listValueColumns, sampleColumn } from "./columnRoles";
 import { findDerivedColumns } from "./derivedColumns";
 import { classifyQuantityLabel, findHeaderRole } from "./headerNames";
+import { mentionsDelivery, mentionsTank } from "./meterKeywords";
+import { suggestRoles } from "./suggestRoles";
 
 const SAMPLE_ROW_COUNT = 40;
 const MIN_NEGATIVE_CELLS = 2;
@@ -23,13 +25,16 @@ function keepValueColumns(roles, columns) {
 
 function narrowByLabel(columns, labels) {
   const quantities = labels.map(classifyQuantityLabel);
+  const hasTank = labels.some(mentionsTank);
   const namedColumns = narrowColumns(
     columns,
     (column) => findHeaderRole(labels[column]) === "value",
   );
   const meterColumns = narrowColumns(
     namedColumns,
-    (column) => quantities[column] !== "other",
+    (column) =>
+      quantities[column] !== "other" &&
+      !(hasTank && mentionsDelivery(labels[column])),
   );
   return narrowColumns(
     meterColumns,
@@ -42,6 +47,15 @@ function isConstantColumn(rows, column) {
   const firstCell = rows[0].cells[column];
   return (
     rows.length > 2 && rows.every(({ cells }) => cells[column] === firstCell)
+  );
+}
+
+/** Data tools write the row index into a first column without a label. */
+function isRowIndexColumn({ rows, labels }, column) {
+  return (
+    column === 0 &&
+    labels[0] === "" &&
+    rows.every(({ cells }, index) => cells[0] - rows[0].cells[0] === index)
   );
 }
 
@@ -75,6 +89,7 @@ function narrowByContent(table, roles, { language, now }) {
     (column) =>
       !excludedColumns.has(column) &&
       !hasNegativeValues(sample.rows, column) &&
+      !isRowIndexColumn(sample, column) &&
       !isConstantColumn(table.rows, column),
   );
 }

@@ -18,6 +18,37 @@ describe("value columns", () => {
     expect(listSeriesNames(lines)).toEqual(["Gas"]);
   });
 
+  test.each([
+    [
+      "a row index",
+      [",date,Gas", "0,2025-01-01,100", "1,2025-01-02,106"],
+      "Gas",
+    ],
+    [
+      "usage beside a column called Meter",
+      buildDailyLines("Meter;Usage", ["100;5", "106;6"]),
+      "Meter",
+    ],
+    [
+      "deliveries beside a tank",
+      buildDailyLines("Tank;Lieferung", ["900;", "2800;2000"]),
+      "Tank",
+    ],
+  ])("ignores %s", (_description, lines, expectedName) => {
+    expect(listSeriesNames(lines)).toEqual([expectedName]);
+  });
+
+  test("reads a billing period as its closing reading on its last day", () => {
+    const { series } = parseLines([
+      "Von;Bis;Stand alt;Stand neu",
+      "01.01.2024;31.12.2024;1000;3500",
+    ]);
+
+    expect(series).toMatchObject([
+      { readings: [{ takenAt: "2024-12-31T00:00:00.000Z", value: "3500" }] },
+    ]);
+  });
+
   test("ignores a column that goes up and down", () => {
     const cells = [8, 6, 9, 7, 11, 5, 8].map(
       (usage, index) => `${100 + index};${usage}`,
@@ -50,6 +81,12 @@ describe("value columns", () => {
     expect(listSeriesNames(lines)).toEqual(["Bezug", "Einspeisung"]);
   });
 
+  test("keeps readings whose label is also that of an exported option", () => {
+    expect(
+      listSeriesNames(buildDailyLines("Grid;Feed-in", ["100;50"])),
+    ).toEqual(["Grid", "Feed-in"]);
+  });
+
   test("keeps a total that is a meter of its own", () => {
     const lines = buildDailyLines("Wasser gesamt;Garten;Gas", [
       "90;10;500",
@@ -64,6 +101,24 @@ describe("value columns", () => {
     expect(
       listSeriesNames(buildDailyLines("Gas;Type", ["1;Actual", "2;Estimated"])),
     ).toEqual(["Gas"]);
+  });
+});
+
+describe("meter columns", () => {
+  test.each([
+    ["entity_id", "sensor.a", "sensor.b"],
+    ["Was", "Strom", "Gas"],
+    ["Unit", "A1", "A2"],
+    ["EAN", "541400000000001", "541400000000002"],
+  ])("separates meters by a column called %s", (label, first, second) => {
+    const lines = buildDailyLines(`${label};Value`, [
+      `${first};100`,
+      `${second};150`,
+      `${first};160`,
+      `${second};190`,
+    ]);
+
+    expect(parseLines(lines).series).toHaveLength(2);
   });
 });
 

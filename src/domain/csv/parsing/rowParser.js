@@ -7,6 +7,7 @@ import {
 } from "../cells/numberCell";
 import { parseTextCell } from "../cells/textCell";
 import { listValueColumns } from "../mapping/columnRoles";
+import { mentionsTotal } from "../mapping/headerNames";
 import { createOptionalFieldReader, readMeterFields } from "./rowFields";
 
 const IDENTITY_ROLES = ["meter_id", "property", "meter_name", "meter_type"];
@@ -59,8 +60,9 @@ export function createRowParser(table, { roles, formats }, now) {
 
   function isTitleOrFooter({ line, cells }) {
     if (line >= firstDataLine && line <= lastDataLine) return false;
+    if (/^\s*\d/.test(cells[dateColumn] ?? "")) return false;
     return (
-      !/^\s*\d/.test(cells[dateColumn] ?? "") &&
+      mentionsTotal(cells[dateColumn] ?? "") ||
       !valueColumns.some((column) => isNumberCell(cells[column]))
     );
   }

@@ -5,25 +5,34 @@ const MIN_REVERSAL_SHARE = 0.25;
 const MIN_FALLS = 2;
 
 /**
+ * Compares the first readings of consecutive instants. A step from an instant
+ * with more readings than the next is skipped, because they may enclose an event.
+ */
+function countSteps(readings) {
+  const counts = { riseCount: 0, fallCount: 0 };
+  let previousStart = 0;
+  let start = 0;
+  for (let end = 1; end <= readings.length; end += 1) {
+    const reading = readings[start];
+    if (readings[end]?.takenAt === reading.takenAt) continue;
+
+    if (!reading.transition && start - previousStart <= end - start) {
+      const difference = reading.value - readings[previousStart].value;
+      if (difference > 0) counts.riseCount += 1;
+      if (difference < 0) counts.fallCount += 1;
+    }
+    previousStart = start;
+    start = end;
+  }
+  return counts;
+}
+
+/**
  * Classifies sorted `readings` as "rising" (a counter), "falling" (a tank
  * level) or "fluctuating" (usage per period, not readings).
  */
 export function detectTrend(readings, label) {
-  let riseCount = 0;
-  let fallCount = 0;
-  for (let index = 1; index < readings.length; index += 1) {
-    const previous = readings[index - 1];
-    const reading = readings[index];
-    // Readings at one instant have no reliable order.
-    const followsTie =
-      previous.takenAt === reading.takenAt ||
-      previous.takenAt === readings[index - 2]?.takenAt;
-    if (reading.transition || followsTie) continue;
-    const difference = reading.value - previous.value;
-    if (difference > 0) riseCount += 1;
-    if (difference < 0) fallCount += 1;
-  }
-
+  const { riseCount, fallCount } = countSteps(readings);
   const stepCount = riseCount + fallCount;
   const isLabelledUsage = classifyQuantityLabel(label) === "usage";
   const reversalCount = isLabelledUsage

@@ -3,9 +3,13 @@ import { isNumberCell } from "../cells/numberCell";
 import { parseTextCell } from "../cells/textCell";
 import { MAX_CSV_COLUMNS } from "../limits";
 import { findHeaderRole } from "../mapping/headerNames";
+import { splitAdjacentTables } from "./adjacentTables";
+import { fillMergedCells } from "./mergedCells";
 import { pickSample, splitRows } from "./rows";
+import { findSecondHeader } from "./stackedTables";
 
 const MAX_TITLE_ROWS = 50;
+const UNGROUPED_ROLES = ["date", "time", "note"];
 
 function countFilledCells({ cells }) {
   return cells.filter((cell) => cell.trim() !== "").length;
@@ -30,6 +34,19 @@ function findDateColumn(rows) {
   }
   const [best] = [...scores].sort((left, right) => right[1] - left[1]);
   return best?.[0] ?? -1;
+}
+
+/** In a transposed table, one row holds all dates and no numbers. */
+function isTransposed(rows, dateColumn) {
+  const [row, nextRow] = rows
+    .slice(0, MAX_TITLE_ROWS)
+    .filter(({ cells }) => isDateCell(cells[dateColumn]));
+  return (
+    !nextRow &&
+    row?.cells.length <= MAX_CSV_COLUMNS &&
+    row.cells.filter(isDateCell).length > 1 &&
+    !row.cells.some(isNumberCell)
+  );
 }
 
 function isNamedHeader({ cells }) {
@@ -67,7 +84,9 @@ function readLabels(header, groupRow, columnCount) {
     parseTextCell(header?.cells[column]),
   );
   return labels.map((label, column) => {
-    if (label === "" || labels.indexOf(label) === labels.lastIndexOf(label))
+    const isRepeated =
+      label !== "" && labels.indexOf(label) !== labels.lastIndexOf(label);
+    if (!isRepeated || UNGROUPED_ROLES.includes(findHeaderRole(label)))
       return label;
     const groupName = groupRow?.cells
       .slice(0, column + 1)
@@ -79,7 +98,8 @@ function readLabels(header, groupRow, columnCount) {
 /**
  * A task that finds the table in `text`. Returns `{ error }`, or `{ table }`
  * with the `rows` below the header, one of `labels` per column (empty without a
- * header), `dateColumn`, `delimiter` and `headerCellCount`.
+ * header), the `title` above the header, `dateColumn`, `delimiter` and
+ * `headerCellCount`.
  */
 export function* readTable(text) {
   // UTF-16 and some workbooks decode as valid UTF-8, but contain NUL bytes.
@@ -89,7 +109,7 @@ export function* readTable(text) {
   if (error) return { error };
 
   const dateColumn = findDateColumn(rows);
-  if (dateColumn === -1) {
+  if (dateColumn === -1 || isTransposed(rows, dateColumn)) {
     return {
       error: { code: /\d/.test(text) ? "noDates" : "noReadings" },
     };
@@ -107,11 +127,20 @@ export function* readTable(text) {
     return { error: { code: "tooManyColumns", limit: MAX_CSV_COLUMNS } };
   }
 
+  const secondHeader = findSecondHeader(header, dataRows, dateColumn);
+  if (secondHeader)
+    return { error: { code: "secondTable", line: secondHeader.line } };
+
   const labels = readLabels(header, rows[headerIndex - 1], columnCount);
+  fillMergedCells(dataRows, labels);
+  const tableRows = splitAdjacentTables(dataRows, labels);
+  if (!tableRows) return { error: { code: "secondTable", line: header.line } };
+
   return {
     table: {
-      rows: dataRows,
+      rows: tableRows,
       labels,
+      title: headerIndex > 0 ? parseTextCell(rows[0].cells[0]) : "",
       dateColumn,
       delimiter,
       headerCellCount: header?.cells.length,

@@ -1,0 +1,26 @@
+import { RECORD_TYPES } from "../recordTypes";
+import { forEachItem, mapTasks, scaleProgress } from "../tasks";
+
+/** A task that returns the `storedRecords` that a restore of `restoredRecords` must remove. */
+export function* findAbsentRecords(storedRecords, restoredRecords) {
+  function* compareRecords(recordType) {
+    const restoredById = new Map();
+    const indexTask = forEachItem(restoredRecords[recordType], (record) =>
+      restoredById.set(record.id, record),
+    );
+    yield* scaleProgress(indexTask, 0, 0.5);
+
+    const absentRecords = [];
+    const filterTask = forEachItem(storedRecords[recordType], (record) => {
+      const restored = restoredById.get(record.id);
+      // Readings are stored per meter, so one that changes its meter must be removed there.
+      const hasMoved =
+        recordType === "readings" && restored?.meterId !== record.meterId;
+      if (!restored || hasMoved) absentRecords.push(record);
+    });
+    yield* scaleProgress(filterTask, 0.5, 1);
+    return [recordType, absentRecords];
+  }
+
+  return Object.fromEntries(yield* mapTasks(RECORD_TYPES, compareRecords));
+}
