@@ -5,7 +5,10 @@ import { setUpTests } from "react-native-reanimated";
 jest.mock("react-native-worklets", () =>
   require("react-native-worklets/src/mock"),
 );
-jest.mock("react-native-nitro-modules", () => ({ NitroModules: {} }));
+jest.mock("react-native-nitro-modules", () => ({
+  NitroModules: { createHybridObject: () => ({}) },
+  getHostComponent: (name) => name,
+}));
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,

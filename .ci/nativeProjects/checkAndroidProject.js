@@ -100,6 +100,10 @@ async function checkAndroidProject(projectRoot) {
   );
   checkWidget(application, readResource);
   checkBackupRules(application, readResource);
+  assert.match(
+    readResource("values/styles"),
+    /name="colorAccent">@color\/colorAccent/,
+  );
 }
 
 module.exports = { checkAndroidProject };

@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 import AndroidDatePicker from "./AndroidDatePicker";
+import AppleSignInButton from "./AppleSignInButton";
 import { createBilling } from "./billing";
 import { createCamera } from "./camera";
 import { createClock } from "./clock";
@@ -31,6 +32,7 @@ export function createDeviceServices() {
   const files = createFiles();
 
   return {
+    AppleSignInButton,
     appVersion: Constants.expoConfig.version,
     backend: createDeviceBackend(),
     billing: createBilling(),
