@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    padding: spacing.xs,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: "transparent",
     borderRadius: radii.sm,

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import {
@@ -19,6 +19,7 @@ import KeyboardAvoider from "./KeyboardAvoider";
 
 // SlideInDown ends at the position of the first layout, even if the content or the keyboard moves the panel meanwhile.
 const PANEL_ANIMATION = FadeInDown.duration(220);
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /**
  * A bottom sheet that is open while it is mounted. Its children render in a
@@ -34,6 +35,7 @@ export default function Sheet({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [openedAtMs] = useState(() => performance.now());
   const closeGesture = Gesture.Fling()
     .direction(Directions.DOWN)
     .runOnJS(true)
@@ -46,6 +48,10 @@ export default function Sheet({
     <Portal>
       <KeyboardAvoider
         bottomInset={insets.bottom}
+        // The second tap of a double tap would close or answer the sheet before it is seen.
+        onStartShouldSetResponderCapture={() =>
+          performance.now() - openedAtMs < DOUBLE_TAP_TIMEOUT_MS
+        }
         onAccessibilityEscape={() => onClose()}
         style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
       >

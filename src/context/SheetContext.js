@@ -16,7 +16,7 @@ const SheetContext = createContext(null);
 /** Marks the calling sheet as open while it is mounted. Android's back action and an app link call `onClose`. */
 export function useRegisterSheet(onClose) {
   const setOpenSheets = useContext(SheetContext);
-  const handleClose = useEffectEvent(() => onClose?.());
+  const handleClose = useEffectEvent(() => onClose());
   useAndroidBack(onClose);
 
   useEffect(() => {

@@ -13,7 +13,7 @@ import {
   INTERVAL_DAYS_RANGE,
   validateReminderInput,
 } from "../../domain/reminders/reminderInput";
-import { selectMeter } from "../../redux/recordSelectors";
+import { selectActiveMeters, selectMeter } from "../../redux/recordSelectors";
 import { selectReminder } from "../../redux/reminderEditorSelectors";
 import {
   requestNotificationPermission,
@@ -35,6 +35,7 @@ export default function ReminderEditorScreen({ navigation, route }) {
   const meter = useSelector((state) =>
     selectMeter(state, reminder ? reminder.meterId : meterId),
   );
+  const activeMeters = useSelector(selectActiveMeters);
 
   const handleSubmit = useSaveHandler(
     (values) => dispatch(saveReminder(values, reminderId)),
@@ -45,15 +46,18 @@ export default function ReminderEditorScreen({ navigation, route }) {
   );
 
   function validateValues(values) {
+    // Sync can remove the chosen meter while the form is open.
+    if (values.meterId && !activeMeters.some(({ id }) => id === values.meterId))
+      return { meterId: t("reminders.editor.errors.meterDeleted") };
+
     const error = validateReminderInput(values, clock.getNow());
-    return error
-      ? {
-          [error.field]: t(
-            `reminders.editor.errors.${error.code}`,
-            INTERVAL_DAYS_RANGE,
-          ),
-        }
-      : {};
+    if (!error) return {};
+    return {
+      [error.field]: t(
+        `reminders.editor.errors.${error.code}`,
+        INTERVAL_DAYS_RANGE,
+      ),
+    };
   }
 
   return (

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import {
   buildMeter,
@@ -12,6 +12,7 @@ import {
   pickDate,
   pressControl,
 } from "../../../testing/userActions";
+import { moveMeterToBin } from "../../redux/binThunks";
 import { selectMeter, selectReminders } from "../../redux/recordSelectors";
 
 function renderEditor(params, reminders = []) {
@@ -110,6 +111,17 @@ test("refuses a one-off reminder in the past", async () => {
 
   expect(await screen.findByRole("alert")).toHaveTextContent(
     "This time has passed. Choose a later date or time.",
+  );
+});
+
+test("refuses a meter that was deleted while the form was open", async () => {
+  const { store } = await renderEditor({ meterId: "water" });
+  await act(() => store.dispatch(moveMeterToBin("water")));
+
+  await pressControl("Save reminder");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(
+    "This meter has been deleted. Choose another one.",
   );
 });
 
