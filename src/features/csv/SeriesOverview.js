@@ -55,10 +55,14 @@ export default function SeriesOverview({
       />
       <ValueRow
         label={t("csv.review.values")}
-        value={t("common.range", {
-          start: formatExactNumber(first.value),
-          end: formatExactNumber(last.value),
-        })}
+        value={
+          first === last
+            ? formatExactNumber(first.value)
+            : t("common.range", {
+                start: formatExactNumber(first.value),
+                end: formatExactNumber(last.value),
+              })
+        }
       />
       {usage && (
         <ValueRow

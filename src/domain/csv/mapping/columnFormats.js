@@ -8,7 +8,7 @@ import {
 } from "../cells/numberCell";
 import { isOwnFormat, listValueColumns } from "./columnRoles";
 
-const GUESS_ROW_COUNT = 500;
+export const GUESS_ROW_COUNT = 500;
 const WHOLE_NUMBER = /^\s*[1-9]\d*\s*$/;
 
 /** A task that returns the formats that cells of `column` prove, most frequent first, and an example of the rest. */
@@ -86,7 +86,7 @@ function getConventionalMark(delimiter, language) {
   return delimiter === ";" ? "," : ".";
 }
 
-function* detectNumberFormat(table, column, roles, language) {
+function* detectNumberFormat(table, column, roles) {
   const isAmbiguous = ({ cells }) => findAmbiguousMark(cells[column]);
   // Without a format, a single mark is a decimal mark. The export never groups thousands.
   if (isOwnFormat(roles) || !table.rows.some(isAmbiguous)) return { column };
@@ -96,8 +96,7 @@ function* detectNumberFormat(table, column, roles, language) {
     column,
     format:
       survey.formats[0] ??
-      findContinuousMark(table.rows.slice(0, GUESS_ROW_COUNT), column) ??
-      getConventionalMark(table.delimiter, language),
+      findContinuousMark(table.rows.slice(0, GUESS_ROW_COUNT), column),
     question: buildQuestion("decimalMark", column, survey),
   };
 }
@@ -116,14 +115,22 @@ export function* createMapping(table, roles, language) {
     0.5,
   );
   const numberTask = mapTasks(listValueColumns(roles), (column) =>
-    detectNumberFormat(table, column, roles, language),
+    detectNumberFormat(table, column, roles),
   );
-  const results = [dateResult, ...(yield* scaleProgress(numberTask, 0.5, 1))];
+  const numberResults = yield* scaleProgress(numberTask, 0.5, 1);
+  const results = [dateResult, ...numberResults];
+  // A column without evidence probably has the decimal mark of the others.
+  const fallbackMark =
+    numberResults.find(({ format }) => format)?.format ??
+    getConventionalMark(table.delimiter, language);
 
   return {
     roles,
     formats: Object.fromEntries(
-      results.map(({ column, format }) => [column, format]),
+      results.map(({ column, format, question }) => [
+        column,
+        question ? (format ?? fallbackMark) : format,
+      ]),
     ),
     questions: results.map(({ question }) => question).filter(Boolean),
   };

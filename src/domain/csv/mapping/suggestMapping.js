@@ -1,7 +1,7 @@
 import { runTask } from "../../tasks";
 import { parseNumberCell } from "../cells/numberCell";
 import { collectSeries } from "../parsing/series";
-import { createMapping } from "./columnFormats";
+import { createMapping, GUESS_ROW_COUNT } from "./columnFormats";
 import { listValueColumns, sampleColumn } from "./columnRoles";
 import { findDerivedColumns } from "./derivedColumns";
 import { classifyQuantityLabel, findHeaderRole } from "./headerNames";
@@ -70,7 +70,8 @@ function hasNegativeValues(rows, column) {
 
 function narrowByContent(table, roles, { language, now }) {
   const sample = { ...table, rows: table.rows.slice(0, SAMPLE_ROW_COUNT) };
-  const mapping = runTask(createMapping(sample, roles, language));
+  const formatSample = { ...table, rows: table.rows.slice(0, GUESS_ROW_COUNT) };
+  const mapping = runTask(createMapping(formatSample, roles, language));
   const { series } = runTask(collectSeries(sample, mapping, now));
 
   const counters = series.filter(({ trend }) => trend !== "fluctuating");

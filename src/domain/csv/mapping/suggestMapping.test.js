@@ -149,6 +149,14 @@ describe("formats", () => {
     expect(listValues(series[0].readings)).toEqual(["9", "10.774", "29"]);
   });
 
+  test("suggests the mark of another column for a column without evidence", () => {
+    const { series } = parseLines(
+      buildDailyLines("A;B", ["990;2,100", "1,010;2,200"]),
+    );
+
+    expect(listValues(series[1].readings)).toEqual(["2100", "2200"]);
+  });
+
   test("asks when no date tells the day from the month", () => {
     expect(parseLines(["01/01/2024,1", "01/02/2024,2"]).questions).toEqual([
       { kind: "dateOrder", column: 0, line: 2, text: "01/02/2024" },
