@@ -1,5 +1,4 @@
-import { getTranslator } from "../i18n/i18n";
-import { selectLanguage } from "./localeSelectors";
+import { selectMemoizedTranslator } from "./localeSelectors";
 import { selectProperties, selectProperty } from "./recordSelectors";
 
 const MAX_NAMED_METER_COUNT = 3;
@@ -18,7 +17,7 @@ export function selectMeterLabel(state, meter) {
 
 /** For example "Electricity, Gas, Water and 2 more". */
 export function selectMeterListLabel(state, meters) {
-  const t = getTranslator(selectLanguage(state));
+  const t = selectMemoizedTranslator(state);
   const names = meters
     .slice(0, MAX_NAMED_METER_COUNT)
     .map((meter) => selectMeterLabel(state, meter))

@@ -1,8 +1,7 @@
 import { calculateNotifications } from "../domain/reminders/notifications";
 import { buildNotificationLink } from "../domain/reminders/reminderLinks";
-import { getTranslator } from "../i18n/i18n";
 import { selectEntitlement } from "./entitlementSelectors";
-import { selectFormatters, selectLanguage } from "./localeSelectors";
+import { selectFormatters, selectMemoizedTranslator } from "./localeSelectors";
 import { selectMeterListLabel } from "./meterLabelSelectors";
 import { selectActiveMeters } from "./recordSelectors";
 import { selectSchedules } from "./reminderSelectors";
@@ -10,7 +9,7 @@ import { selectSettings } from "./settingsSlice";
 
 function createRequest(state, notification) {
   const { id, kind, fireAt, meters, deadline } = notification;
-  const t = getTranslator(selectLanguage(state));
+  const t = selectMemoizedTranslator(state);
   const values = {
     count: meters.length,
     meters: selectMeterListLabel(state, meters),

@@ -7,7 +7,11 @@ import {
 import { calculateWidgetTimeline } from "../domain/reminders/widgetTimeline";
 import { getTranslator } from "../i18n/i18n";
 import { selectNow } from "./appSlice";
-import { selectFormatters, selectLanguage } from "./localeSelectors";
+import {
+  selectFormatters,
+  selectLanguage,
+  selectMemoizedTranslator,
+} from "./localeSelectors";
 import { selectMeterLabel } from "./meterLabelSelectors";
 import { selectActiveMeters } from "./recordSelectors";
 import { selectNextReadings } from "./reminderSelectors";
@@ -25,7 +29,7 @@ export function createEmptyWidgetContent({ language, hasMeters }) {
 }
 
 function createContent(state, { status, meter, dueDate, otherMeterCount }) {
-  const t = getTranslator(selectLanguage(state));
+  const t = selectMemoizedTranslator(state);
   const title = selectMeterLabel(state, meter);
   // The year is omitted, because the lock screen has room for a day and a month only.
   const date = selectFormatters(state).formatDate(

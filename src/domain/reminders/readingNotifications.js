@@ -1,3 +1,4 @@
+import { findLowerBound } from "../usage/binarySearch";
 import { addLocalDays, toLocalInstant } from "./localDates";
 import { findOccurrence } from "./recurrence";
 import {
@@ -11,13 +12,9 @@ function groupByTiming(schedules) {
   const groupsByKey = new Map();
   for (const schedule of schedules) {
     const { reminder, dueDate, meter } = schedule;
-    const key = [
-      dueDate,
-      reminder.timeOfDay,
-      reminder.kind,
-      reminder.intervalDays,
-    ].join();
-    if (!groupsByKey.has(key)) groupsByKey.set(key, { schedule, meters: [] });
+    const key = `${dueDate} ${reminder.timeOfDay} ${reminder.kind} ${reminder.intervalDays}`;
+    if (!groupsByKey.has(key))
+      groupsByKey.set(key, { index: groupsByKey.size, schedule, meters: [] });
     groupsByKey.get(key).meters.push(meter);
   }
   return [...groupsByKey.values()];
@@ -42,35 +39,50 @@ function advanceCursor({ group, occurrenceDate, delayDays }) {
   return createCursor(group, nextDate, delayDays);
 }
 
+/** Usually the due date itself is the next occurrence, which saves the search. */
+function createFirstCursor(group, delayDays, now) {
+  const cursor = createCursor(group, group.schedule.dueDate, delayDays);
+  if (!cursor || cursor.fireAtMs > now.getTime()) return cursor;
+  return createCursor(
+    group,
+    findUpcomingOccurrence(group.schedule, now, delayDays),
+    delayDays,
+  );
+}
+
+function compareCursors(first, second) {
+  return (
+    first.fireAtMs - second.fireAtMs || first.group.index - second.group.index
+  );
+}
+
+function insertCursor(cursors, cursor) {
+  const isLater = (index) => compareCursors(cursors[index], cursor) > 0;
+  cursors.splice(findLowerBound(cursors.length, isLater), 0, cursor);
+}
+
 /** Merges the occurrences of all schedules in time order, one notification per instant. */
 function listNotifications({ kind, schedules, delayDays, now, maxCount }) {
   const notifications = [];
-  let cursors = groupByTiming(schedules)
-    .map((group) =>
-      createCursor(
-        group,
-        findUpcomingOccurrence(group.schedule, now, delayDays),
-        delayDays,
-      ),
-    )
-    .filter(Boolean);
+  const cursors = groupByTiming(schedules)
+    .map((group) => createFirstCursor(group, delayDays, now))
+    .filter(Boolean)
+    .sort(compareCursors);
 
   while (cursors.length > 0 && notifications.length < maxCount) {
-    const fireAtMs = Math.min(...cursors.map((cursor) => cursor.fireAtMs));
-    const meters = cursors
-      .filter((cursor) => cursor.fireAtMs === fireAtMs)
-      .flatMap((cursor) => cursor.group.meters);
+    const { fireAtMs } = cursors[0];
+    const meters = new Set();
+    while (cursors[0]?.fireAtMs === fireAtMs) {
+      const cursor = cursors.shift();
+      for (const meter of cursor.group.meters) meters.add(meter);
+      const nextCursor = advanceCursor(cursor);
+      if (nextCursor) insertCursor(cursors, nextCursor);
+    }
     notifications.push({
       kind,
       fireAt: new Date(fireAtMs),
-      meters: [...new Set(meters)],
+      meters: [...meters],
     });
-
-    cursors = cursors
-      .map((cursor) =>
-        cursor.fireAtMs === fireAtMs ? advanceCursor(cursor) : cursor,
-      )
-      .filter(Boolean);
   }
   return notifications;
 }

@@ -1,15 +1,10 @@
-import { parseLocalDate, toLocalDate } from "../dates";
-import { addLocalDays, countDaysBetween } from "./localDates";
+import { addLocalDays, countDaysBetween, toUtcDate } from "./localDates";
 
 function findMonthlyOccurrence(readingDay, earliestDate) {
-  const earliest = parseLocalDate(earliestDate);
-  const monthOffset = earliest.getDate() > readingDay ? 1 : 0;
-  return toLocalDate(
-    new Date(
-      earliest.getFullYear(),
-      earliest.getMonth() + monthOffset,
-      readingDay,
-    ),
+  const earliest = new Date(earliestDate);
+  const monthOffset = earliest.getUTCDate() > readingDay ? 1 : 0;
+  return toUtcDate(
+    earliest.setUTCMonth(earliest.getUTCMonth() + monthOffset, readingDay),
   );
 }
 
