@@ -91,6 +91,15 @@ module.exports = [
     route: ["ReminderEditor", { reminderId: "once" }],
   },
   {
+    name: "reminders-editor-discard",
+    sample: "household",
+    route: ["ReminderEditor"],
+    run: async ({ t, press }) => {
+      await press(t("reminders.editor.kinds.once"), "radio");
+      await press(t("common.close"));
+    },
+  },
+  {
     name: "reminders-editor-invalid-interval",
     sample: "household",
     records: { reminders: METER_REMINDERS },
