@@ -1,4 +1,5 @@
 import { runTask } from "../domain/tasks";
+import { findLowerBound } from "../domain/usage/binarySearch";
 import { groupByMeterId } from "./groupByMeterId";
 import { recordsChanged } from "./recordActions";
 
@@ -10,8 +11,14 @@ function compareReadings(left, right) {
 }
 
 function mergeSortedReadings(readings, insertions) {
-  const merged = [];
-  let index = 0;
+  if (insertions.length === 0) return readings;
+
+  let index = findLowerBound(
+    readings.length,
+    (candidateIndex) =>
+      compareReadings(readings[candidateIndex], insertions[0]) > 0,
+  );
+  const merged = readings.slice(0, index);
   for (const insertion of insertions) {
     while (
       index < readings.length &&

@@ -1,8 +1,15 @@
 import { addMilliseconds, EDIT_STEP_MS } from "../domain/sync/versions";
 import { forEachItem, runTask, scaleProgress } from "../domain/tasks";
 
-function createStoredRecordLookup(state, recordType) {
+// Indexing a meter's readings costs as much as about this many scans of them.
+const MAX_SCAN_COUNT = 4;
+
+function createStoredRecordLookup(state, recordType, lookupCount) {
   if (recordType !== "readings") return ({ id }) => state[recordType][id];
+  if (lookupCount <= MAX_SCAN_COUNT) {
+    return ({ id, meterId }) =>
+      state.readings[meterId]?.findLast((reading) => reading.id === id);
+  }
 
   const indexesByMeterId = new Map();
   return ({ id, meterId }) => {
@@ -53,7 +60,11 @@ function* stampRecords(recordsByType, state, now) {
 
   const stamped = {};
   for (const [recordType, records = []] of Object.entries(recordsByType)) {
-    const getStoredRecord = createStoredRecordLookup(state, recordType);
+    const getStoredRecord = createStoredRecordLookup(
+      state,
+      recordType,
+      records.length,
+    );
     stamped[recordType] = [];
     const task = forEachItem(records, (record) =>
       stamped[recordType].push(stampRecord(record, getStoredRecord(record))),
