@@ -1,3 +1,5 @@
+import "./preview.css";
+
 import { browserLocalPersistence } from "firebase/auth";
 import { createMMKV } from "react-native-mmkv";
 
