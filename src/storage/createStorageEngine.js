@@ -59,8 +59,10 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
   /** Returns the migrated state, or undefined on a fresh install. Never writes. */
   function readState() {
     // Only an interrupted revision 1 can leave shards without a manifest.
-    if (!storage.contains(MANIFEST_KEY) && findHighestRevision(storage) <= 1)
+    if (!storage.contains(MANIFEST_KEY) && findHighestRevision(storage) <= 1) {
+      committedRevision = 0;
       return undefined;
+    }
 
     const manifest = readManifest(storage, schemaVersion);
     const slices = readShards(storage, manifest.slices);

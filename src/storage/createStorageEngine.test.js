@@ -94,6 +94,16 @@ describe("an interrupted commit", () => {
     expect(readState(storage)).toBeUndefined();
   });
 
+  test("counts as a fresh install if the first commit fails on two starts", () => {
+    const storage = createFakeStorage({ "1/slices/meters": "{}" });
+    const { engine } = createLoadedEngine(storage);
+    storage.failWrites({ afterWriteCount: 1 });
+
+    expect(() => engine.writeState(FIRST_STATE)).toThrow("Failed to set value");
+
+    expect(readState(storage)).toBeUndefined();
+  });
+
   test("has its shards removed by the next commit", () => {
     const storage = createStorageWith(FIRST_STATE);
     storage.set("2/readings/oil", "[]");
