@@ -6,3 +6,8 @@ export const MAX_BACKUP_MEGABYTES = 150;
 export function pickPortableSettings({ currency, language, theme }) {
   return { currency, language, theme };
 }
+
+// The readings are written as one batch per line, so that they can be parsed in batches.
+export const READINGS_PREFIX = ',"readings":[\n';
+export const BATCH_SEPARATOR = ",\n";
+export const READINGS_SUFFIX = "\n]}";

@@ -1,10 +1,13 @@
 import { CURRENCY_CODES } from "../currencies";
 import { RECORD_TYPES } from "../recordTypes";
-import { forEachItem, scaleProgress } from "../tasks";
+import { forEachItem, mapItems, scaleProgress } from "../tasks";
 import {
   BACKUP_FORMAT,
   BACKUP_SCHEMA_VERSION,
+  BATCH_SEPARATOR,
   pickPortableSettings,
+  READINGS_PREFIX,
+  READINGS_SUFFIX,
 } from "./backupFormat";
 import { allowObject, allowValues, isInstant } from "./fieldChecks";
 import { isValidRecord } from "./recordValidation";
@@ -22,9 +25,21 @@ const hasValidHeader = allowObject({
   }),
 });
 
-function parseDocument(text) {
+/** A task that returns `JSON.parse(text)`, in batches if `text` has the layout of `serializeBackup`. */
+function* parseJson(text) {
+  const [head, body] = text.split(READINGS_PREFIX, 2);
+  if (!body?.endsWith(READINGS_SUFFIX)) return JSON.parse(text);
+
+  const batches = yield* mapItems(
+    body.slice(0, -READINGS_SUFFIX.length).split(BATCH_SEPARATOR),
+    (line) => JSON.parse(`[${line}]`),
+  );
+  return { ...JSON.parse(`${head}}`), readings: batches.flat() };
+}
+
+function* parseDocument(text) {
   try {
-    return { document: JSON.parse(text) };
+    return { document: yield* parseJson(text) };
   } catch {
     const isBackup = text
       .slice(0, FORMAT_PREFIX_LENGTH)
@@ -89,7 +104,7 @@ function* countInvalidRecords(records) {
  * "invalidRecords" (with `count`).
  */
 export function* parseBackup(text) {
-  const { document, error } = parseDocument(text);
+  const { document, error } = yield* scaleProgress(parseDocument(text), 0, 0.2);
   if (error) return { error };
 
   const code = findDocumentErrorCode(document);
@@ -98,7 +113,7 @@ export function* parseBackup(text) {
   const records = Object.fromEntries(
     RECORD_TYPES.map((recordType) => [recordType, document[recordType]]),
   );
-  const count = yield* countInvalidRecords(records);
+  const count = yield* scaleProgress(countInvalidRecords(records), 0.2, 1);
   if (count > 0) return { error: { code: "invalidRecords", count } };
 
   return {

@@ -8,7 +8,12 @@ import { parseBackup } from "./parseBackup";
 import { serializeBackup } from "./serializeBackup";
 
 const RUN_OPTIONS = { seed: 4, numRuns: 150 };
-const FIXTURE_TEXT = JSON.stringify(version1);
+const FIXTURE_TEXT = serializeRecords(version1);
+
+function serializeRecords(records) {
+  const { settings } = version1;
+  return runTask(serializeBackup({ records, settings, now: new Date(0) }));
+}
 
 /** Returns the fixture's text with its n-th string, number or boolean replaced. */
 function replaceLeaf(leafNumber, replacement) {
@@ -33,18 +38,29 @@ test("restores every backup unchanged", () => {
         reminders: [],
       };
 
-      const text = runTask(
-        serializeBackup({
-          records,
-          settings: version1.settings,
-          now: new Date(0),
-        }),
-      );
+      const text = serializeRecords(records);
 
       expect(runTask(parseBackup(text)).backup.records).toEqual(records);
     }),
     RUN_OPTIONS,
   );
+});
+
+test("parses the readings in batches, whatever their notes contain", () => {
+  const readings = Array.from({ length: 2500 }, (_, index) => ({
+    ...version1.readings[0],
+    id: `copy-${index}`,
+    note: ',"readings":[\n,\n]}',
+  }));
+  const text = serializeRecords({ ...version1, readings });
+  const parseSpy = jest.spyOn(JSON, "parse");
+
+  const { backup } = runTask(parseBackup(text));
+  const lengths = parseSpy.mock.calls.map(([json]) => json.length);
+  parseSpy.mockRestore();
+
+  expect(backup.records.readings).toEqual(readings);
+  expect(Math.max(...lengths)).toBeLessThan(text.length / 2);
 });
 
 test("refuses a backup that is cut off at any length", () => {

@@ -2,7 +2,10 @@ import { forEachBatch } from "../tasks";
 import {
   BACKUP_FORMAT,
   BACKUP_SCHEMA_VERSION,
+  BATCH_SEPARATOR,
   pickPortableSettings,
+  READINGS_PREFIX,
+  READINGS_SUFFIX,
 } from "./backupFormat";
 
 /** A task that returns the JSON text of a backup of `records` and `settings`. */
@@ -17,9 +20,10 @@ export function* serializeBackup({ records, settings, now }) {
   });
 
   // Readings are nearly all of the file, so they are appended in batches.
-  const readingChunks = [];
-  yield* forEachBatch(readings, (batch) => {
-    readingChunks.push(JSON.stringify(batch).slice(1, -1));
+  const parts = [jsonWithoutReadings.slice(0, -1), READINGS_PREFIX];
+  yield* forEachBatch(readings, (batch, start) => {
+    if (start > 0) parts.push(BATCH_SEPARATOR);
+    parts.push(JSON.stringify(batch).slice(1, -1));
   });
-  return `${jsonWithoutReadings.slice(0, -1)},"readings":[${readingChunks.join(",")}]}`;
+  return [...parts, READINGS_SUFFIX].join("");
 }
