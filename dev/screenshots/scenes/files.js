@@ -15,6 +15,9 @@ const TANK_LOG = `Date,Oil tank in %
 2024-06-21,92
 2024-11-15,83`;
 const AMBIGUOUS_LOG = "Date;Water\n01/02/2024;1.130\n01/03/2024;1.142";
+const DELIVERY_LOG =
+  "Datum;Bestand;Lieferung\n24-01-15;2000;\n24-02-15;2200;500";
+const EXTRA_DIGIT_LOG = "2024-01-01,7012\n2024-02-01,7190\n2024-03-01,73401";
 const DOUBTFUL_LOG = `Zähler;Datum;Verbrauch;Einheit
 Strom;01.01.2024;10200500;Wh
 Gas;01.01.2024;7012;m³`;
@@ -74,6 +77,10 @@ module.exports = [
   createImportScene("refused", "Dear tenant"),
   createImportScene("columns", SPREADSHEET, { height: 1100 }),
   createImportScene("questions", AMBIGUOUS_LOG),
+  createImportScene("year-first", DELIVERY_LOG, { height: 1100 }),
+  createImportScene("extra-digit", EXTRA_DIGIT_LOG, {
+    listButtons: (t) => [t("common.continue"), t("csv.report.hint")],
+  }),
   createImportScene("usage", USAGE_LOG),
   createImportScene("warnings", DOUBTFUL_LOG, {
     height: 1100,

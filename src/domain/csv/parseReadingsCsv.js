@@ -35,7 +35,7 @@ export function* analyzeCsv(text, { language, now, mapping: givenMapping }) {
 /** Like `analyzeCsv`, for a `table` with the user's `roles`, and `answers` that map a column to its format. */
 export function* remapTable(table, { roles, answers, language, now }) {
   const detected = yield* scaleProgress(
-    createMapping(table, roles, language),
+    createMapping(table, roles, { language, now }),
     0,
     0.15,
   );

@@ -7,6 +7,7 @@ import {
   sampleColumn,
   SELECTABLE_ROLES,
 } from "../../domain/csv/mapping/columnRoles";
+import { ICONS_BY_TRANSITION_KIND } from "../readings/transitionIcons";
 
 const EXAMPLE_COUNT = 2;
 const MAX_TEXT_LENGTH = 60;
@@ -15,6 +16,7 @@ const ICONS_BY_ROLE = {
   date: "calendar-outline",
   time: "clock-outline",
   value: "counter",
+  delivered_amount: ICONS_BY_TRANSITION_KIND.delivery,
   note: "text",
   meter_name: "tag-outline",
   meter_type: "shape-outline",

@@ -40,18 +40,24 @@ test("says how to save a workbook as CSV", async () => {
   expect(screen.getByText(/This is a workbook.*CSV UTF-8/)).toBeOnTheScreen();
 });
 
-test("waits for the answer to an ambiguous date, and applies it", async () => {
-  const { getRecords } = await openLines(["Date,Gas", "01/02/2025,100"]);
-  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+test.each([
+  ["01/02/2025", "Month first"],
+  ["25-01-02", "Year first"],
+])(
+  "waits for the answer to the ambiguous date %s, and applies it",
+  async (date, answer) => {
+    const { getRecords } = await openLines(["Date,Gas", `${date},100`]);
+    expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
 
-  await pressControl("Month first", "radio");
-  await pressControl("Continue");
-  await pressControl("Import 1 reading");
+    await pressControl(answer, "radio");
+    await pressControl("Continue");
+    await pressControl("Import 1 reading");
 
-  expect(getRecords().readings).toMatchObject([
-    { takenAt: "2025-01-02T00:00:00.000Z", source: "import" },
-  ]);
-});
+    expect(getRecords().readings).toMatchObject([
+      { takenAt: "2025-01-02T00:00:00.000Z", source: "import" },
+    ]);
+  },
+);
 
 test("imports the columns of a corrected mapping", async () => {
   const { getRecords } = await openLines(

@@ -13,8 +13,8 @@ import {
 } from "../../domain/csv/cells/numberCell";
 import { useFormatters } from "../../hooks/useFormatters";
 
-function listDateOptions(text, t, { formatDate }) {
-  return ["dayFirst", "monthFirst"].map((format) => {
+function listDateOptions({ text, orders }, t, { formatDate }) {
+  return orders.map((format) => {
     const date = parseDateCell(text, format);
     return {
       format,
@@ -50,7 +50,7 @@ export default function FormatQuestion({ question, answer, onAnswer }) {
   const { kind, column, line, text } = question;
   const options =
     kind === "dateOrder"
-      ? listDateOptions(text, t, formatters)
+      ? listDateOptions(question, t, formatters)
       : listMarkOptions(text, t);
   const title = t("csv.questions.title", { text });
 

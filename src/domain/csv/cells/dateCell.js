@@ -1,5 +1,8 @@
 import { isExists } from "date-fns/isExists";
 
+export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"];
+
+const SHORT_DATE = /^(\d\d)-(\d\d?)-(\d\d?)(?!\d)/;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)/;
 const YEAR_LAST_DATE = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)/;
 const COMPACT_DATE = /^((?:19|20)\d\d)([01]\d)([0-3]\d)(?=$|[T ])/;
@@ -42,7 +45,10 @@ function splitDate(text, dateOrder) {
   let match = YEAR_FIRST_DATE.exec(text) ?? COMPACT_DATE.exec(text);
   if (match) return buildDateParts(match, match[1], match[2], match[3]);
 
-  match = YEAR_LAST_DATE.exec(text);
+  match = dateOrder === "yearFirst" && SHORT_DATE.exec(text);
+  if (match) return buildDateParts(match, match[1], match[2], match[3]);
+
+  match = dateOrder !== "yearFirst" && YEAR_LAST_DATE.exec(text);
   if (match) {
     return dateOrder === "monthFirst"
       ? buildDateParts(match, match[4], match[1], match[3])
@@ -105,9 +111,9 @@ function combineDateAndTime({ year, monthIndex, day }, timeText) {
 }
 
 /**
- * Returns the `Date` in `cell`, or null. `dateOrder` ("dayFirst" or
- * "monthFirst") applies to dates that end with the year. `timeCell` is used if
- * `cell` has no time. A time without an offset is in the device's time zone.
+ * Returns the `Date` in `cell`, or null. `dateOrder`, one of `DATE_ORDERS`,
+ * applies to numeric dates that do not start with a four-digit year. `timeCell` is
+ * used if `cell` has no time. A time without an offset is in the device's time zone.
  */
 export function parseDateCell(
   cell = "",
@@ -124,10 +130,12 @@ export function parseDateCell(
 }
 
 export function isDateCell(cell) {
-  return (
-    (parseDateCell(cell, "dayFirst") ?? parseDateCell(cell, "monthFirst")) !==
-    null
-  );
+  return DATE_ORDERS.some((order) => parseDateCell(cell, order) !== null);
+}
+
+/** Returns whether `cell` has the form "24-01-15", whose year may be at either end. */
+export function isShortDateCell(cell = "") {
+  return SHORT_DATE.test(cell.trim().replace(WEEKDAY_PREFIX, ""));
 }
 
 export function isTimeCell(cell) {

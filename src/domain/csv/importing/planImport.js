@@ -72,6 +72,8 @@ function* planSeries({
   const result = yield* planMeterImport({
     meter,
     readings: joined.readings,
+    deliveries: series.deliveries,
+    isOwnExport: Boolean(series.meterFields.digits),
     storedReadings,
     declinedLines,
   });

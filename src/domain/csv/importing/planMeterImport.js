@@ -4,6 +4,8 @@ import { forEachItem, mapTasks, scaleProgress } from "../../tasks";
 import { compareByTakenAt } from "../parsing/series";
 import { keepConsistentReadings } from "./consistentReadings";
 import { applyImpliedEvents, isImported } from "./events";
+import { hasFinalOutlier } from "./finalOutlier";
+import { applyStatedDeliveries } from "./statedDeliveries";
 
 function findValueError(meter, { value, nightValue }) {
   const error = validateValue(meter, value);
@@ -71,7 +73,7 @@ function hasEqualValues(left, right) {
 }
 
 /** A task that returns the `readings` that agree on every register, and `errors` for the others. */
-function* rejectContradictions(meter, allReadings) {
+function* rejectContradictions(meter, allReadings, isOwnExport) {
   const errors = [];
   let readings = allReadings;
 
@@ -92,6 +94,12 @@ function* rejectContradictions(meter, allReadings) {
         });
     }
     readings = keptReadings;
+
+    // The app's own export holds only values that it has accepted before.
+    if (!isOwnExport && hasFinalOutlier(meter, readings, register)) {
+      const { line, [register.valueKey]: value } = readings.pop();
+      errors.push({ line, code: "implausiblyHigh", value });
+    }
   }
 
   // A row that one register rejects may have held a transition of the other.
@@ -111,6 +119,8 @@ function* rejectContradictions(meter, allReadings) {
 export function* planMeterImport({
   meter,
   readings,
+  deliveries,
+  isOwnExport,
   storedReadings,
   declinedLines = [],
 }) {
@@ -124,12 +134,16 @@ export function* planMeterImport({
       ? screened.candidates
       : storedReadings.concat(screened.candidates).sort(compareByTakenAt);
   const implied = yield* scaleProgress(
-    applyImpliedEvents(meter, merged, declinedLines),
+    applyImpliedEvents(
+      meter,
+      applyStatedDeliveries(meter, merged, deliveries),
+      declinedLines,
+    ),
     0.4,
     0.7,
   );
   const consistent = yield* scaleProgress(
-    rejectContradictions(meter, implied.readings),
+    rejectContradictions(meter, implied.readings, isOwnExport),
     0.7,
     1,
   );

@@ -1,12 +1,19 @@
 import { forEachItem, mapTasks, scaleProgress } from "../../tasks";
-import { detectDateOrder, parseDateCell } from "../cells/dateCell";
+import { detectDateOrder, isShortDateCell } from "../cells/dateCell";
 import {
   detectDecimalMark,
   findAmbiguousMark,
   getOtherMark,
+  isBlankCell,
   parseNumberCell,
 } from "../cells/numberCell";
-import { isOwnFormat, listValueColumns } from "./columnRoles";
+import { pickSample } from "../parsing/rows";
+import {
+  findDeliveryColumn,
+  isOwnFormat,
+  listValueColumns,
+} from "./columnRoles";
+import { guessDateOrder, surveyShortDates } from "./dateOrders";
 
 export const GUESS_ROW_COUNT = 500;
 const WHOLE_NUMBER = /^\s*[1-9]\d*\s*$/;
@@ -26,42 +33,37 @@ function* surveyColumn(rows, column, detectFormat) {
   return { formats, ambiguousRow };
 }
 
-function buildQuestion(kind, column, { formats, ambiguousRow }) {
-  if (!ambiguousRow || formats.length === 1) return null;
+function buildQuestion(kind, column, { formats, ambiguousRow, orders }) {
+  if (!ambiguousRow || formats?.length === 1) return null;
   return {
     kind,
     column,
     line: ambiguousRow.line,
     text: ambiguousRow.cells[column].trim(),
+    orders,
   };
 }
 
-/** Files are usually sorted by date, in either direction. */
-function countUnsortedRows(rows, column, dateOrder) {
-  const dates = rows
-    .map(({ cells }) => parseDateCell(cells[column], dateOrder))
-    .filter(Boolean);
-  const countSteps = (sign) =>
-    dates.filter((date, index) => Math.sign(date - dates[index - 1]) === sign)
-      .length;
-  return Math.min(countSteps(1), countSteps(-1));
-}
-
-function guessDateOrder(rows, column) {
-  const isMonthFirst =
-    countUnsortedRows(rows, column, "monthFirst") <
-    countUnsortedRows(rows, column, "dayFirst");
-  return isMonthFirst ? "monthFirst" : "dayFirst";
-}
-
-function* detectDateFormat({ rows }, column) {
-  const survey = yield* surveyColumn(rows, column, detectDateOrder);
+function* detectDateFormat({ rows }, roles, now) {
+  const column = roles.indexOf("date");
+  const valueColumns = listValueColumns(roles);
+  // A row without a value may be prepared for a future date.
+  const sample = pickSample(rows, GUESS_ROW_COUNT).filter(({ cells }) =>
+    valueColumns.some((valueColumn) => !isBlankCell(cells[valueColumn])),
+  );
+  const survey = sample.some(({ cells }) => isShortDateCell(cells[column]))
+    ? surveyShortDates(sample, column, now)
+    : {
+        ...(yield* surveyColumn(rows, column, detectDateOrder)),
+        orders: ["dayFirst", "monthFirst"],
+      };
   return {
     column,
     format:
-      survey.formats[0] ??
-      (survey.ambiguousRow &&
-        guessDateOrder(rows.slice(0, GUESS_ROW_COUNT), column)),
+      survey.formats?.[0] ??
+      (survey.ambiguousRow
+        ? guessDateOrder(rows.slice(0, GUESS_ROW_COUNT), column, survey.orders)
+        : survey.orders[0]),
     question: buildQuestion("dateOrder", column, survey),
   };
 }
@@ -108,13 +110,17 @@ function* detectNumberFormat(table, column, roles) {
  * the column does not prove it, it is a guess, and `questions` has an entry
  * `{ kind, column, line, text }` for the user to answer.
  */
-export function* createMapping(table, roles, language) {
+export function* createMapping(table, roles, { language, now }) {
   const dateResult = yield* scaleProgress(
-    detectDateFormat(table, roles.indexOf("date")),
+    detectDateFormat(table, roles, now),
     0,
     0.5,
   );
-  const numberTask = mapTasks(listValueColumns(roles), (column) =>
+  const numberColumns = [
+    ...listValueColumns(roles),
+    findDeliveryColumn(roles),
+  ].filter((column) => column !== -1);
+  const numberTask = mapTasks(numberColumns, (column) =>
     detectNumberFormat(table, column, roles),
   );
   const numberResults = yield* scaleProgress(numberTask, 0.5, 1);

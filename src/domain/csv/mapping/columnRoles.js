@@ -7,6 +7,7 @@ export const SELECTABLE_ROLES = [
   "date",
   "time",
   "value",
+  "delivered_amount",
   "note",
   "meter_name",
   "meter_type",
@@ -36,6 +37,11 @@ export function assignRole(roles, column, role) {
 
 export function listValueColumns(roles) {
   return [...roles.keys()].filter((column) => roles[column] === "value");
+}
+
+/** Returns -1 for the app's own export, where the amount is part of a stated transition. */
+export function findDeliveryColumn(roles) {
+  return roles.includes("transition") ? -1 : roles.indexOf("delivered_amount");
 }
 
 /** Only the app's own export has these columns. */

@@ -20,8 +20,9 @@ const UNIT_PATTERNS = Object.entries({
 
 const UNSUPPORTED_UNIT =
   /(?:^|[\s([_])(wh|gj|ft3|ft³|[ch]cf|gal|gallons?|therms?|cm|kg)(?:$|[\s)\]])/i;
-const DELIVERY = /deliver|refill|liefer|getankt/i;
+const DELIVERY = /deliver|refill|top.?up|liefer|getankt|tankung|nach(ge)?füll/i;
 const TANK = /tank|level|füllstand/i;
+const TANK_CONTENT = /refill|remaining|left|stock|bestand|inhalt|\brest/i;
 const FEED_IN = /feed.?in|export|einspeis|\b2\.8\.\d/i;
 const NIGHT_REGISTER = /\b(nt|night|nacht|off.?peak|niedertarif)\b|\.8\.2/gi;
 const DAY_REGISTER = /\b(ht|day|tag|peak|hochtarif)\b|\.8\.1/gi;
@@ -51,6 +52,17 @@ export function mentionsDelivery(text) {
 
 export function mentionsTank(text) {
   return TANK.test(text);
+}
+
+/** Returns whether a column with `label` could hold a tank's level. */
+export function mayHoldTankLevel(label) {
+  const type = findMeterType(label);
+  if (type) return type === "heatingOil";
+  return (
+    mentionsTank(label) ||
+    TANK_CONTENT.test(label) ||
+    ["l", "percent"].includes(findUnit(label))
+  );
 }
 
 export function mentionsFeedIn(text) {

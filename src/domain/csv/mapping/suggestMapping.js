@@ -2,14 +2,24 @@ import { runTask } from "../../tasks";
 import { parseNumberCell } from "../cells/numberCell";
 import { collectSeries } from "../parsing/series";
 import { createMapping, GUESS_ROW_COUNT } from "./columnFormats";
-import { listValueColumns, sampleColumn } from "./columnRoles";
+import { assignRole, listValueColumns, sampleColumn } from "./columnRoles";
 import { findDerivedColumns } from "./derivedColumns";
-import { classifyQuantityLabel, findHeaderRole } from "./headerNames";
-import { mentionsDelivery, mentionsTank } from "./meterKeywords";
+import {
+  classifyQuantityLabel,
+  findHeaderRole,
+  mentionsTotal,
+} from "./headerNames";
+import {
+  findUnsupportedUnit,
+  mayHoldTankLevel,
+  mentionsDelivery,
+  mentionsTank,
+} from "./meterKeywords";
 import { suggestRoles } from "./suggestRoles";
 
 const SAMPLE_ROW_COUNT = 40;
 const MIN_NEGATIVE_CELLS = 2;
+const NON_LITRE_LABEL = /%|schein|nummer|number|\b(no|nr|id)\b/i;
 
 /** Applies `predicate` unless it would leave no column. */
 function narrowColumns(columns, predicate) {
@@ -68,12 +78,48 @@ function hasNegativeValues(rows, column) {
   return negativeCount >= MIN_NEGATIVE_CELLS;
 }
 
-function narrowByContent(table, roles, { language, now }) {
+function collectSampleSeries(table, roles, options) {
   const sample = { ...table, rows: table.rows.slice(0, SAMPLE_ROW_COUNT) };
   const formatSample = { ...table, rows: table.rows.slice(0, GUESS_ROW_COUNT) };
-  const mapping = runTask(createMapping(formatSample, roles, language));
-  const { series } = runTask(collectSeries(sample, mapping, now));
+  const mapping = runTask(createMapping(formatSample, roles, options));
+  const { series } = runTask(collectSeries(sample, mapping, options.now));
+  return { sample, series };
+}
 
+function isDeliveredAmountLabel(label) {
+  return (
+    mentionsDelivery(label) &&
+    classifyQuantityLabel(label) === "unknown" &&
+    !NON_LITRE_LABEL.test(label) &&
+    !mentionsTotal(label) &&
+    !findUnsupportedUnit(label)
+  );
+}
+
+/** "Delivered" is also the label of electricity counters, so the labels or values must indicate a tank. */
+function assignDeliveryRole(table, roles, options) {
+  const column = listValueColumns(roles).find((valueColumn) =>
+    isDeliveredAmountLabel(table.labels[valueColumn]),
+  );
+  if (column === undefined) return roles;
+
+  const tankRoles = assignRole(roles, column, "delivered_amount");
+  const levelColumns = narrowByLabel(listValueColumns(tankRoles), table.labels);
+  const { series } = collectSampleSeries(
+    table,
+    keepValueColumns(tankRoles, levelColumns),
+    options,
+  );
+  const hasTank = series.some(
+    ({ name, trend, readings, deliveries, meterFields: { unit = "" } }) =>
+      mayHoldTankLevel(`${name} ${table.labels[column]} ${unit}`) ||
+      (trend === "falling" && deliveries.length * 2 <= readings.length),
+  );
+  return hasTank ? tankRoles : roles;
+}
+
+function narrowByContent(table, roles, options) {
+  const { sample, series } = collectSampleSeries(table, roles, options);
   const counters = series.filter(({ trend }) => trend !== "fluctuating");
   const counterColumns = new Set(counters.map(({ column }) => column));
   const excludedColumns = new Set([
@@ -100,7 +146,7 @@ function narrowByContent(table, roles, { language, now }) {
  * columns, those that hold usage, costs or totals are ignored.
  */
 export function* suggestMapping(table, { language, now }) {
-  let roles = suggestRoles(table);
+  let roles = assignDeliveryRole(table, suggestRoles(table), { language, now });
   roles = keepValueColumns(
     roles,
     narrowByLabel(listValueColumns(roles), table.labels),
@@ -111,5 +157,5 @@ export function* suggestMapping(table, { language, now }) {
       narrowByContent(table, roles, { language, now }),
     );
   }
-  return yield* createMapping(table, roles, language);
+  return yield* createMapping(table, roles, { language, now });
 }

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from "../../meters/limits";
+import { MAX_NAME_LENGTH, TANK_CAPACITY_RANGE } from "../../meters/limits";
 import { isDateCell, parseDateCell } from "../cells/dateCell";
 import {
   isBlankCell,
@@ -6,8 +6,9 @@ import {
   parseNumberCell,
 } from "../cells/numberCell";
 import { parseTextCell } from "../cells/textCell";
-import { listValueColumns } from "../mapping/columnRoles";
+import { findDeliveryColumn, listValueColumns } from "../mapping/columnRoles";
 import { mentionsTotal } from "../mapping/headerNames";
+import { mayHoldTankLevel } from "../mapping/meterKeywords";
 import { createOptionalFieldReader, readMeterFields } from "./rowFields";
 
 const IDENTITY_ROLES = ["meter_id", "property", "meter_name", "meter_type"];
@@ -29,6 +30,18 @@ function hasOverlongName({ name = "", propertyName = "", number = "" }) {
   );
 }
 
+/** Returns the value column that `deliveryColumn` belongs to: preferably the nearest tank before it. */
+function findTankColumn(labels, valueColumns, deliveryColumn) {
+  const columns = valueColumns.filter((column) =>
+    mayHoldTankLevel(labels[column]),
+  );
+  return (
+    columns.findLast((column) => column < deliveryColumn) ??
+    columns[0] ??
+    valueColumns[0]
+  );
+}
+
 /**
  * Returns `{ parseRow, output }`. `parseRow(row)` adds the row's readings to
  * `output.seriesByKey`, or its errors to `output.errors`.
@@ -45,6 +58,8 @@ export function createRowParser(table, { roles, formats }, now) {
   );
   const { date: dateColumn, time: timeColumn } = columnsByRole;
   const valueColumns = listValueColumns(roles);
+  const deliveryColumn = findDeliveryColumn(roles);
+  const tankColumn = findTankColumn(table.labels, valueColumns, deliveryColumn);
   const identityColumns = listIdentityColumns(roles);
   const addOptionalFields = createOptionalFieldReader(columnsByRole);
   const nowMs = now.getTime();
@@ -93,6 +108,7 @@ export function createRowParser(table, { roles, formats }, now) {
         meterFields,
         isNameTooLong: hasOverlongName(meterFields),
         readings: [],
+        deliveriesByKey: new Map(),
       };
       output.seriesByKey.set(key, series);
     }
@@ -111,6 +127,22 @@ export function createRowParser(table, { roles, formats }, now) {
     return error;
   }
 
+  function parseDelivery({ line, cells }, takenAt) {
+    const text = cells[deliveryColumn];
+    const { value: amount = "0", code } =
+      parseNumberCell(text, formats[deliveryColumn]) ?? {};
+    if (code || amount > Number(TANK_CAPACITY_RANGE.max)) {
+      reportError(line, { code: "invalidDelivery", text });
+    } else if (amount !== "0") {
+      output.valueCount += 1;
+      // The key makes a repeated row count once.
+      getSeries(cells, tankColumn).deliveriesByKey.set(takenAt + amount, {
+        takenAt,
+        amount,
+      });
+    }
+  }
+
   function parseValues(row, takenAt) {
     const previousCount = output.valueCount;
     for (const column of valueColumns) {
@@ -120,6 +152,7 @@ export function createRowParser(table, { roles, formats }, now) {
       const error = addReading(row, column, takenAt, number);
       if (error) reportError(row.line, error);
     }
+    if (deliveryColumn !== -1) parseDelivery(row, takenAt);
     if (output.valueCount === previousCount) output.blankRowCount += 1;
   }
 

@@ -19,8 +19,8 @@ const MAX_ROWS = MAX_CSV_READINGS + 100;
 const CONTENT = /[^\s,;"]/;
 
 /** Returns evenly spaced `items`, so that titles and footers are a minority. */
-export function pickSample(items) {
-  const count = Math.min(SAMPLE_SIZE, items.length);
+export function pickSample(items, maxCount = SAMPLE_SIZE) {
+  const count = Math.min(maxCount, items.length);
   return Array.from(
     { length: count },
     (_, index) => items[Math.ceil(((index + 1) * items.length) / count) - 1],

@@ -24,11 +24,16 @@ function buildSeriesName({ name, type, number }, label, valueColumnCount) {
 }
 
 /** Sparse readings of a tank or an allocator go up and down too, so their names overrule "fluctuating". */
-function classifySeries({ readings, meterFields }, name, label, roles) {
+function classifySeries(
+  { readings, meterFields, deliveriesByKey },
+  name,
+  label,
+  roles,
+) {
   if (isOwnFormat(roles))
     return meterFields.tankCapacity ? "falling" : "rising";
 
-  const trend = detectTrend(readings, label);
+  const trend = detectTrend(readings, label, deliveriesByKey.size);
   if (classifyQuantityLabel(label) === "usage") return trend;
 
   const type = findMeterType(meterFields.type ?? name);
@@ -43,7 +48,8 @@ function classifySeries({ readings, meterFields }, name, label, roles) {
 /**
  * A task that reads the rows of `table` with `mapping`. Returns `{ error }` or
  * `{ series, errors, blankRowCount }`. A series is the sorted readings of one
- * meter in one column: `{ name, label, column, meterFields, trend, readings }`.
+ * meter in one column: `{ name, label, column, meterFields, trend, readings,
+ * deliveries }`.
  */
 export function* collectSeries(table, mapping, now) {
   const { parseRow, output } = createRowParser(table, mapping, now);
@@ -68,7 +74,18 @@ export function* collectSeries(table, mapping, now) {
       rawSeries.readings,
       trend,
     );
-    series.push({ name, label, column, meterFields, trend, readings });
+    const deliveries = [...rawSeries.deliveriesByKey.values()].sort(
+      compareByTakenAt,
+    );
+    series.push({
+      name,
+      label,
+      column,
+      meterFields,
+      trend,
+      readings,
+      deliveries,
+    });
     errorLists.push(errors);
     yield 0.9 + (0.1 * series.length) / output.seriesByKey.size;
   }

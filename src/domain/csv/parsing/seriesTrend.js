@@ -31,8 +31,10 @@ function countSteps(readings) {
  * Classifies sorted `readings` as "rising" (a counter), "falling" (a tank
  * level) or "fluctuating" (usage per period, not readings).
  */
-export function detectTrend(readings, label) {
+export function detectTrend(readings, label, deliveryCount = 0) {
   const { riseCount, fallCount } = countSteps(readings);
+  if (deliveryCount > 0 && riseCount <= deliveryCount) return "falling";
+
   const stepCount = riseCount + fallCount;
   const isLabelledUsage = classifyQuantityLabel(label) === "usage";
   const reversalCount = isLabelledUsage
