@@ -36,7 +36,7 @@ export default function MonthChart({ meter, months, metric = "usage" }) {
   const color = `${meter.type}Bar`;
   const labelPattern = months.length > MAX_NAMED_MONTH_COUNT ? "LLLLL" : "LLL";
   const bars = months.map((month) => ({
-    ...(metric === "cost" ? toCostBar(month) : toUsageBar(month)),
+    ...(metric === "cost" ? toCostBar(meter, month) : toUsageBar(month)),
     label: formatDatePattern(month.month, labelPattern),
     description: describeMonth(month),
   }));

@@ -14,16 +14,18 @@ export function toUsageBar(month) {
   };
 }
 
-/** Feed-in earnings are negative costs, and are drawn upwards too. */
-export function toCostBar(month) {
+// Earnings are negative costs. A feed-in month with a net cost has none to draw.
+function getBarAmount(meter, { total }) {
+  return Math.max(meter.isFeedIn ? -total.toNumber() : total.toNumber(), 0);
+}
+
+export function toCostBar(meter, month) {
   const costBefore = month.yearBefore?.cost;
   const hasSameCurrency = costBefore?.currency === month.cost.currency;
 
   return {
     ...toUsageBar(month),
-    value: month.cost.total.abs().toNumber(),
-    markerValue: hasSameCurrency
-      ? costBefore.total.abs().toNumber()
-      : undefined,
+    value: getBarAmount(meter, month.cost),
+    markerValue: hasSameCurrency ? getBarAmount(meter, costBefore) : undefined,
   };
 }
