@@ -4,8 +4,14 @@ import { calculateInterval, findPreviousIndex } from "./intervals";
 import { isTank } from "./registers";
 import { validateValue } from "./valueValidation";
 
-// Daily usage, by unit, that a large household reaches in winter.
-const HIGH_DAILY_USAGE = { kWh: 300, MWh: "0.3", m3: 30, l: 1000, units: 100 };
+/** Daily usage, by unit, that a large household reaches in winter. */
+export const HIGH_DAILY_USAGE = {
+  kWh: 300,
+  MWh: 0.3,
+  m3: 30,
+  l: 1000,
+  units: 100,
+};
 const PLAUSIBLE_INCREASE_FACTOR = 20;
 const MAX_SHIFT = 3;
 

@@ -1,4 +1,5 @@
 import { MILLISECONDS_PER_DAY } from "../../dates";
+import { HIGH_DAILY_USAGE } from "../../readings/decimalShift";
 import { isTank } from "../../readings/registers";
 import { DAYS_PER_YEAR } from "../../usage/seasonalWeight";
 import { isImported } from "./events";
@@ -7,8 +8,6 @@ import { isImported } from "./events";
 // An extra digit multiplies a value by more than 5, as from 19 to 109.
 const MIN_VALUE_RATIO = 5;
 const MAX_PEAK_USAGE_RATIO = 10;
-// By unit. A large household stays below it in its first winter.
-const MIN_DAILY_USAGE = { kWh: 300, MWh: 0.3, m3: 30, l: 1000, units: 100 };
 // A full year already contains its seasonal peak, so a lower usage is suspicious.
 const FULL_YEAR_USAGE_SHARE = 0.1;
 
@@ -38,7 +37,8 @@ export function hasFinalOutlier(meter, readings, { valueKey, transitionKey }) {
   const hasFullYear = countDays(readings[0], previous) >= DAYS_PER_YEAR;
   return (
     lastUsage >
-      MIN_DAILY_USAGE[meter.unit] * (hasFullYear ? FULL_YEAR_USAGE_SHARE : 1) &&
+      HIGH_DAILY_USAGE[meter.unit] *
+        (hasFullYear ? FULL_YEAR_USAGE_SHARE : 1) &&
     dailyUsages.every((usage) => lastUsage > usage * MAX_PEAK_USAGE_RATIO)
   );
 }

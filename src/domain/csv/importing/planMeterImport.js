@@ -28,8 +28,8 @@ function isStrayLevel(previous, reading, next) {
   return after <= before && (level < after || level > before);
 }
 
-/** A task that sorts `readings` into new ones, rejected ones and those that the meter has. */
-function* screenReadings(meter, readings, storedReadings) {
+/** A task that partitions `readings` into new ones, rejected ones and those that the meter has. */
+function* partitionReadings(meter, readings, storedReadings) {
   const storedByInstant = new Map(
     storedReadings.map((reading) => [reading.takenAt, reading]),
   );
@@ -125,7 +125,7 @@ export function* planMeterImport({
   declinedLines = [],
 }) {
   const screened = yield* scaleProgress(
-    screenReadings(meter, readings, storedReadings),
+    partitionReadings(meter, readings, storedReadings),
     0,
     0.4,
   );

@@ -13,13 +13,13 @@ import {
   isOwnFormat,
   listValueColumns,
 } from "./columnRoles";
-import { guessDateOrder, surveyShortDates } from "./dateOrders";
+import { guessDateOrder, scanShortDates } from "./dateOrders";
 
 export const GUESS_ROW_COUNT = 500;
 const WHOLE_NUMBER = /^\s*[1-9]\d*\s*$/;
 
 /** A task that returns the formats that cells of `column` prove, most frequent first, and an example of the rest. */
-function* surveyColumn(rows, column, detectFormat) {
+function* scanColumn(rows, column, detectFormat) {
   const counts = new Map();
   let ambiguousRow;
   yield* forEachItem(rows, (row) => {
@@ -51,20 +51,24 @@ function* detectDateFormat({ rows }, roles, now) {
   const sample = pickSample(rows, GUESS_ROW_COUNT).filter(({ cells }) =>
     valueColumns.some((valueColumn) => !isBlankCell(cells[valueColumn])),
   );
-  const survey = sample.some(({ cells }) => isShortDateCell(cells[column]))
-    ? surveyShortDates(sample, column, now)
+  const scanResult = sample.some(({ cells }) => isShortDateCell(cells[column]))
+    ? scanShortDates(sample, column, now)
     : {
-        ...(yield* surveyColumn(rows, column, detectDateOrder)),
+        ...(yield* scanColumn(rows, column, detectDateOrder)),
         orders: ["dayFirst", "monthFirst"],
       };
   return {
     column,
     format:
-      survey.formats?.[0] ??
-      (survey.ambiguousRow
-        ? guessDateOrder(rows.slice(0, GUESS_ROW_COUNT), column, survey.orders)
-        : survey.orders[0]),
-    question: buildQuestion("dateOrder", column, survey),
+      scanResult.formats?.[0] ??
+      (scanResult.ambiguousRow
+        ? guessDateOrder(
+            rows.slice(0, GUESS_ROW_COUNT),
+            column,
+            scanResult.orders,
+          )
+        : scanResult.orders[0]),
+    question: buildQuestion("dateOrder", column, scanResult),
   };
 }
 
@@ -93,13 +97,13 @@ function* detectNumberFormat(table, column, roles) {
   // Without a format, a single mark is a decimal mark. The export never groups thousands.
   if (isOwnFormat(roles) || !table.rows.some(isAmbiguous)) return { column };
 
-  const survey = yield* surveyColumn(table.rows, column, detectDecimalMark);
+  const scanResult = yield* scanColumn(table.rows, column, detectDecimalMark);
   return {
     column,
     format:
-      survey.formats[0] ??
+      scanResult.formats[0] ??
       findContinuousMark(table.rows.slice(0, GUESS_ROW_COUNT), column),
-    question: buildQuestion("decimalMark", column, survey),
+    question: buildQuestion("decimalMark", column, scanResult),
   };
 }
 

@@ -20,7 +20,7 @@ export function guessDateOrder(rows, column, orders) {
  * For a `column` with dates such as "24-01-15", returns the `orders` that give
  * the most valid dates up to `now`, and an `ambiguousRow` on which they differ.
  */
-export function surveyShortDates(rows, column, now) {
+export function scanShortDates(rows, column, now) {
   const parseTime = ({ cells }, order) =>
     parseDateCell(cells[column], order)?.getTime();
   const counts = DATE_ORDERS.map(

@@ -23,7 +23,7 @@ function isMostlyDistinct(cells) {
  * Text names meters if every row has it, and it leads a file without a header,
  * dates repeat, or each cell names one of several meter types.
  */
-function holdsMeterNames({ rows, labels, dateColumn }, column) {
+function containsMeterNames({ rows, labels, dateColumn }, column) {
   const topRows = rows.slice(0, SAMPLE_SIZE);
   if (topRows.some(({ cells }) => isBlankCell(cells[column]))) return false;
 
@@ -53,7 +53,7 @@ function suggestRoleFromContent(table, column, roles) {
       : "meter_number";
   if (isMajority(cells, isNumberCell))
     return column >= table.headerCellCount ? "ignore" : "value";
-  if (!roles.includes("meter_name") && holdsMeterNames(table, column))
+  if (!roles.includes("meter_name") && containsMeterNames(table, column))
     return "meter_name";
   if (table.labels[column] !== "") return "ignore";
   return roles[column - 1] === "meter_name" && isMajority(cells, findMeterType)
@@ -62,7 +62,7 @@ function suggestRoleFromContent(table, column, roles) {
 }
 
 /** A landlord's "Unit" is a flat: its cells differ, and none is a unit of measurement. */
-function holdsDwellings(cells) {
+function containsDwellings(cells) {
   return (
     new Set(cells).size > 1 &&
     !cells.some((cell) => findUnit(cell) ?? findUnsupportedUnit(cell))
@@ -72,7 +72,10 @@ function holdsDwellings(cells) {
 /** Returns the role that the label names, unless the content contradicts it. */
 function suggestRoleFromLabel({ rows, labels }, column) {
   const role = findHeaderRole(labels[column]);
-  if (role === "unit" && holdsDwellings(sampleColumn(pickSample(rows), column)))
+  if (
+    role === "unit" &&
+    containsDwellings(sampleColumn(pickSample(rows), column))
+  )
     return "property";
 
   const isExpectedCell = {
@@ -88,7 +91,7 @@ function suggestRoleFromLabel({ rows, labels }, column) {
 }
 
 /** In "Date;Meter;Usage", the second column holds readings, unless it repeats a few meter numbers. */
-function holdsReadings({ rows, labels }, column, roles) {
+function containsReadings({ rows, labels }, column, roles) {
   const cells = sampleColumn(rows, column);
   const isSecondary = (valueColumn) =>
     isMostlyDistinct(cells) &&
@@ -110,7 +113,7 @@ export function suggestRoles(table) {
   }
 
   const nameColumn = roles.indexOf("meter_name");
-  if (nameColumn !== -1 && holdsReadings(table, nameColumn, roles))
+  if (nameColumn !== -1 && containsReadings(table, nameColumn, roles))
     roles[nameColumn] = "value";
   return roles.map((role, column) =>
     role === "value" || roles.indexOf(role) === column ? role : "ignore",
