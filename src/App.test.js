@@ -50,7 +50,7 @@ test("shows the date of the last backup in Settings", async () => {
     initialUrl: "meterblick://settings",
   });
 
-  expect(screen.getByText("Last backup 4 May 2025")).toBeOnTheScreen();
+  expect(screen.getByText("Last backup created 4 May 2025")).toBeOnTheScreen();
 });
 
 describe("after a render error", () => {
