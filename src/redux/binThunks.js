@@ -1,5 +1,6 @@
 import { isDueForPurge } from "../domain/meters/bin";
 import { findUnusedDeletedProperties, stampPurge } from "../domain/sync/purge";
+import { commitInBatches } from "./batchedCommitThunks";
 import { commitActions, commitRecords } from "./commitThunks";
 import { recordsChanged } from "./recordActions";
 import {
@@ -54,14 +55,17 @@ export function restoreMeter(meterId) {
 
 /** Removes those of `meterIds` that are still in the bin, with all their records. */
 export function purgeMeters(meterIds) {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
+    const baseState = getState();
     const requestedIds = new Set(meterIds);
-    const meters = selectBinnedMeters(getState()).filter((meter) =>
+    const meters = selectBinnedMeters(baseState).filter((meter) =>
       requestedIds.has(meter.id),
     );
-    return dispatch(
-      commitRecords({ removals: collectMeterRecords(getState(), meters) }),
+    const removals = collectMeterRecords(baseState, meters);
+    const isCommitted = await dispatch(
+      commitInBatches({ baseState, removals }),
     );
+    if (!isCommitted) await dispatch(purgeMeters(meterIds));
   };
 }
 

@@ -1,6 +1,7 @@
 import { deriveKeys } from "../domain/sync/keys";
-import { enqueueChanges } from "../domain/sync/pendingChanges";
+import { toPendingChange } from "../domain/sync/pendingChanges";
 import { SyncError } from "../domain/sync/SyncError";
+import { toVersions } from "../domain/sync/versions";
 import { commitActions } from "./commitThunks";
 import { pullReplacement } from "./pullThunks";
 import { selectAllRecords } from "./recordSelectors";
@@ -11,9 +12,9 @@ import { accountLinked, setupStepChanged } from "./syncSlice";
 /** Starts the account's history on this device and queues every local record. */
 function linkAccount({ uid, keyId }) {
   return (dispatch, getState) => {
-    const pending = enqueueChanges([], {
-      upserts: selectAllRecords(getState()),
-    });
+    const pending = toVersions(selectAllRecords(getState())).map(
+      toPendingChange,
+    );
     return dispatch(
       commitActions([accountLinked({ link: { uid, keyId }, pending })]),
     );

@@ -1,7 +1,7 @@
 import { encryptVersion } from "../domain/sync/encryption";
 import { getPendingVersions } from "../domain/sync/pendingChanges";
 import { createPurgeTombstones } from "../domain/sync/purge";
-import { throwIfAborted } from "../utils/runTaskAsync";
+import { runTaskAsync, throwIfAborted } from "../utils/runTaskAsync";
 import { commitActions } from "./commitThunks";
 import { selectAllRecords } from "./recordSelectors";
 import { selectPendingChanges, selectQuarantine } from "./syncSelectors";
@@ -36,8 +36,11 @@ export function pushPendingChanges(run, baseRevision) {
     if (pending.length === 0)
       return { revision: baseRevision, oversizedCount: 0 };
 
-    const versions = getPendingVersions(pending, selectAllRecords(getState()));
-    const sent = [];
+    const versions = await runTaskAsync(
+      getPendingVersions(pending, selectAllRecords(getState())),
+      { signal: run.signal },
+    );
+    const sentById = new Map();
     let revision = baseRevision;
     try {
       for (
@@ -52,21 +55,21 @@ export function pushPendingChanges(run, baseRevision) {
         const batch = versions.slice(start, start + MAX_PUSH_RECORD_COUNT);
         const result = await dispatch(pushBatch(run, revision, batch));
         revision = result.revision;
-        sent.push(...result.sent);
+        for (const change of result.sent) sentById.set(change.id, change);
         throwIfAborted(run.signal);
       }
     } finally {
       // One commit, because each commit rewrites the queue. If the app is killed
       // before it, the next pull returns the sent records and dequeues them.
-      if (sent.length > 0) {
+      if (sentById.size > 0) {
         await dispatch(
           commitActions([
-            pushAcknowledged({ keyId: run.keys.keyId, revision, sent }),
+            pushAcknowledged({ keyId: run.keys.keyId, revision, sentById }),
           ]),
         );
       }
     }
-    return { revision, oversizedCount: versions.length - sent.length };
+    return { revision, oversizedCount: versions.length - sentById.size };
   };
 }
 

@@ -1,15 +1,5 @@
 import { createAction } from "@reduxjs/toolkit";
 
-/** The state keys that hold records, which are also the keys of `upserts` and `removals`. */
-export const RECORD_TYPES = [
-  "properties",
-  "meters",
-  "readings",
-  "tariffs",
-  "advancePayments",
-  "reminders",
-];
-
 /**
  * The only action that changes records. `upserts` and `removals` map a record
  * type to an array of whole records; removals are applied first. `origin` is

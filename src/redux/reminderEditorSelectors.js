@@ -1,3 +1,5 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
+
 import {
   createReminderUpserts,
   validateReminderInput,
@@ -20,8 +22,7 @@ export function selectReminderUpserts(state, { reminderId, input, now }) {
   });
 }
 
-/** The date of the first notification that the editor's `input` would give, or null. */
-export function selectDraftNextDate(state, { reminderId, input, now }) {
+function calculateDraftNextDate(state, { reminderId, input, now }) {
   if (validateReminderInput(input, now)) return null;
 
   const { reminders, meters } = selectReminderUpserts(state, {
@@ -36,3 +37,9 @@ export function selectDraftNextDate(state, { reminderId, input, now }) {
   });
   return calculateReminderStatus(reminders[0], schedules, now).nextDate;
 }
+
+/**
+ * The date of the first notification that the editor's `input` would give, or null.
+ * The second argument, `{ reminderId, input, now }`, must be referentially stable.
+ */
+export const selectDraftNextDate = weakMapMemoize(calculateDraftNextDate);

@@ -6,7 +6,7 @@ import {
   syncInTurn,
 } from "../../testing/syncDevices";
 import { SYNC_OPERATIONS } from "../../testing/syncOperations";
-import { RECORD_TYPES } from "./recordActions";
+import { RECORD_TYPES } from "../domain/recordTypes";
 import { selectActiveMeters, selectProperties } from "./recordSelectors";
 import { selectQuarantine, selectSyncPhase } from "./syncSelectors";
 

@@ -5,11 +5,7 @@ import {
   discardChanges,
   enqueueChanges,
 } from "../domain/sync/pendingChanges";
-import {
-  getLatestTimestamp,
-  indexById,
-  toVersions,
-} from "../domain/sync/versions";
+import { getLatestTimestamp, toVersions } from "../domain/sync/versions";
 import { recordsChanged } from "./recordActions";
 
 const INITIAL_STATE = {
@@ -91,14 +87,13 @@ function reducePullApplied(
   };
 }
 
-function reducePushAcknowledged(state, { keyId, revision, sent }) {
+function reducePushAcknowledged(state, { keyId, revision, sentById }) {
   if (!isLinkedAccountSignedIn(state) || keyId !== state.link.keyId)
     return state;
-  const sentById = indexById(sent);
   return {
     ...state,
     revision: Math.max(state.revision, revision),
-    pending: dequeueChanges(state.pending, sent),
+    pending: dequeueChanges(state.pending, sentById),
     quarantine: state.quarantine.filter(({ id }) => !sentById.has(id)),
   };
 }

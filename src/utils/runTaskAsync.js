@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 100;
+const TIME_SLICE_MS = 50;
 
 export class TaskCancelledError extends Error {}
 

@@ -30,7 +30,7 @@ test("reports the overall progress of consecutive tasks", async () => {
 test("reports no progress for a task that fits one time slice", async () => {
   const onProgress = jest.fn();
 
-  await runTaskAsync(createCountingTask(99), { onProgress });
+  await runTaskAsync(createCountingTask(49), { onProgress });
 
   expect(onProgress).not.toHaveBeenCalled();
 });

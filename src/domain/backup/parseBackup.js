@@ -34,7 +34,7 @@ function* parseJson(text) {
     body.slice(0, -READINGS_SUFFIX.length).split(BATCH_SEPARATOR),
     (line) => JSON.parse(`[${line}]`),
   );
-  return { ...JSON.parse(`${head}}`), readings: batches.flat() };
+  return { ...JSON.parse(`${head}}`), readings: [].concat(...batches) };
 }
 
 function* parseDocument(text) {

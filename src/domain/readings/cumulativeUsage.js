@@ -1,8 +1,10 @@
 import { ZERO } from "../decimal";
+import { fromFixedPoint, toFixedPoint } from "../fixedPoint";
 import { calculateRegisterUsage } from "./intervals";
 import {
   convertToUsageScale,
   isMonotonicStep,
+  isTank,
   MAIN_REGISTER,
   NIGHT_REGISTER,
 } from "./registers";
@@ -30,19 +32,25 @@ function createRegisterLookup(meter, readings, register) {
   const segmentOffsets = new Array(readings.length);
 
   function getScaledValue(index) {
-    return convertToUsageScale(meter, readings[index][register.valueKey] ?? 0);
+    const value = readings[index][register.valueKey] ?? "0";
+    // A counter's value is its own scale, which saves a Decimal parse.
+    return toFixedPoint(
+      isTank(meter) ? convertToUsageScale(meter, value) : value,
+    );
   }
 
   function getRegisterUsage(index) {
-    return getScaledValue(index).plus(segmentOffsets[index]);
+    return getScaledValue(index) + segmentOffsets[index];
   }
 
-  if (readings.length > 0) segmentOffsets[0] = getScaledValue(0).negated();
+  if (readings.length > 0) segmentOffsets[0] = -getScaledValue(0);
   for (let index = 1; index < readings.length; index += 1) {
     if (isSegmentStart(meter, readings[index - 1], readings[index], register)) {
-      segmentOffsets[index] = getRegisterUsage(index - 1)
-        .plus(calculateRegisterUsage(meter, readings, index, register) ?? ZERO)
-        .minus(getScaledValue(index));
+      const usage = calculateRegisterUsage(meter, readings, index, register);
+      segmentOffsets[index] =
+        getRegisterUsage(index - 1) +
+        toFixedPoint(usage ?? ZERO) -
+        getScaledValue(index);
     } else {
       segmentOffsets[index] = segmentOffsets[index - 1];
     }
@@ -51,21 +59,26 @@ function createRegisterLookup(meter, readings, register) {
 }
 
 /**
- * Returns `getCumulativeUsage(index)`, which gives `{ usage, nightUsage }` from
- * the first reading to `readings[index]`, equal to the sum of the intervals.
- *
- * Creation does decimal arithmetic once per segment, not per reading; a lookup
- * is one parse and one addition per register.
+ * Returns `getUsage(index)` and `getNightUsage(index)`: the usage from the first
+ * reading to `readings[index]` as a fixed-point number, equal to the sum of the intervals.
  */
-export function createCumulativeUsageLookup(meter, readings) {
+export function createFixedPointLookups(meter, readings) {
   const getMainUsage = createRegisterLookup(meter, readings, MAIN_REGISTER);
-  if (!meter.hasNightRegister) {
-    return (index) => ({ usage: getMainUsage(index), nightUsage: ZERO });
-  }
+  if (!meter.hasNightRegister)
+    return { getUsage: getMainUsage, getNightUsage: () => 0n };
 
   const getNightUsage = createRegisterLookup(meter, readings, NIGHT_REGISTER);
-  return (index) => {
-    const nightUsage = getNightUsage(index);
-    return { usage: getMainUsage(index).plus(nightUsage), nightUsage };
+  return {
+    getUsage: (index) => getMainUsage(index) + getNightUsage(index),
+    getNightUsage,
   };
+}
+
+/** Returns `getCumulativeUsage(index)`, which gives the same `{ usage, nightUsage }` as Decimals. */
+export function createCumulativeUsageLookup(meter, readings) {
+  const { getUsage, getNightUsage } = createFixedPointLookups(meter, readings);
+  return (index) => ({
+    usage: fromFixedPoint(getUsage(index)),
+    nightUsage: fromFixedPoint(getNightUsage(index)),
+  });
 }

@@ -1,3 +1,4 @@
+import { forEachItem, scaleProgress } from "../tasks";
 import { dropConflictingTombstones } from "./conflictingTombstones";
 import { findOrphanIds } from "./orphans";
 import { toPendingChange } from "./pendingChanges";
@@ -31,7 +32,8 @@ function indexLocalVersions(records, remoteVersions) {
 }
 
 function applyLastWriteWins({ local, remote, pending, result }) {
-  for (const [id, version] of remote) {
+  return forEachItem([...remote.values()], (version) => {
+    const { id } = version;
     if (isRemoteWinner(version, pending.get(id) ?? local.get(id))) {
       result.set(id, version);
       pending.delete(id);
@@ -39,7 +41,7 @@ function applyLastWriteWins({ local, remote, pending, result }) {
       // The server holds an older version than one that it has acknowledged.
       pending.set(id, toPendingChange(local.get(id)));
     }
-  }
+  });
 }
 
 function getRecordChanges({ local, result }) {
@@ -92,8 +94,7 @@ export function* mergeVersions({
   yield 0.4;
 
   const remotelyDeletedIds = findConflictingMeterIds(merge, serverTime);
-  applyLastWriteWins(merge);
-  yield 0.6;
+  yield* scaleProgress(applyLastWriteWins(merge), 0.4, 0.6);
   republishMeters(merge, new Set(remotelyDeletedIds));
   republishPropertiesInUse(merge);
   yield 0.7;

@@ -10,9 +10,9 @@ export function findOrphanIds(remoteVersions, knownIds) {
   const orphanIds = new Set();
 
   function classifyVersions(versions, parentField) {
-    for (const { id, data } of versions) {
-      if (parentIds.has(data[parentField])) parentIds.add(id);
-      else orphanIds.add(id);
+    for (const { id, type, data } of versions) {
+      if (!parentIds.has(data[parentField])) orphanIds.add(id);
+      else if (type === "meters") parentIds.add(id);
     }
   }
 

@@ -1,3 +1,4 @@
+import { forEachBatch, forEachItem } from "../tasks";
 import { getMeterId, indexById, toVersions } from "./versions";
 
 /*
@@ -35,9 +36,8 @@ export function discardChanges(pending, removals) {
   return pending.filter(({ id }) => !removedById.has(id));
 }
 
-/** Removes the `sent` changes, except those that were edited again after sending. */
-export function dequeueChanges(pending, sent) {
-  const sentById = indexById(sent);
+/** Removes the sent changes, except those that were edited again after sending. */
+export function dequeueChanges(pending, sentById) {
   return pending.filter(
     (change) => sentById.get(change.id)?.updatedAt !== change.updatedAt,
   );
@@ -52,14 +52,26 @@ function getPushRank(change) {
   return change.type === "meters" ? 1 : 2;
 }
 
-/** Returns the version to push for each pending change, in push order. */
-export function getPendingVersions(pending, records) {
-  const pendingById = indexById(pending);
-  const readings = records.readings.filter(({ id }) => pendingById.has(id));
-  const localById = indexById(toVersions({ ...records, readings }));
-  return [...pending]
-    .sort((left, right) => getPushRank(left) - getPushRank(right))
-    .map(({ id, type, updatedAt, isTombstone }) =>
+/** A task that returns the version to push for each pending change, in push order. */
+export function* getPendingVersions(pending, records) {
+  const pendingIds = new Set();
+  yield* forEachItem(pending, ({ id }) => pendingIds.add(id));
+
+  const localById = new Map();
+  for (const [type, recordList] of Object.entries(records)) {
+    yield* forEachBatch(recordList, (batch) => {
+      const changed = batch.filter(({ id }) => pendingIds.has(id));
+      for (const version of toVersions({ [type]: changed }))
+        localById.set(version.id, version);
+    });
+  }
+
+  const versionsByRank = [[], [], [], []];
+  yield* forEachItem(pending, (change) => {
+    const { id, type, updatedAt, isTombstone } = change;
+    versionsByRank[getPushRank(change)].push(
       isTombstone ? { id, type, updatedAt, data: null } : localById.get(id),
     );
+  });
+  return [].concat(...versionsByRank);
 }

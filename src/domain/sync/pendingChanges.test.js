@@ -3,11 +3,13 @@ import {
   buildProperty,
   buildReading,
 } from "../../../testing/builders";
+import { runTask } from "../tasks";
 import {
   dequeueChanges,
   enqueueChanges,
   getPendingVersions,
 } from "./pendingChanges";
+import { indexById } from "./versions";
 
 const METER = buildMeter({ updatedAt: "2025-01-01T00:00:00.000Z" });
 const EDITED_METER = buildMeter({ updatedAt: "2025-01-02T00:00:00.000Z" });
@@ -23,7 +25,7 @@ test("keeps one entry for a record that is edited twice", () => {
 test("keeps a record queued that was edited after it was sent", () => {
   const pending = enqueueChanges([], { upserts: { meters: [EDITED_METER] } });
 
-  expect(dequeueChanges(pending, [METER])).toHaveLength(1);
+  expect(dequeueChanges(pending, indexById([METER]))).toHaveLength(1);
 });
 
 test("pushes parents first and a property's tombstone last", () => {
@@ -37,7 +39,7 @@ test("pushes parents first and a property's tombstone last", () => {
     removals: { properties: [buildProperty({ id: "old-property" })] },
   });
 
-  const ids = getPendingVersions(pending, upserts).map(({ id }) => id);
+  const ids = runTask(getPendingVersions(pending, upserts)).map(({ id }) => id);
 
   expect(ids).toEqual(["new-property", "meter", "reading", "old-property"]);
 });

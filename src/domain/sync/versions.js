@@ -21,14 +21,17 @@ export function isTombstone(version) {
 
 /** Converts `{ [type]: records[] }` to versions. */
 export function toVersions(recordsByType) {
-  return Object.entries(recordsByType).flatMap(([type, records = []]) =>
-    records.map((data) => ({
-      id: data.id,
-      type,
-      updatedAt: data.updatedAt,
-      data,
-    })),
+  const versionLists = Object.entries(recordsByType).map(
+    ([type, records = []]) =>
+      records.map((data) => ({
+        id: data.id,
+        type,
+        updatedAt: data.updatedAt,
+        data,
+      })),
   );
+  // `flatMap` takes 30 times as long.
+  return [].concat(...versionLists);
 }
 
 /** Converts versions that are not tombstones to `{ [type]: records[] }`. */
@@ -42,7 +45,9 @@ export function toRecordsByType(versions) {
 }
 
 export function indexById(items) {
-  return new Map(items.map((item) => [item.id, item]));
+  const itemsById = new Map();
+  items.forEach((item) => itemsById.set(item.id, item));
+  return itemsById;
 }
 
 /** Returns the id of the meter that the version is or depends on, if any. */

@@ -1,24 +1,9 @@
-import { Decimal } from "../decimal";
-import { createCumulativeUsageLookup } from "../readings/cumulativeUsage";
+import { fromFixedPoint } from "../fixedPoint";
+import { createFixedPointLookups } from "../readings/cumulativeUsage";
 import { findLowerBound } from "./binarySearch";
 
-// Running totals are interpolated as BigInt fixed-point numbers. That is faster
-// than Decimal arithmetic, and adjacent ranges add up without a rounding error.
-const FIXED_POINT_DECIMALS = 12;
-
-function toFixedPoint(decimal) {
-  const [integerDigits, fractionDigits = ""] = decimal.toString().split(".");
-  return BigInt(
-    integerDigits +
-      fractionDigits
-        .padEnd(FIXED_POINT_DECIMALS, "0")
-        .slice(0, FIXED_POINT_DECIMALS),
-  );
-}
-
-function fromFixedPoint(fixedPoint) {
-  return new Decimal(`${fixedPoint}e-${FIXED_POINT_DECIMALS}`);
-}
+// Running totals are interpolated as fixed-point numbers, so adjacent ranges
+// add up without a rounding error.
 
 /** Returns the index of the latest reading at or before `instantMs`, or -1. */
 export function findReadingIndexAt(readings, instantMs) {
@@ -31,7 +16,7 @@ function createInterpolator(instantsMs, calculateTotal) {
   const totals = new Array(instantsMs.length);
 
   function getTotal(index) {
-    totals[index] ??= toFixedPoint(calculateTotal(index));
+    totals[index] ??= calculateTotal(index);
     return totals[index];
   }
 
@@ -77,15 +62,9 @@ export function createUsageTimeline(meter, readings) {
   const range = { startMs: instantsMs[0], endMs: instantsMs.at(-1) };
   if (range.startMs === range.endMs) return null;
 
-  const getTotals = createCumulativeUsageLookup(meter, readings);
-  const getUsageAt = createInterpolator(
-    instantsMs,
-    (index) => getTotals(index).usage,
-  );
-  const getNightUsageAt = createInterpolator(
-    instantsMs,
-    (index) => getTotals(index).nightUsage,
-  );
+  const { getUsage, getNightUsage } = createFixedPointLookups(meter, readings);
+  const getUsageAt = createInterpolator(instantsMs, getUsage);
+  const getNightUsageAt = createInterpolator(instantsMs, getNightUsage);
   return {
     range,
     measureUsage: (usageRange) => measureRange(getUsageAt, usageRange),

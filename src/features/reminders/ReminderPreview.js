@@ -1,4 +1,5 @@
 import { useFormikContext } from "formik";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
@@ -18,10 +19,13 @@ export default function ReminderPreview({ reminderId }) {
   const { t } = useTranslation();
   const { formatDate, formatRelativeDate, formatTime } = useFormatters();
   const { values } = useFormikContext();
-  const now = useServices().clock.getNow();
-  const nextDate = useSelector((state) =>
-    selectDraftNextDate(state, { reminderId, input: values, now }),
+  const { clock } = useServices();
+  const draft = useMemo(
+    () => ({ reminderId, input: values, now: clock.getNow() }),
+    [clock, reminderId, values],
   );
+  const { now } = draft;
+  const nextDate = useSelector((state) => selectDraftNextDate(state, draft));
 
   return (
     <Card accessible aria-live="polite" tone="primary" style={styles.card}>
