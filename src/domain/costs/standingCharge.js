@@ -1,15 +1,10 @@
-import { MILLISECONDS_PER_DAY } from "../dates";
+import { getUtcOffsetMs, MILLISECONDS_PER_DAY } from "../dates";
 import { Decimal, sumDecimals } from "../decimal";
 import { intersectRanges } from "../usage/timeRange";
 import { listBillingPeriods } from "./billingPeriod";
 
-const MILLISECONDS_PER_MINUTE = 60_000;
-
 function toWallClockMs(instantMs) {
-  return (
-    instantMs -
-    new Date(instantMs).getTimezoneOffset() * MILLISECONDS_PER_MINUTE
-  );
+  return instantMs + getUtcOffsetMs(new Date(instantMs));
 }
 
 /** A day with a daylight-saving change counts as one day, as it does on a bill. */

@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 
+import { getUtcOffsetMs } from "../dates";
 import { forEachBatch, mapTasks } from "../tasks";
 import { FORMULA_PATTERN } from "./cells/textCell";
 import {
@@ -13,7 +14,6 @@ import {
 // Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
 const BYTE_ORDER_MARK = "\uFEFF";
 const LINE_END = "\r\n";
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 const DIALECTS = {
   en: { delimiter: ",", decimalMark: "." },
@@ -23,7 +23,7 @@ const DIALECTS = {
 /** Returns the local time with its offset. Milliseconds are written only if they are not zero. */
 function formatInstant(takenAt) {
   const instant = new Date(takenAt);
-  const offsetMs = -instant.getTimezoneOffset() * MILLISECONDS_PER_MINUTE;
+  const offsetMs = getUtcOffsetMs(instant);
   const localTime = new Date(instant.getTime() + offsetMs)
     .toISOString()
     .slice(0, -1);

@@ -25,7 +25,7 @@ function groupColumns(roles) {
   );
 }
 
-function findBlocker({ mapping, answers, series }) {
+function findErrorCode({ mapping, answers, series }) {
   if (!mapping.roles.includes("date")) return "dateColumn";
   if (!mapping.roles.includes("value")) return "valueColumn";
   if (mapping.questions.some(({ column }) => !answers[column]))
@@ -43,7 +43,7 @@ export default function ColumnsStep({
 }) {
   const { t } = useTranslation();
   const { table, mapping, answers, series, errors } = draft;
-  const blocker = findBlocker(draft);
+  const errorCode = findErrorCode(draft);
 
   const header = (
     <>
@@ -55,7 +55,7 @@ export default function ColumnsStep({
           onAnswer={onAnswer}
         />
       ))}
-      {!blocker && series.every(isLeftOut) && (
+      {!errorCode && series.every(isLeftOut) && (
         <SeriesWarning series={series[0]} />
       )}
       <FilePreview draft={draft} />
@@ -69,7 +69,7 @@ export default function ColumnsStep({
       title={t("csv.columns.title")}
       task={task}
       actionLabel={t("common.continue")}
-      blockingHint={blocker && t(`csv.blockers.${blocker}`)}
+      blockingHint={errorCode && t(`csv.stepErrors.${errorCode}`)}
       onAction={onContinue}
       onBack={onBack}
     >

@@ -6,7 +6,7 @@ import ImportStepScreen from "./ImportStepScreen";
 import PlanSummary from "./PlanSummary";
 import SeriesCard from "./SeriesCard";
 
-function findBlocker({ hasProblem, readingCount }) {
+function findErrorCode({ hasProblem, readingCount }) {
   if (hasProblem) return "problem";
   return readingCount === 0 ? "nothingNew" : null;
 }
@@ -20,18 +20,18 @@ export default function ReviewStep({
 }) {
   const { t } = useTranslation();
   const { formatCount } = useCountTexts();
-  const blocker = findBlocker(draft.plan);
+  const errorCode = findErrorCode(draft.plan);
 
   return (
     <ImportStepScreen
       title={t("csv.review.title")}
       task={task}
       actionLabel={
-        blocker
+        errorCode
           ? t("csv.review.import")
           : formatCount("csv.review.action", draft.plan.readingCount)
       }
-      blockingHint={blocker && t(`csv.blockers.${blocker}`)}
+      blockingHint={errorCode && t(`csv.stepErrors.${errorCode}`)}
       onAction={onImport}
       onBack={onBack}
     >

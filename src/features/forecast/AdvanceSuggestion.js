@@ -10,7 +10,7 @@ import { useBillTexts } from "./useBillTexts";
 
 export default function AdvanceSuggestion({ bill }) {
   const { formatMoney } = useFormatters();
-  const { translate, formatAmount } = useBillTexts(bill);
+  const { translateKey, formatAmount } = useBillTexts(bill);
   const {
     advances,
     amountPerRemainingPayment,
@@ -34,7 +34,7 @@ export default function AdvanceSuggestion({ bill }) {
       <Row accessible>
         <View style={styles.titles}>
           <AppText variant="labelStrong">
-            {translate(
+            {translateKey(
               bill.status === "ready"
                 ? "suggestion.title"
                 : "suggestion.titleWithoutAdvance",
@@ -42,11 +42,11 @@ export default function AdvanceSuggestion({ bill }) {
           </AppText>
           <AppText variant="caption" color="secondaryText">
             {bill.status === "ready"
-              ? translate("suggestion.current", {
+              ? translateKey("suggestion.current", {
                   amount: formatPayment(advances.currentAmount),
                   paymentsPerYear: advances.paymentsPerYear,
                 })
-              : translate("suggestion.withoutAdvance")}
+              : translateKey("suggestion.withoutAdvance")}
           </AppText>
         </View>
         <AppText variant="heading" color="primary">
@@ -58,8 +58,8 @@ export default function AdvanceSuggestion({ bill }) {
           <Divider color="border" />
           <AppText variant="caption" color="secondaryText">
             {amountPerRemainingPayment.isZero()
-              ? translate("suggestion.covered")
-              : translate("suggestion.remaining", {
+              ? translateKey("suggestion.covered")
+              : translateKey("suggestion.remaining", {
                   count: advances.remainingCount,
                   amount: formatPayment(amountPerRemainingPayment),
                 })}

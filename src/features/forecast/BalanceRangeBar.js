@@ -36,7 +36,7 @@ function RangeSegment({ start, end, color }) {
 /** Shows the low, expected and high balance on one axis: credit left of zero, payment right of it. */
 export default function BalanceRangeBar({ bill }) {
   const colors = useColors();
-  const { translate, formatAmount, formatBalance } = useBillTexts(bill);
+  const { translateKey, formatAmount, formatBalance } = useBillTexts(bill);
   const { balance, balanceRange } = bill.forecast;
   const { low, zero, expected, high } = calculateBalancePositions(
     bill.forecast,
@@ -93,7 +93,7 @@ export default function BalanceRangeBar({ bill }) {
             variant="captionStrong"
             color={getBalanceAppearance(balanceRange[end]).tone}
           >
-            {translate(`radar.${end}`, {
+            {translateKey(`radar.${end}`, {
               balance: formatBalance(balanceRange[end]),
             })}
           </AppText>

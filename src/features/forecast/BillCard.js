@@ -17,7 +17,7 @@ import { useBillTexts } from "./useBillTexts";
 
 function ForecastSummary({ bill }) {
   const { formatDate, formatQuantity } = useFormatters();
-  const { translate, formatAmount, formatCost } = useBillTexts(bill);
+  const { translateKey, formatAmount, formatCost } = useBillTexts(bill);
   const {
     advances,
     cost,
@@ -29,14 +29,14 @@ function ForecastSummary({ bill }) {
 
   function getWarning() {
     if (bill.status === "ready" && advances.isIncomplete)
-      return translate("states.lateAdvance.title", {
+      return translateKey("states.lateAdvance.title", {
         date: formatDate(advances.groups[0].firstDate),
       });
     if (isReadingStale)
-      return translate("states.staleReading.title", {
+      return translateKey("states.staleReading.title", {
         count: daysSinceReading,
       });
-    return isTooEarly ? translate("states.roughEstimate.title") : null;
+    return isTooEarly ? translateKey("states.roughEstimate.title") : null;
   }
 
   const warning = getWarning();
@@ -46,11 +46,11 @@ function ForecastSummary({ bill }) {
       <View style={styles.texts}>
         <AppText variant="caption" color="secondaryText">
           {cost
-            ? translate(`bills.summary.${bill.status}`, {
+            ? translateKey(`bills.summary.${bill.status}`, {
                 cost: formatCost(cost.expected),
                 advances: formatAmount(advances.total),
               })
-            : translate("bills.summary.usage", {
+            : translateKey("bills.summary.usage", {
                 quantity: formatQuantity(summary.usage, bill.meter.unit),
               })}
         </AppText>

@@ -3,7 +3,7 @@ import { getBalanceAppearance } from "./moneyDisplay";
 import { useBillTexts } from "./useBillTexts";
 
 export default function BillPill({ bill }) {
-  const { translate, formatBalance, formatCost } = useBillTexts(bill);
+  const { translateKey, formatBalance, formatCost } = useBillTexts(bill);
   const { status, forecast } = bill;
 
   if (status === "ready") {
@@ -17,7 +17,7 @@ export default function BillPill({ bill }) {
   if (status === "noAdvance") {
     return (
       <Pill
-        label={translate("pill.noAdvance", {
+        label={translateKey("pill.noAdvance", {
           cost: formatCost(forecast.cost.expected),
         })}
       />
@@ -28,8 +28,8 @@ export default function BillPill({ bill }) {
       <Pill
         tone="primary"
         icon="lock-outline"
-        label={translate("pill.locked")}
+        label={translateKey("pill.locked")}
       />
     );
-  return <Pill label={translate(`pill.${status}`)} />;
+  return <Pill label={translateKey(`pill.${status}`)} />;
 }

@@ -14,7 +14,7 @@ import { useBillTexts } from "./useBillTexts";
 
 function MoneyRows({ bill }) {
   const { formatMoney } = useFormatters();
-  const { translate, formatCostRange } = useBillTexts(bill);
+  const { translateKey, formatCostRange } = useBillTexts(bill);
   const { advances, balance, cost, currency } = bill.forecast;
   const decimals = isExactInWholeUnits(bill.forecast) ? 0 : MINOR_UNIT_DECIMALS;
 
@@ -26,16 +26,16 @@ function MoneyRows({ bill }) {
     <>
       <Divider color="border" />
       <ValueRow
-        label={translate("figures.cost")}
+        label={translateKey("figures.cost")}
         value={formatAmount(toDisplayedCost(bill.meter, cost.expected))}
         detail={formatCostRange()}
       />
       {bill.status === "ready" && (
         <>
           <ValueRow
-            label={translate("figures.advances")}
+            label={translateKey("figures.advances")}
             value={formatAmount(advances.total.negated())}
-            detail={translate("figures.advanceProgress", {
+            detail={translateKey("figures.advanceProgress", {
               paid: formatAmount(advances.paid),
               outstanding: formatAmount(advances.outstanding),
             })}
@@ -43,7 +43,9 @@ function MoneyRows({ bill }) {
           <Divider color="border" />
           <ValueRow
             isStrong
-            label={translate(`figures.${getBalanceAppearance(balance).kind}`)}
+            label={translateKey(
+              `figures.${getBalanceAppearance(balance).kind}`,
+            )}
             value={formatAmount(balance.abs())}
           />
         </>
@@ -54,7 +56,7 @@ function MoneyRows({ bill }) {
 
 export default function RadarFiguresCard({ bill }) {
   const { formatDate, formatQuantity } = useFormatters();
-  const { translate } = useBillTexts(bill);
+  const { translateKey } = useBillTexts(bill);
   const { unit } = bill.meter;
   const { cost, method, summary } = bill.forecast;
   const { earlier, measured } = useSelector((state) =>
@@ -62,9 +64,9 @@ export default function RadarFiguresCard({ bill }) {
   );
 
   function describeCoverage() {
-    if (!measured) return translate("figures.notMeasured");
+    if (!measured) return translateKey("figures.notMeasured");
     return earlier?.dayCount.greaterThanOrEqualTo(1)
-      ? translate("figures.measuredSince", {
+      ? translateKey("figures.measuredSince", {
           date: formatDate(earlier.range.endMs),
         })
       : null;
@@ -73,24 +75,24 @@ export default function RadarFiguresCard({ bill }) {
   return (
     <Card style={styles.card}>
       <ValueRow
-        label={translate("figures.measured")}
+        label={translateKey("figures.measured")}
         value={formatQuantity(summary.measuredUsage, unit)}
         detail={describeCoverage()}
       />
       <ValueRow
-        label={translate("figures.projected")}
+        label={translateKey("figures.projected")}
         value={formatQuantity(summary.usage, unit)}
-        detail={translate(`method.${method}`)}
+        detail={translateKey(`method.${method}`)}
       />
       {summary.energy && (
         <ValueRow
-          label={translate("figures.energy")}
+          label={translateKey("figures.energy")}
           value={formatQuantity(summary.energy, "kWh")}
         />
       )}
       {bill.meter.hasNightRegister && (
         <ValueRow
-          label={translate("figures.night")}
+          label={translateKey("figures.night")}
           value={formatQuantity(summary.nightUsage, unit)}
         />
       )}

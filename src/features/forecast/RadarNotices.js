@@ -8,19 +8,19 @@ import { useBillTexts } from "./useBillTexts";
 
 function RadarNotice({ bill, name, values, routeName, ...noticeProps }) {
   const navigation = useNavigation();
-  const { translate } = useBillTexts(bill);
+  const { translateKey } = useBillTexts(bill);
 
   return (
     <Notice
-      title={translate(`states.${name}.title`, values)}
-      message={translate(`states.${name}.message`, values)}
+      title={translateKey(`states.${name}.title`, values)}
+      message={translateKey(`states.${name}.message`, values)}
       {...noticeProps}
     >
       {routeName && (
         <Button
           isCompact
           variant="text"
-          label={translate(`states.${name}.action`)}
+          label={translateKey(`states.${name}.action`)}
           onPress={() =>
             navigation.navigate(routeName, { meterId: bill.meter.id })
           }

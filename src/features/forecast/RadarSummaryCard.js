@@ -14,7 +14,7 @@ import { useBillTexts } from "./useBillTexts";
 function RadarHeadline({ bill }) {
   const { formatUnit, formatUsage } = useFormatters();
   const {
-    translate,
+    translateKey,
     formatAmount,
     formatCost,
     formatCostRange,
@@ -25,19 +25,19 @@ function RadarHeadline({ bill }) {
   if (!cost) {
     return (
       <Headline
-        label={translate("figures.projected")}
+        label={translateKey("figures.projected")}
         value={formatUsage(projectedUsage.expected)}
         suffix={formatUnit(bill.meter.unit)}
-        detail={translate("radar.range", { range: formatUsageRange() })}
+        detail={translateKey("radar.range", { range: formatUsageRange() })}
       />
     );
   }
   if (bill.status === "noAdvance") {
     return (
       <Headline
-        label={translate("radar.yearCost")}
+        label={translateKey("radar.yearCost")}
         value={formatCost(cost.expected)}
-        detail={translate("radar.range", { range: formatCostRange() })}
+        detail={translateKey("radar.range", { range: formatCostRange() })}
       />
     );
   }
@@ -45,9 +45,9 @@ function RadarHeadline({ bill }) {
   const { kind, tone } = getBalanceAppearance(balance);
   return (
     <Headline
-      label={translate(`radar.${kind}.label`)}
+      label={translateKey(`radar.${kind}.label`)}
       value={formatAmount(balance.abs())}
-      suffix={translate(`radar.${kind}.suffix`)}
+      suffix={translateKey(`radar.${kind}.suffix`)}
       color={tone}
     />
   );

@@ -6,14 +6,14 @@ import { selectNow } from "../../redux/appSlice";
 import { getMoneyContext } from "../tariffs/usePriceFormatters";
 import { getBalanceAppearance, toDisplayedCost } from "./moneyDisplay";
 
-/** Returns the formatters of a bill. `translate` takes a key of the forecast section. */
+/** Returns the formatters of a bill. `translateKey` takes a key of the forecast section. */
 export function useBillTexts({ meter, forecast }) {
   const { t } = useTranslation();
   const { formatDateRange, formatQuantity, formatUsage, formatWholeMoney } =
     useFormatters();
   const now = useSelector(selectNow);
 
-  function translate(key, values) {
+  function translateKey(key, values) {
     return t(`forecast.${key}`, { context: getMoneyContext(meter), ...values });
   }
 
@@ -42,7 +42,7 @@ export function useBillTexts({ meter, forecast }) {
   }
 
   function formatBalance(balance) {
-    return translate(`balance.${getBalanceAppearance(balance).kind}`, {
+    return translateKey(`balance.${getBalanceAppearance(balance).kind}`, {
       amount: formatAmount(balance.abs()),
     });
   }
@@ -56,7 +56,7 @@ export function useBillTexts({ meter, forecast }) {
   }
 
   return {
-    translate,
+    translateKey,
     formatAmount,
     formatBalance,
     formatCost,

@@ -80,7 +80,7 @@ function suggestTankFields(series, statedUnit) {
   };
 }
 
-function pickGasFactors({ calorificValue, correctionFactor, calorificUnit }) {
+function parseGasFactors({ calorificValue, correctionFactor, calorificUnit }) {
   const isMegajoules = calorificUnit === "MJ";
   const range = CALORIFIC_VALUE_RANGES[isMegajoules ? "MJ" : "kWh"];
   if (!isDecimalInRange(calorificValue, range) || !isDecimal(correctionFactor))
@@ -123,7 +123,7 @@ export function suggestMeterFields(series, fileTitle) {
     ...(isUsedForHeating !== undefined && { isUsedForHeating }),
     ...(isFeedIn && { isFeedIn }),
     ...(isTankLevel && suggestTankFields(series, statedUnit)),
-    ...(isGasVolumeMeter({ type, unit }) && pickGasFactors(meterFields)),
+    ...(isGasVolumeMeter({ type, unit }) && parseGasFactors(meterFields)),
   };
 }
 

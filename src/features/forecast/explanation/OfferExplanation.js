@@ -11,11 +11,11 @@ function listYearlyCostLines(
   { charges, standingCharge, total, currency },
   formatters,
 ) {
-  const { translate, formatMoney } = formatters;
+  const { translateKey, formatMoney } = formatters;
   const lines = [
     ...listChargeLines({ meter, charges, currency }, formatters),
     {
-      label: translate("charges.standing"),
+      label: translateKey("charges.standing"),
       result: formatMoney(standingCharge, currency),
     },
   ];
@@ -23,7 +23,7 @@ function listYearlyCostLines(
   return [
     ...lines,
     {
-      label: translate("offer.yearlyCost"),
+      label: translateKey("offer.yearlyCost"),
       formula,
       result: formatMoney(total, currency),
     },
@@ -31,15 +31,15 @@ function listYearlyCostLines(
 }
 
 function explainOffer(meter, { offerCost, bonus, firstYear }, formatters) {
-  const { translate, formatMoney } = formatters;
+  const { translateKey, formatMoney } = formatters;
   const { currency, total } = offerCost;
 
   return {
-    title: translate("offer.title"),
+    title: translateKey("offer.title"),
     lines: [
       ...listYearlyCostLines(meter, offerCost, formatters),
       {
-        label: translate("offer.firstYear"),
+        label: translateKey("offer.firstYear"),
         formula: `${formatMoney(total, currency)} − ${formatMoney(bonus, currency)}`,
         result: formatMoney(firstYear.cost, currency),
       },
@@ -50,19 +50,19 @@ function explainOffer(meter, { offerCost, bonus, firstYear }, formatters) {
 export default function OfferExplanation({ basis, evaluation }) {
   const { meter, gasFactors, quantities, current } = basis;
   const formatters = useFormulaFormatters(meter);
-  const { translate } = formatters;
+  const { translateKey } = formatters;
   const projectionBasis = useSelector((state) =>
     selectProjectionBasis(state, meter.id),
   );
   const steps = [
     ...listUsageSteps(projectionBasis, formatters),
     gasFactors && {
-      title: translate("offer.energyTitle"),
+      title: translateKey("offer.energyTitle"),
       lines: [explainGasEnergy(quantities, gasFactors, formatters)],
     },
     current && {
-      title: translate("offer.currentTitle"),
-      note: translate("offer.currentNote"),
+      title: translateKey("offer.currentTitle"),
+      note: translateKey("offer.currentNote"),
       lines: listYearlyCostLines(meter, current, formatters),
     },
     explainOffer(meter, evaluation, formatters),

@@ -4,7 +4,7 @@ import { toDisplayedCost } from "../moneyDisplay";
 
 export function explainBalance(
   { meter, forecast },
-  { translate, formatDateRange, formatMoney },
+  { translateKey, formatDateRange, formatMoney },
 ) {
   const { advances, balance, currency } = forecast;
   const cost = toDisplayedCost(meter, forecast.cost.expected);
@@ -13,11 +13,11 @@ export function explainBalance(
     : [advances.total, cost];
 
   return {
-    title: translate("balance.title"),
+    title: translateKey("balance.title"),
     lines: [
       ...advances.groups.map(
         ({ firstDate, lastDate, paymentCount, monthlyAmount, amount }) => ({
-          label: translate("balance.advances", {
+          label: translateKey("balance.advances", {
             dates: formatDateRange(firstDate, lastDate),
           }),
           formula: `${paymentCount} × ${formatMoney(monthlyAmount, currency)}`,
@@ -25,7 +25,7 @@ export function explainBalance(
         }),
       ),
       {
-        label: translate(
+        label: translateKey(
           balance.isNegative() ? "balance.credit" : "balance.toPay",
         ),
         formula: terms
@@ -39,7 +39,7 @@ export function explainBalance(
 
 export function explainSuggestion(
   { meter, forecast },
-  { translate, formatMoney, formatWholeMoney },
+  { translateKey, formatMoney, formatWholeMoney },
 ) {
   const { advances, amountPerRemainingPayment, currency, suggestedAdvance } =
     forecast;
@@ -49,15 +49,15 @@ export function explainSuggestion(
   );
 
   return {
-    title: translate("suggestion.title"),
+    title: translateKey("suggestion.title"),
     lines: [
       {
-        label: translate("suggestion.monthly"),
+        label: translateKey("suggestion.monthly"),
         formula: `${cost} ÷ ${advances.paymentsPerYear}`,
         result: formatWholeMoney(suggestedAdvance, currency),
       },
       amountPerRemainingPayment?.greaterThan(0) && {
-        label: translate("suggestion.remaining"),
+        label: translateKey("suggestion.remaining"),
         formula: `(${cost} − ${formatMoney(advances.paid, currency)}) ÷ ${advances.remainingCount}`,
         result: formatMoney(amountPerRemainingPayment, currency),
       },

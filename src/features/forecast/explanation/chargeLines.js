@@ -2,7 +2,7 @@ import { getPricedUnit } from "../../../domain/meters/meterTypes";
 import { MEGAJOULES_PER_KILOWATT_HOUR } from "../../../domain/usage/gasEnergy";
 
 export function explainGasEnergy({ usage, energy }, gasFactors, formatters) {
-  const { translate, formatExactNumber, formatPreciseQuantity } = formatters;
+  const { translateKey, formatExactNumber, formatPreciseQuantity } = formatters;
   const { calorificValue, correctionFactor, calorificUnit } = gasFactors;
   const product = [
     formatPreciseQuantity(usage),
@@ -11,7 +11,7 @@ export function explainGasEnergy({ usage, energy }, gasFactors, formatters) {
   ].join(" × ");
 
   return {
-    label: translate("gasEnergy"),
+    label: translateKey("gasEnergy"),
     formula:
       calorificUnit === "MJ"
         ? `${product} ÷ ${formatExactNumber(MEGAJOULES_PER_KILOWATT_HOUR)}`
@@ -22,12 +22,16 @@ export function explainGasEnergy({ usage, energy }, gasFactors, formatters) {
 
 /** Amounts are unsigned, because a feed-in meter's are labelled as earnings. */
 export function listChargeLines({ meter, charges, currency }, formatters) {
-  const { translate, formatMoney, formatPrecisePrice, formatPreciseQuantity } =
-    formatters;
+  const {
+    translateKey,
+    formatMoney,
+    formatPrecisePrice,
+    formatPreciseQuantity,
+  } = formatters;
   const unit = getPricedUnit(meter);
 
   return charges.map(({ kind, quantity, price, amount }) => ({
-    label: translate(`charges.${kind}`),
+    label: translateKey(`charges.${kind}`),
     formula: `${formatPreciseQuantity(quantity, unit)} × ${formatPrecisePrice(price, currency, unit)}`,
     result: formatMoney(amount.abs(), currency),
   }));

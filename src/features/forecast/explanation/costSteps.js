@@ -6,17 +6,17 @@ import { toDisplayedCost } from "../moneyDisplay";
 
 function explainSegmentUsage(
   { measuredUsage, estimatedUsage, usage },
-  { translate, formatOperand, formatPreciseQuantity },
+  { translateKey, formatOperand, formatPreciseQuantity },
 ) {
   return {
-    label: translate("cost.segmentUsage"),
+    label: translateKey("cost.segmentUsage"),
     formula: `${formatOperand(measuredUsage)} + ${formatOperand(estimatedUsage)}`,
     result: formatPreciseQuantity(usage),
   };
 }
 
 function listSegmentLines({ meter, forecast }, segment, formatters) {
-  const { translate, formatDays, formatMoney, formatTimeRange } = formatters;
+  const { translateKey, formatDays, formatMoney, formatTimeRange } = formatters;
   const { currency, summary } = forecast;
   const yearlyCharge = formatMoney(segment.tariff.standingChargeYear, currency);
   const isSplit = summary.cost.segments.length > 1;
@@ -29,7 +29,7 @@ function listSegmentLines({ meter, forecast }, segment, formatters) {
       formatters,
     ),
     !segment.standingCharge.isZero() && {
-      label: translate("charges.standing"),
+      label: translateKey("charges.standing"),
       formula: isSplit
         ? `${yearlyCharge} × ${formatDays(countCalendarDays(segment.range))} ÷ ${formatDays(countCalendarDays(summary.range))}`
         : undefined,
@@ -45,22 +45,22 @@ function listSegmentLines({ meter, forecast }, segment, formatters) {
 }
 
 export function explainCost(bill, formatters) {
-  const { translate, formatMoney } = formatters;
+  const { translateKey, formatMoney } = formatters;
   const { currency, segments, standingCharge, total, usageCost } =
     bill.forecast.summary.cost;
   const operator = bill.meter.isFeedIn ? "−" : "+";
 
   return {
-    title: translate("cost.title"),
-    note: bill.meter.hasNightRegister && translate("cost.nightNote"),
+    title: translateKey("cost.title"),
+    note: bill.meter.hasNightRegister && translateKey("cost.nightNote"),
     lines: [
       ...segments.flatMap((segment) =>
         listSegmentLines(bill, segment, formatters),
       ),
       {
         heading:
-          segments.length > 1 ? translate("cost.wholePeriod") : undefined,
-        label: translate("cost.total"),
+          segments.length > 1 ? translateKey("cost.wholePeriod") : undefined,
+        label: translateKey("cost.total"),
         formula: `${formatMoney(usageCost.abs(), currency)} ${operator} ${formatMoney(standingCharge, currency)}`,
         result: formatMoney(toDisplayedCost(bill.meter, total), currency),
       },
@@ -69,23 +69,23 @@ export function explainCost(bill, formatters) {
 }
 
 function listUsageRangeLines({ margin, projectedUsage, summary }, formatters) {
-  const { translate, formatPreciseQuantity, formatShare } = formatters;
+  const { translateKey, formatPreciseQuantity, formatShare } = formatters;
   const { low, expected, high } = projectedUsage;
   const expectedUsage = formatPreciseQuantity(expected);
 
   return [
     low.equals(summary.measuredUsage)
       ? {
-          label: translate("range.lowMeasured"),
+          label: translateKey("range.lowMeasured"),
           result: formatPreciseQuantity(low),
         }
       : {
-          label: translate("range.low"),
+          label: translateKey("range.low"),
           formula: `${expectedUsage} − ${formatShare(margin)}`,
           result: formatPreciseQuantity(low),
         },
     {
-      label: translate("range.high"),
+      label: translateKey("range.high"),
       formula: `${expectedUsage} + ${formatShare(margin)}`,
       result: formatPreciseQuantity(high),
     },
@@ -93,7 +93,7 @@ function listUsageRangeLines({ margin, projectedUsage, summary }, formatters) {
 }
 
 function listCostRangeLines({ meter, forecast }, formatters) {
-  const { translate, formatMoney, formatOperand, formatPrecisePrice } =
+  const { translateKey, formatMoney, formatOperand, formatPrecisePrice } =
     formatters;
   const { cost, currency, estimatedUnitPrice, projectedUsage } = forecast;
   const [low, expected, high] = [
@@ -111,12 +111,12 @@ function listCostRangeLines({ meter, forecast }, formatters) {
 
   return [
     {
-      label: translate("range.lowCost"),
+      label: translateKey("range.lowCost"),
       formula: `${formatCost(cost.expected)} − (${expected} − ${low}) × ${price}`,
       result: formatCost(meter.isFeedIn ? cost.high : cost.low),
     },
     {
-      label: translate("range.highCost"),
+      label: translateKey("range.highCost"),
       formula: `${formatCost(cost.expected)} + (${high} − ${expected}) × ${price}`,
       result: formatCost(meter.isFeedIn ? cost.low : cost.high),
     },
@@ -124,14 +124,14 @@ function listCostRangeLines({ meter, forecast }, formatters) {
 }
 
 export function explainRange(bill, formatters) {
-  const { translate } = formatters;
+  const { translateKey } = formatters;
   const usageLines = listUsageRangeLines(bill.forecast, formatters);
   if (!bill.forecast.cost)
-    return { title: translate("range.title"), lines: usageLines };
+    return { title: translateKey("range.title"), lines: usageLines };
 
   return {
-    title: translate("range.title"),
-    note: translate("range.note"),
+    title: translateKey("range.title"),
+    note: translateKey("range.note"),
     lines: [...usageLines, ...listCostRangeLines(bill, formatters)],
   };
 }

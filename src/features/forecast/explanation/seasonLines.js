@@ -15,20 +15,22 @@ function formatMonthTerm(
 
 /** Derives the share of a year's usage that falls in `part` from the degree-day table. */
 export function listYearShareLines(part, formatters) {
-  const { translate, formatDays, formatShare, formatTimeRange } = formatters;
+  const { translateKey, formatDays, formatShare, formatTimeRange } = formatters;
   const heatingTerm = `${formatShare(HEATING_SHARE)} × ${formatShare(part.degreeDayShare)}`;
   const constantTerm = `${formatShare(CONSTANT_SHARE)} × ${formatDays(part.dayCount)} ÷ ${DAYS_PER_YEAR}`;
 
   return [
     {
-      label: translate("seasonShare", { dates: formatTimeRange(part.range) }),
+      label: translateKey("seasonShare", {
+        dates: formatTimeRange(part.range),
+      }),
       formula: part.monthParts
         .map((monthPart) => formatMonthTerm(monthPart, formatters))
         .join(" + "),
       result: formatShare(part.degreeDayShare),
     },
     {
-      label: translate("yearShare"),
+      label: translateKey("yearShare"),
       formula: `${heatingTerm} + ${constantTerm}`,
       result: formatShare(part.yearShare),
     },

@@ -8,10 +8,10 @@ import { listYearShareLines } from "./seasonLines";
 
 function explainMeasuredUsage(
   { range, usage },
-  { translate, formatPreciseQuantity, formatTimeRange },
+  { translateKey, formatPreciseQuantity, formatTimeRange },
 ) {
   return {
-    label: translate("measured", { dates: formatTimeRange(range) }),
+    label: translateKey("measured", { dates: formatTimeRange(range) }),
     result: formatPreciseQuantity(usage),
   };
 }
@@ -19,12 +19,12 @@ function explainMeasuredUsage(
 function listYearlyUsageLines({ window, lastBill, yearlyUsage }, formatters) {
   if (window.yearShare.equals(1)) return [];
 
-  const { translate, formatPreciseQuantity, formatShare } = formatters;
+  const { translateKey, formatPreciseQuantity, formatShare } = formatters;
   const windowUsage = formatPreciseQuantity(window.usage);
   return [
     ...listYearShareLines(window, formatters),
     {
-      label: translate(
+      label: translateKey(
         lastBill ? "seasonal.withLastBill" : "seasonal.wholeYear",
       ),
       formula: lastBill
@@ -36,10 +36,10 @@ function listYearlyUsageLines({ window, lastBill, yearlyUsage }, formatters) {
 }
 
 function explainSeasonalBasis(basis, formatters) {
-  const { translate, formatShare } = formatters;
+  const { translateKey, formatShare } = formatters;
   return {
-    title: translate("seasonal.title"),
-    note: translate("seasonal.note", {
+    title: translateKey("seasonal.title"),
+    note: translateKey("seasonal.note", {
       heatingShare: formatShare(HEATING_SHARE),
       constantShare: formatShare(CONSTANT_SHARE),
     }),
@@ -51,15 +51,17 @@ function explainSeasonalBasis(basis, formatters) {
 }
 
 function explainLinearBasis({ window, dailyUsage }, formatters) {
-  const { translate, formatDays, formatPreciseQuantity, formatTimeRange } =
+  const { translateKey, formatDays, formatPreciseQuantity, formatTimeRange } =
     formatters;
   return {
-    title: translate("linear.title"),
+    title: translateKey("linear.title"),
     lines: [
       {
-        label: translate("measured", { dates: formatTimeRange(window.range) }),
+        label: translateKey("measured", {
+          dates: formatTimeRange(window.range),
+        }),
         formula: `${formatPreciseQuantity(window.usage)} ÷ ${formatDays(window.dayCount)}`,
-        result: translate("perDay", {
+        result: translateKey("perDay", {
           quantity: formatPreciseQuantity(dailyUsage),
         }),
       },
@@ -69,8 +71,8 @@ function explainLinearBasis({ window, dailyUsage }, formatters) {
 
 function explainPreviousYearBasis({ window }, formatters) {
   return {
-    title: formatters.translate("previousYear.title"),
-    note: formatters.translate("previousYear.note"),
+    title: formatters.translateKey("previousYear.title"),
+    note: formatters.translateKey("previousYear.note"),
     lines: [explainMeasuredUsage(window, formatters)],
   };
 }
@@ -88,14 +90,14 @@ function listEstimateLines(basis, partName, formatters) {
   if (!part) return [];
 
   const {
-    translate,
+    translateKey,
     formatDays,
     formatPreciseQuantity,
     formatShare,
     formatTimeRange,
   } = formatters;
   const line = {
-    label: translate(partName, { dates: formatTimeRange(part.range) }),
+    label: translateKey(partName, { dates: formatTimeRange(part.range) }),
     result: formatPreciseQuantity(part.usage),
   };
   if (basis.method === "seasonal") {
@@ -114,25 +116,25 @@ function listEstimateLines(basis, partName, formatters) {
 }
 
 function explainPeriodUsage(basis, formatters) {
-  const { translate, formatOperand, formatPreciseQuantity } = formatters;
+  const { translateKey, formatOperand, formatPreciseQuantity } = formatters;
   const { earlier, measured, later } = basis;
   const terms = [earlier, measured, later]
     .filter(Boolean)
     .map(({ usage }) => formatOperand(usage));
 
   return {
-    title: translate("period.title"),
+    title: translateKey("period.title"),
     lines: [
       ...listEstimateLines(basis, "earlier", formatters),
       measured && explainMeasuredUsage(measured, formatters),
       ...listEstimateLines(basis, "later", formatters),
       terms.length > 1 && {
-        label: translate("period.total"),
+        label: translateKey("period.total"),
         formula: terms.join(" + "),
         result: formatPreciseQuantity(basis.usage),
       },
       basis.method === "seasonal" && {
-        label: translate("period.straightLine", {
+        label: translateKey("period.straightLine", {
           quantity: formatPreciseQuantity(basis.dailyUsage),
         }),
         result: formatPreciseQuantity(basis.straightLineUsage),

@@ -22,7 +22,7 @@ export function useFormulaFormatters(meter) {
   const formatters = useFormatters();
   const now = useSelector(selectNow);
 
-  function translate(key, values) {
+  function translateKey(key, values) {
     return t(`forecast.explanation.${key}`, {
       context: getMoneyContext(meter),
       ...values,
@@ -35,7 +35,7 @@ export function useFormulaFormatters(meter) {
 
   return {
     ...formatters,
-    translate,
+    translateKey,
     formatOperand,
     formatPreciseQuantity: (value, unit = meter.unit) =>
       formatters.appendUnit(formatOperand(value), unit),
@@ -44,7 +44,7 @@ export function useFormulaFormatters(meter) {
     formatShare: (share) =>
       t("common.percent", { value: formatOperand(share.times(100)) }),
     formatDays: (dayCount) =>
-      translate("days", {
+      translateKey("days", {
         count: Number(dayCount),
         value: formatOperand(dayCount),
       }),
