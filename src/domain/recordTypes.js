@@ -7,3 +7,14 @@ export const RECORD_TYPES = [
   "advancePayments",
   "reminders",
 ];
+
+/** The record types that are stored as one sorted array per meter, each with its sort field. */
+export const SORT_FIELDS_BY_RECORD_TYPE = {
+  readings: "takenAt",
+  tariffs: "validFrom",
+  advancePayments: "validFrom",
+};
+
+export function isStoredPerMeter(recordType) {
+  return recordType in SORT_FIELDS_BY_RECORD_TYPE;
+}

@@ -2,7 +2,7 @@ import { RECORD_TYPES } from "../domain/recordTypes";
 import { mapItems, scaleProgress } from "../domain/tasks";
 import { runTaskAsync, throwIfAborted } from "../utils/runTaskAsync";
 import { commitActions } from "./commitThunks";
-import { applyReadingChanges } from "./readingsSlice";
+import { applyMeterRecordChanges } from "./createMeterRecordReducer";
 import { recordsChanged } from "./recordActions";
 import { stampChanges } from "./stampRecords";
 import reduceSync from "./syncSlice";
@@ -32,7 +32,7 @@ function* prepareAction(state, changes, { clock, persistence }) {
   );
 
   const readings = yield* scaleProgress(
-    applyReadingChanges(state.readings, action.payload),
+    applyMeterRecordChanges("readings", state.readings, action.payload),
     0.3,
     0.5,
   );

@@ -1,6 +1,6 @@
-import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+import { createSelector } from "@reduxjs/toolkit";
 
-import { groupByMeterId } from "./groupByMeterId";
+import { createRecordComparator } from "./createRecordComparator";
 
 const NO_RECORDS = Object.freeze([]);
 
@@ -9,44 +9,22 @@ function getOwnValue(valuesById, id) {
   return Object.hasOwn(valuesById, id) ? valuesById[id] : undefined;
 }
 
-/** Sorts in place, ascending by `field`. `id` breaks a tie, so every device agrees. */
+/** Sorts in place. */
 function sortByField(records, field) {
-  return records.sort((left, right) => {
-    if (left[field] !== right[field])
-      return left[field] < right[field] ? -1 : 1;
-    return left.id < right.id ? -1 : 1;
-  });
+  return records.sort(createRecordComparator(field));
 }
 
-function groupSliceByMeterId(recordsById) {
-  return groupByMeterId(Object.values(recordsById));
-}
-
-// Memoised by the records themselves, so that a change to another meter keeps the array.
-const sortByValidFrom = weakMapMemoize((...records) =>
-  sortByField(records, "validFrom"),
-);
-
-function getDatedRecords(recordsByMeterId, meterId) {
-  const records = recordsByMeterId.get(meterId);
-  return records ? sortByValidFrom(...records) : NO_RECORDS;
+function concatRecords(recordsByMeterId) {
+  // `flat()` takes 30 times as long.
+  return [].concat(...Object.values(recordsByMeterId));
 }
 
 const selectPropertiesById = (state) => state.properties;
 const selectMetersById = (state) => state.meters;
 const selectReadingsByMeterId = (state) => state.readings;
-const selectTariffsById = (state) => state.tariffs;
-const selectAdvancePaymentsById = (state) => state.advancePayments;
+const selectTariffsByMeterId = (state) => state.tariffs;
+const selectAdvancePaymentsByMeterId = (state) => state.advancePayments;
 const selectRemindersById = (state) => state.reminders;
-
-const selectTariffsByMeterId = createSelector(
-  [selectTariffsById],
-  groupSliceByMeterId,
-);
-const selectAdvancePaymentsByMeterId = createSelector(
-  [selectAdvancePaymentsById],
-  groupSliceByMeterId,
-);
 
 /**
  * The properties in use, oldest first. A deleted one counts while it has an
@@ -106,12 +84,12 @@ export function selectReadings(state, meterId) {
 
 /** Sorted by `validFrom`. */
 export function selectTariffs(state, meterId) {
-  return getDatedRecords(selectTariffsByMeterId(state), meterId);
+  return getOwnValue(state.tariffs, meterId) ?? NO_RECORDS;
 }
 
 /** Sorted by `validFrom`. */
 export function selectAdvancePayments(state, meterId) {
-  return getDatedRecords(selectAdvancePaymentsByMeterId(state), meterId);
+  return getOwnValue(state.advancePayments, meterId) ?? NO_RECORDS;
 }
 
 /** Oldest first. */
@@ -144,17 +122,16 @@ export const selectAllRecords = createSelector(
     selectPropertiesById,
     selectMetersById,
     selectReadingsByMeterId,
-    selectTariffsById,
-    selectAdvancePaymentsById,
+    selectTariffsByMeterId,
+    selectAdvancePaymentsByMeterId,
     selectRemindersById,
   ],
   (properties, meters, readings, tariffs, advancePayments, reminders) => ({
     properties: Object.values(properties),
     meters: Object.values(meters),
-    // `flat()` takes 30 times as long.
-    readings: [].concat(...Object.values(readings)),
-    tariffs: Object.values(tariffs),
-    advancePayments: Object.values(advancePayments),
+    readings: concatRecords(readings),
+    tariffs: concatRecords(tariffs),
+    advancePayments: concatRecords(advancePayments),
     reminders: Object.values(reminders),
   }),
 );

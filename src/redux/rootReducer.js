@@ -2,10 +2,10 @@ import { combineReducers, createAction } from "@reduxjs/toolkit";
 
 import { RECORD_TYPES } from "../domain/recordTypes";
 import appReducer from "./appSlice";
+import { createMeterRecordReducer } from "./createMeterRecordReducer";
 import { createRecordReducer } from "./createRecordReducer";
 import entitlementReducer from "./entitlementSlice";
 import loadReducer from "./loadSlice";
-import readingsReducer from "./readingsSlice";
 import settingsReducer from "./settingsSlice";
 import syncReducer from "./syncSlice";
 import syncStatusReducer from "./syncStatusSlice";
@@ -29,9 +29,9 @@ function withPreparedResult(reducer) {
 const reduceSlices = combineReducers({
   properties: createRecordReducer("properties"),
   meters: createRecordReducer("meters"),
-  readings: withPreparedResult(readingsReducer),
-  tariffs: createRecordReducer("tariffs"),
-  advancePayments: createRecordReducer("advancePayments"),
+  readings: withPreparedResult(createMeterRecordReducer("readings")),
+  tariffs: createMeterRecordReducer("tariffs"),
+  advancePayments: createMeterRecordReducer("advancePayments"),
   reminders: createRecordReducer("reminders"),
   settings: settingsReducer,
   entitlement: entitlementReducer,

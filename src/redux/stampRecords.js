@@ -1,24 +1,26 @@
-import { addMilliseconds, EDIT_STEP_MS } from "../domain/sync/versions";
+import { isStoredPerMeter } from "../domain/recordTypes";
+import {
+  addMilliseconds,
+  EDIT_STEP_MS,
+  indexById,
+} from "../domain/sync/versions";
 import { forEachItem, runTask, scaleProgress } from "../domain/tasks";
 
-// Indexing a meter's readings costs as much as about this many scans of them.
+// Indexing a meter's records costs as much as about this many scans of them.
 const MAX_SCAN_COUNT = 4;
 
 function createStoredRecordLookup(state, recordType, lookupCount) {
-  if (recordType !== "readings") return ({ id }) => state[recordType][id];
+  const slice = state[recordType];
+  if (!isStoredPerMeter(recordType)) return ({ id }) => slice[id];
   if (lookupCount <= MAX_SCAN_COUNT) {
     return ({ id, meterId }) =>
-      state.readings[meterId]?.findLast((reading) => reading.id === id);
+      slice[meterId]?.findLast((record) => record.id === id);
   }
 
   const indexesByMeterId = new Map();
   return ({ id, meterId }) => {
-    if (!indexesByMeterId.has(meterId)) {
-      const readingsById = new Map();
-      for (const reading of state.readings[meterId] ?? [])
-        readingsById.set(reading.id, reading);
-      indexesByMeterId.set(meterId, readingsById);
-    }
+    if (!indexesByMeterId.has(meterId))
+      indexesByMeterId.set(meterId, indexById(slice[meterId] ?? []));
     return indexesByMeterId.get(meterId).get(id);
   };
 }

@@ -35,7 +35,9 @@ export function selectTariffCurrency(state, meterId, localDate) {
 export const selectTariffsInCurrency = createSelector(
   [(state) => state.tariffs, (_state, currency) => currency],
   (tariffs, currency) =>
-    Object.values(tariffs).filter((tariff) => tariff.currency === currency),
+    Object.values(tariffs)
+      .flat()
+      .filter((tariff) => tariff.currency === currency),
 );
 
 /** True if an active meter has the tariff and the two readings that a cost needs. */

@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from "../recordTypes";
+import { isStoredPerMeter, RECORD_TYPES } from "../recordTypes";
 import { forEachItem, mapTasks, scaleProgress } from "../tasks";
 
 /** A task that returns the `storedRecords` that a restore of `restoredRecords` must remove. */
@@ -13,9 +13,9 @@ export function* findAbsentRecords(storedRecords, restoredRecords) {
     const absentRecords = [];
     const filterTask = forEachItem(storedRecords[recordType], (record) => {
       const restored = restoredById.get(record.id);
-      // Readings are stored per meter, so one that changes its meter must be removed there.
+      // A record that changes its meter must be removed from the previous meter's array.
       const hasMoved =
-        recordType === "readings" && restored?.meterId !== record.meterId;
+        isStoredPerMeter(recordType) && restored?.meterId !== record.meterId;
       if (!restored || hasMoved) absentRecords.push(record);
     });
     yield* scaleProgress(filterTask, 0.5, 1);

@@ -51,7 +51,7 @@ function getRecordChanges({ local, result }) {
     const previous = local.get(id);
     if (version === previous) continue;
     if (!isTombstone(version)) upserts.push(version);
-    // Readings are stored per meter, so one that changes its meter is also removed there.
+    // A record that changes its meter must be removed from the previous meter's array.
     if (
       previous &&
       (isTombstone(version) || getMeterId(version) !== getMeterId(previous))

@@ -1,12 +1,14 @@
 import * as fc from "fast-check";
 
 import { buildReading } from "../../testing/builders";
-import reduceReadings from "./readingsSlice";
+import { createMeterRecordReducer } from "./createMeterRecordReducer";
 import { recordsChanged } from "./recordActions";
 
 const JANUARY = buildReading({ id: "january", takenAt: "2025-01-01" });
 const FEBRUARY = buildReading({ id: "february", takenAt: "2025-02-01" });
 const MARCH = buildReading({ id: "march", takenAt: "2025-03-01" });
+
+const reduceReadings = createMeterRecordReducer("readings");
 
 function applyChanges(state, { upserts = [], removals = [] }) {
   return reduceReadings(
