@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import {
   initialWindowMetrics,
@@ -10,7 +10,6 @@ import AppContent from "./AppContent";
 import { ServicesContext } from "./context/ServicesContext";
 import { getDeviceSettings } from "./domain/deviceSettings";
 import { LANGUAGES } from "./i18n/i18n";
-import { loadStoredState } from "./redux/loadThunks";
 import { settingsChanged } from "./redux/settingsSlice";
 import { createStore } from "./redux/store";
 
@@ -26,10 +25,6 @@ function createStoreWithDeviceSettings(services) {
 /** `children` render above the screens, inside every provider. */
 export default function App({ services, children }) {
   const [store] = useState(() => createStoreWithDeviceSettings(services));
-
-  useEffect(() => {
-    store.dispatch(loadStoredState());
-  }, [store]);
 
   return (
     <GestureHandlerRootView>

@@ -1,6 +1,8 @@
-import { render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "../dev/fakes/createFakeServices";
+import { pauseTask } from "../dev/pauseTask";
+import { seedStorage } from "../dev/seedStorage";
 import { renderApp, restartApp } from "../testing/renderApp";
 import { pressControl } from "../testing/userActions";
 import App from "./App";
@@ -51,6 +53,35 @@ test("shows the date of the last backup in Settings", async () => {
   });
 
   expect(screen.getByText("Last backup created 4 May 2025")).toBeOnTheScreen();
+});
+
+describe("a slow load", () => {
+  async function startSlowLoad() {
+    const services = createFakeServices();
+    await seedStorage(services, {});
+    const resumeLoad = pauseTask(services.storage, "getString");
+    render(<App services={services} />);
+    await act(async () => {});
+    return resumeLoad;
+  }
+
+  test("shows its progress", async () => {
+    await startSlowLoad();
+
+    expect(
+      screen.getByRole("progressbar", { name: "Opening your data" }),
+    ).toBeOnTheScreen();
+  });
+
+  test("ends on Home", async () => {
+    const resumeLoad = await startSlowLoad();
+
+    await act(async () => resumeLoad());
+
+    expect(
+      await screen.findByRole("heading", { name: "Meters" }),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe("after a render error", () => {

@@ -5,7 +5,9 @@ import { useSelector, useStore } from "react-redux";
 import ErrorBoundary from "../components/ErrorBoundary";
 import OverlayProvider from "./context/OverlayProvider";
 import { useServices } from "./context/ServicesContext";
+import LoadProgressScreen from "./features/recovery/LoadProgressScreen";
 import RecoveryScreen from "./features/recovery/RecoveryScreen";
+import { useInitialLoad } from "./hooks/useInitialLoad";
 import { getI18n } from "./i18n/i18n";
 import RootNavigator from "./navigation/RootNavigator";
 import { selectIsStarted } from "./redux/appSlice";
@@ -15,16 +17,18 @@ import { startListeners } from "./redux/startListeners";
 import ThemeProvider from "./theme/ThemeProvider";
 import { useAppFonts } from "./theme/useAppFonts";
 
-/** Keeps the splash screen until the fonts and the stored state have loaded. */
+/** Keeps the splash screen until the fonts and the stored state have loaded, or the load proves slow. */
 export default function AppContent({ children }) {
   const services = useServices();
   const store = useStore();
   const { language, theme } = useSelector(selectSettings);
+  const loadProgress = useInitialLoad();
   const loadStatus = useSelector(selectLoadStatus);
   const isStarted = useSelector(selectIsStarted);
   const areFontsReady = useAppFonts();
   const hasLoadFailed = loadStatus === "failed";
-  const isReady = areFontsReady && (isStarted || hasLoadFailed);
+  const isReady =
+    areFontsReady && (isStarted || hasLoadFailed || loadProgress !== null);
 
   useEffect(() => {
     if (loadStatus === "ready") return startListeners({ store, services });
@@ -38,19 +42,23 @@ export default function AppContent({ children }) {
     if (isReady) services.systemUi.hideSplashScreen();
   }, [isReady, services]);
 
+  function renderScreen() {
+    if (isStarted) return <RootNavigator>{children}</RootNavigator>;
+    if (!hasLoadFailed) return <LoadProgressScreen progress={loadProgress} />;
+    return (
+      <OverlayProvider>
+        <RecoveryScreen />
+      </OverlayProvider>
+    );
+  }
+
   if (!isReady) return null;
 
   return (
     <I18nextProvider i18n={getI18n(language)}>
       <ThemeProvider preference={theme}>
         <ErrorBoundary onError={services.crashReporter.captureException}>
-          {hasLoadFailed ? (
-            <OverlayProvider>
-              <RecoveryScreen />
-            </OverlayProvider>
-          ) : (
-            <RootNavigator>{children}</RootNavigator>
-          )}
+          {renderScreen()}
         </ErrorBoundary>
       </ThemeProvider>
     </I18nextProvider>

@@ -13,7 +13,10 @@ export async function startApp(services) {
       <AppProbe onReady={(handles) => Object.assign(app, handles)} />
     </App>,
   );
-  await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0));
+  await waitFor(() => {
+    expect(screen.queryAllByText(/./)).not.toHaveLength(0);
+    expect(screen.queryByText("Opening your data")).not.toBeOnTheScreen();
+  });
   await act(async () => {});
   return app;
 }

@@ -4,6 +4,7 @@ import { Dimensions } from "react-native";
 import App from "../../src/App";
 import AppProbe from "../AppProbe";
 import { createFakeServices } from "../fakes/createFakeServices";
+import { pauseTask } from "../pauseTask";
 import { SAMPLE_CREATORS } from "../sampleData/sampleCreators";
 import { seedStorage } from "../seedStorage";
 
@@ -14,6 +15,7 @@ export default function SceneHost() {
   useEffect(() => {
     let startCount = 0;
     const host = {
+      pauseTask,
       async prepareScene({
         now,
         sample,

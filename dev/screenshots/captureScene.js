@@ -68,7 +68,11 @@ async function captureScene(page, scene, variant) {
   });
   if (scene.beforeStart) await driver.evaluate(scene.beforeStart);
   await driver.evaluate((host) => host.startApp());
-  await page.getByRole("button").or(page.getByRole("tab")).first().waitFor();
+  await page
+    .getByRole("button")
+    .or(page.getByRole("progressbar"))
+    .first()
+    .waitFor();
 
   if (scene.route) {
     await page.waitForFunction("sceneHost.navigation?.isReady()");

@@ -33,7 +33,7 @@ function createSceneDriver(page, language) {
       page.getByRole(role, { name }).first().click(),
     fill: (name, text) =>
       page.getByRole("textbox", { name }).first().fill(text),
-    /** Runs `callback({ services, store, navigation }, argument)` in the page; it cannot use outer variables. */
+    /** Runs `callback(sceneHost, argument)` in the page; it cannot use outer variables. */
     evaluate: (callback, argument) =>
       page.evaluate(`(${callback})(sceneHost, ${JSON.stringify(argument)})`),
   };

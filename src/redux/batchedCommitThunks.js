@@ -1,57 +1,52 @@
 import { RECORD_TYPES } from "../domain/recordTypes";
-import { mapItems, scaleProgress } from "../domain/tasks";
+import { scaleProgress } from "../domain/tasks";
 import { runTaskAsync, throwIfAborted } from "../utils/runTaskAsync";
 import { commitActions } from "./commitThunks";
 import { applyMeterRecordChanges } from "./createMeterRecordReducer";
 import { recordsChanged } from "./recordActions";
 import { stampChanges } from "./stampRecords";
-import reduceSync from "./syncSlice";
-
-function stageReadings(persistence, previousReadings, readings) {
-  const meterIds = Object.keys(readings).filter(
-    (meterId) => readings[meterId] !== previousReadings[meterId],
-  );
-  return mapItems(meterIds, (meterId) =>
-    persistence.stageShard("readings", meterId, readings[meterId]),
-  );
-}
+import reduceSync, { enqueueRecordChanges } from "./syncSlice";
 
 /**
  * A task that reduces and stages the two slices that can be large. Returns the
- * `recordsChanged` action, with a `Map` from each of the two to its result.
+ * actions to commit. The first has a `Map` from each of the two to its result.
  */
-function* prepareAction(state, changes, { clock, persistence }) {
+export function* prepareActions(
+  { baseState, isStamped = false, extraActions = [], ...changes },
+  { clock, persistence },
+) {
   const action = recordsChanged(
-    changes.origin === "remote"
+    isStamped
       ? changes
       : yield* scaleProgress(
-          stampChanges(changes, state, clock.getNow()),
+          stampChanges(changes, baseState, clock.getNow()),
           0,
           0.3,
         ),
   );
-
   const readings = yield* scaleProgress(
-    applyMeterRecordChanges("readings", state.readings, action.payload),
+    applyMeterRecordChanges("readings", baseState.readings, action.payload),
     0.3,
     0.5,
   );
-  yield* scaleProgress(
-    stageReadings(persistence, state.readings, readings),
+  const sync = yield* scaleProgress(
+    enqueueRecordChanges(baseState.sync, action.payload),
     0.5,
-    0.8,
+    0.6,
   );
 
-  const sync = reduceSync(state.sync, action);
-  yield 0.9;
-  if (sync !== state.sync) persistence.stageShard("slices", "sync", sync);
-  yield 1;
+  const stagedState = {
+    ...baseState,
+    readings,
+    sync: extraActions.reduce(reduceSync, sync),
+  };
+  yield* scaleProgress(persistence.stageState(stagedState), 0.6, 1);
 
   const preparedSlices = new Map([
-    [state.readings, readings],
-    [state.sync, sync],
+    [baseState.readings, readings],
+    [baseState.sync, sync],
   ]);
-  return { ...action, meta: { preparedSlices } };
+  return [{ ...action, meta: { preparedSlices } }, ...extraActions];
 }
 
 function hasSameRecords(state, baseState) {
@@ -63,27 +58,24 @@ function hasSameRecords(state, baseState) {
 
 /**
  * Commits many `upserts` and `removals` without blocking the UI. It stamps them
- * unless `origin` is "remote", and writes their shards in time slices; only the
+ * unless `isStamped` is set, and writes their shards in time slices; only the
  * last step changes the state and the manifest.
  *
  * `baseState` is the state that the changes were derived from. Resolves to true,
  * or to false if its records are no longer current. After false, a cancellation
  * through `taskOptions.signal` or a failed write, nothing has changed.
  */
-export function commitInBatches(
-  { baseState, extraActions = [], ...changes },
-  taskOptions,
-) {
+export function commitInBatches(changes, taskOptions) {
   return async (dispatch, getState, services) => {
     try {
-      const action = await runTaskAsync(
-        prepareAction(baseState, changes, services),
+      const actions = await runTaskAsync(
+        prepareActions(changes, services),
         taskOptions,
       );
       throwIfAborted(taskOptions?.signal);
-      if (!hasSameRecords(getState(), baseState)) return false;
+      if (!hasSameRecords(getState(), changes.baseState)) return false;
 
-      await dispatch(commitActions([action, ...extraActions]));
+      await dispatch(commitActions(actions));
       return true;
     } finally {
       services.persistence.discardStagedShards();

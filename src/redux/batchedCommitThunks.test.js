@@ -1,6 +1,8 @@
 import { createFakeStorage } from "../../dev/fakes/createFakeStorage";
 import { buildReading } from "../../testing/builders";
 import { createLoadedStore } from "../../testing/createLoadedStore";
+import { runAfterNextWrite } from "../../testing/runAfterNextWrite";
+import { simulateSlowTasks } from "../../testing/simulateSlowTasks";
 import { TaskCancelledError } from "../utils/runTaskAsync";
 import { commitInBatches } from "./batchedCommitThunks";
 import { commitActions, commitRecords } from "./commitThunks";
@@ -34,15 +36,6 @@ function commitNewReadings(options, taskOptions) {
   );
 }
 
-function runAfterNextWrite(callback) {
-  const { set } = storage;
-  storage.set = (key, value) => {
-    storage.set = set;
-    set(key, value);
-    queueMicrotask(callback);
-  };
-}
-
 function getReadings({ getState }) {
   return selectAllRecords(getState()).readings;
 }
@@ -57,9 +50,7 @@ async function loadReadingIds(entries = storage.getEntries()) {
 afterEach(() => jest.restoreAllMocks());
 
 beforeEach(async () => {
-  // Every batch fills a time slice.
-  let nowMs = 0;
-  jest.spyOn(performance, "now").mockImplementation(() => (nowMs += 1000));
+  simulateSlowTasks();
   storage = createFakeStorage();
   store = await createLoadedStore({ storage });
   await commitGasReading("stored", "2025-01-01");
@@ -87,9 +78,10 @@ test("writes each large shard once, ahead of the manifest", async () => {
   await commitNewReadings();
 
   expect(storage.set.mock.calls.map(([key]) => key)).toEqual([
-    "3.1/readings/gas",
-    "3.2/readings/water",
-    "3.3/slices/sync",
+    "3.1/slices/sync",
+    "3.2/readings/gas",
+    "3.3/readings/water",
+    "3.4/sync/pending",
     "manifest",
   ]);
 });
@@ -100,8 +92,8 @@ test("stamps local records", async () => {
   expect(getReadings(store)[1].updatedAt).toBe("2025-06-01T00:00:00.000Z");
 });
 
-test("leaves remote records unstamped", async () => {
-  await commitNewReadings({ origin: "remote" });
+test("leaves stamped records unchanged", async () => {
+  await commitNewReadings({ isStamped: true });
 
   expect(getReadings(store)[1]).toBe(NEW_READINGS[0]);
 });
@@ -109,7 +101,7 @@ test("leaves remote records unstamped", async () => {
 test("a cancellation leaves storage as it was", async () => {
   const entries = storage.getEntries();
   const controller = new AbortController();
-  runAfterNextWrite(() => controller.abort());
+  runAfterNextWrite(storage, () => controller.abort());
 
   await expect(
     commitNewReadings({}, { signal: controller.signal }),
@@ -133,7 +125,7 @@ test.each([0, 1, 2])(
 
 test("a process that is killed between batches leaves the previous records", async () => {
   let entries;
-  runAfterNextWrite(() => (entries = storage.getEntries()));
+  runAfterNextWrite(storage, () => (entries = storage.getEntries()));
 
   await commitNewReadings();
 
@@ -141,7 +133,9 @@ test("a process that is killed between batches leaves the previous records", asy
 });
 
 test("resolves to false and keeps a reading that is saved between batches", async () => {
-  runAfterNextWrite(() => commitGasReading("concurrent", "2025-03-01"));
+  runAfterNextWrite(storage, () =>
+    commitGasReading("concurrent", "2025-03-01"),
+  );
 
   expect(await commitNewReadings()).toBe(false);
   expect(await loadReadingIds()).toEqual(["stored", "concurrent"]);
@@ -149,7 +143,7 @@ test("resolves to false and keeps a reading that is saved between batches", asyn
 
 test("the cleanup of the first commit after a start spares staged shards", async () => {
   store = await createLoadedStore({ storage });
-  runAfterNextWrite(() =>
+  runAfterNextWrite(storage, () =>
     store.dispatch(commitActions([settingsChanged({ theme: "dark" })])),
   );
 
@@ -160,7 +154,7 @@ test("the cleanup of the first commit after a start spares staged shards", async
 
 test("queues the records in a sync slice that changes between batches", async () => {
   await store.dispatch(commitActions(LINK_ACTIONS));
-  runAfterNextWrite(() =>
+  runAfterNextWrite(storage, () =>
     store.dispatch(syncCompleted("2025-06-01T00:00:00.000Z")),
   );
 
@@ -171,7 +165,7 @@ test("queues the records in a sync slice that changes between batches", async ()
 });
 
 test("rejects once a later store has loaded the storage", async () => {
-  runAfterNextWrite(() => createLoadedStore({ storage }));
+  runAfterNextWrite(storage, () => createLoadedStore({ storage }));
 
   await expect(commitNewReadings()).rejects.toThrow("Another store");
 });

@@ -23,10 +23,14 @@ async function createStoreWithExpiredMeter() {
   return store;
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test("purges an expired meter at start", async () => {
   const store = await createStoreWithExpiredMeter();
 
-  await store.dispatch(appStarted({}));
+  store.dispatch(appStarted({}));
+  await jest.runAllTimersAsync();
 
   expect(selectBinnedMeters(store.getState())).toHaveLength(0);
 });
@@ -35,7 +39,8 @@ test("leaves the purge to sync while signed in", async () => {
   const store = await createStoreWithExpiredMeter();
   store.dispatch(signedIn({ account: { uid: "user-1" } }));
 
-  await store.dispatch(appStarted({}));
+  store.dispatch(appStarted({}));
+  await jest.runAllTimersAsync();
 
   expect(selectBinnedMeters(store.getState())).toHaveLength(1);
 });

@@ -1,8 +1,8 @@
 import { isDueForPurge } from "../domain/meters/bin";
 import { findUnusedDeletedProperties, stampPurge } from "../domain/sync/purge";
+import { runTaskAsync } from "../utils/runTaskAsync";
 import { commitInBatches } from "./batchedCommitThunks";
-import { commitActions, commitRecords } from "./commitThunks";
-import { recordsChanged } from "./recordActions";
+import { commitRecords } from "./commitThunks";
 import {
   selectActiveMeters,
   selectBinnedMeters,
@@ -14,19 +14,6 @@ import { selectDeletionTimestamp } from "./syncSelectors";
 
 function clearDeletedAt({ deletedAt, ...record }) {
   return record;
-}
-
-function collectMeterRecords(state, meters) {
-  const recordSets = meters.map((meter) => selectMeterRecords(state, meter.id));
-  return {
-    meters,
-    readings: recordSets.flatMap(({ readings }) => readings),
-    tariffs: recordSets.flatMap(({ tariffs }) => tariffs),
-    advancePayments: recordSets.flatMap(
-      ({ advancePayments }) => advancePayments,
-    ),
-    reminders: recordSets.flatMap(({ reminders }) => reminders),
-  };
 }
 
 export function moveMeterToBin(meterId) {
@@ -54,45 +41,48 @@ export function restoreMeter(meterId) {
 }
 
 /** Removes those of `meterIds` that are still in the bin, with all their records. */
-export function purgeMeters(meterIds) {
+export function purgeMeters(meterIds, taskOptions) {
   return async (dispatch, getState) => {
     const baseState = getState();
     const requestedIds = new Set(meterIds);
     const meters = selectBinnedMeters(baseState).filter((meter) =>
       requestedIds.has(meter.id),
     );
-    const removals = collectMeterRecords(baseState, meters);
+    const removals = selectMeterRecords(baseState, meters);
     const isCommitted = await dispatch(
-      commitInBatches({ baseState, removals }),
+      commitInBatches({ baseState, removals }, taskOptions),
     );
-    if (!isCommitted) await dispatch(purgeMeters(meterIds));
+    if (!isCommitted) await dispatch(purgeMeters(meterIds, taskOptions));
   };
 }
 
 /** Removes the meters whose time in the bin is over, and deleted properties left without a meter. */
 export function purgeExpiredRecords() {
   return async (dispatch, getState, { clock }) => {
-    const state = getState();
+    const baseState = getState();
     const now = clock.getNow();
-    const expiredMeters = selectBinnedMeters(state).filter((meter) =>
+    const expiredMeters = selectBinnedMeters(baseState).filter((meter) =>
       isDueForPurge(meter, now),
     );
     const keptMeters = [
-      ...selectActiveMeters(state),
-      ...selectBinnedMeters(state).filter(
+      ...selectActiveMeters(baseState),
+      ...selectBinnedMeters(baseState).filter(
         (meter) => !isDueForPurge(meter, now),
       ),
     ];
     const properties = findUnusedDeletedProperties(
-      Object.values(state.properties),
+      Object.values(baseState.properties),
       keptMeters,
     );
     if (expiredMeters.length === 0 && properties.length === 0) return;
 
-    const removals = stampPurge({
-      ...collectMeterRecords(state, expiredMeters),
-      properties,
-    });
-    await dispatch(commitActions([recordsChanged({ removals })]));
+    const removals = await runTaskAsync(
+      stampPurge({
+        ...selectMeterRecords(baseState, expiredMeters),
+        properties,
+      }),
+    );
+    // If the records change in the meantime, the next start purges instead.
+    await dispatch(commitInBatches({ baseState, removals, isStamped: true }));
   };
 }

@@ -1,20 +1,26 @@
 import { toLocalDate } from "../domain/dates";
 import { buildFileName } from "../domain/fileNames";
+import {
+  runTaskAsync,
+  scaleTaskOptions,
+  TaskCancelledError,
+} from "../utils/runTaskAsync";
+import { prepareActions } from "./batchedCommitThunks";
 import { firstReadingUsed } from "./entitlementSlice";
 import { loadFailed, loadSucceeded } from "./loadSlice";
-import { recordsChanged } from "./recordActions";
 import { rootReducer } from "./rootReducer";
 import { settingsChanged } from "./settingsSlice";
 
 /**
  * Loads the stored state and enables writes. Resolves to whether it succeeded,
- * and can be dispatched again after a failure.
+ * and can be dispatched again after a failure or a cancellation.
  */
-export function loadStoredState() {
+export function loadStoredState(taskOptions) {
   return async (dispatch, getState, { crashReporter, persistence }) => {
     try {
-      await persistence.loadState();
+      await persistence.loadState(taskOptions);
     } catch (error) {
+      if (error instanceof TaskCancelledError) throw error;
       crashReporter.captureException(error);
       dispatch(loadFailed(error.reason ?? "unreadable"));
       return false;
@@ -41,20 +47,35 @@ export function exportRawData() {
   };
 }
 
-/** Replaces a stored state that failed to load with the initial state after `actions`. */
-export function replaceStoredState(actions) {
-  return async (dispatch, getState, { persistence }) => {
-    persistence.overwriteState(actions.reduce(rootReducer, getState()));
-    await dispatch(loadStoredState());
+/** Replaces a stored state that failed to load with the initial state after `changes`. */
+function replaceStoredState(changes, taskOptions) {
+  return async (dispatch, getState, services) => {
+    const baseState = getState();
+    try {
+      const actions = await runTaskAsync(
+        prepareActions({ ...changes, baseState, isStamped: true }, services),
+        scaleTaskOptions(taskOptions, 0, 0.5),
+      );
+      services.persistence.overwriteState(
+        actions.reduce(rootReducer, baseState),
+      );
+    } finally {
+      services.persistence.discardStagedShards();
+    }
+
+    // The stored state is replaced, so the load must not be cancelled.
+    const { onProgress } = scaleTaskOptions(taskOptions, 0.5, 1);
+    await dispatch(loadStoredState({ onProgress }));
   };
 }
 
+export function resetStoredState() {
+  return replaceStoredState({});
+}
+
 /** Takes the `backup` of `parseBackup`. */
-export function recoverFromBackup({ records, settings }) {
-  const actions = [
-    recordsChanged({ upserts: records }),
-    settingsChanged({ ...settings, isOnboarded: true }),
-  ];
-  if (records.readings.length > 0) actions.push(firstReadingUsed());
-  return replaceStoredState(actions);
+export function recoverFromBackup({ records, settings }, taskOptions) {
+  const extraActions = [settingsChanged({ ...settings, isOnboarded: true })];
+  if (records.readings.length > 0) extraActions.push(firstReadingUsed());
+  return replaceStoredState({ upserts: records, extraActions }, taskOptions);
 }

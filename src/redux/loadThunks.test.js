@@ -1,10 +1,16 @@
 import { createFakeStorage } from "../../dev/fakes/createFakeStorage";
 import { buildMeter, buildReading } from "../../testing/builders";
 import { createLoadedStore } from "../../testing/createLoadedStore";
+import { TaskCancelledError } from "../utils/runTaskAsync";
 import { commitRecords } from "./commitThunks";
 import { selectLoadFailureReason, selectLoadStatus } from "./loadSlice";
 import { recoverFromBackup } from "./loadThunks";
 import { selectSettings, settingsChanged } from "./settingsSlice";
+
+const BACKUP = {
+  records: { meters: [buildMeter()], readings: [buildReading()] },
+  settings: {},
+};
 
 function corruptShard(storage) {
   storage.set("1/readings/meter-1", '[{"value":"1');
@@ -78,16 +84,28 @@ describe.each([
 
   test("survives an interrupted restore", async () => {
     const { store, storage, entries } = await restartAfter(modifyStorage);
-    const backup = {
-      records: { meters: [buildMeter()], readings: [] },
-      settings: {},
-    };
     storage.failWrites({ afterWriteCount: 3 });
 
-    await expect(store.dispatch(recoverFromBackup(backup))).rejects.toThrow(
+    await expect(store.dispatch(recoverFromBackup(BACKUP))).rejects.toThrow(
       "Failed to set value",
     );
 
     expect(storage.getEntries()).toMatchObject(entries);
+  });
+
+  test("is untouched after a cancelled restore", async () => {
+    const { store, storage, entries } = await restartAfter(modifyStorage);
+    const controller = new AbortController();
+    const { set } = storage;
+    storage.set = (key, value) => {
+      set(key, value);
+      controller.abort();
+    };
+
+    await expect(
+      store.dispatch(recoverFromBackup(BACKUP, { signal: controller.signal })),
+    ).rejects.toThrow(TaskCancelledError);
+
+    expect(storage.getEntries()).toEqual(entries);
   });
 });

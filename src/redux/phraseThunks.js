@@ -1,7 +1,8 @@
 import { deriveKeys } from "../domain/sync/keys";
-import { toPendingChange } from "../domain/sync/pendingChanges";
+import { enqueueChanges } from "../domain/sync/pendingChanges";
 import { SyncError } from "../domain/sync/SyncError";
-import { toVersions } from "../domain/sync/versions";
+import { runTaskAsync } from "../utils/runTaskAsync";
+import { commitInBatches } from "./batchedCommitThunks";
 import { commitActions } from "./commitThunks";
 import { pullReplacement } from "./pullThunks";
 import { selectAllRecords } from "./recordSelectors";
@@ -10,14 +11,20 @@ import { selectAccountId, selectAccountLink } from "./syncSelectors";
 import { accountLinked, setupStepChanged } from "./syncSlice";
 
 /** Starts the account's history on this device and queues every local record. */
-function linkAccount({ uid, keyId }) {
-  return (dispatch, getState) => {
-    const pending = toVersions(selectAllRecords(getState())).map(
-      toPendingChange,
-    );
-    return dispatch(
-      commitActions([accountLinked({ link: { uid, keyId }, pending })]),
-    );
+function linkAccount({ uid, keyId }, taskOptions) {
+  return async (dispatch, getState) => {
+    let isCommitted = false;
+    while (!isCommitted) {
+      const baseState = getState();
+      const pending = await runTaskAsync(
+        enqueueChanges([], { upserts: selectAllRecords(baseState) }),
+        taskOptions,
+      );
+      const extraActions = [accountLinked({ link: { uid, keyId }, pending })];
+      isCommitted = await dispatch(
+        commitInBatches({ baseState, extraActions }, taskOptions),
+      );
+    }
   };
 }
 
@@ -78,7 +85,7 @@ export function unlockWithPhrase(phrase) {
 }
 
 export function mergeLocalData() {
-  return runExclusively((run) => linkAccount(run.keys));
+  return runExclusively(({ keys, signal }) => linkAccount(keys, { signal }));
 }
 
 export function replaceLocalData() {

@@ -1,7 +1,10 @@
 import { createFakeBackend } from "../../dev/fakes/createFakeBackend";
 import { TEST_LOGINS, TEST_PHRASE } from "../../dev/testLogins";
 import { buildMeter, buildProperty } from "../../testing/builders";
+import { runAfterNextWrite } from "../../testing/runAfterNextWrite";
 import {
+  buildHousehold,
+  buildMarchReading,
   createDevice,
   createSyncedDevices,
   dropResponse,
@@ -18,7 +21,7 @@ import {
   replaceLocalData,
   unlockWithPhrase,
 } from "./phraseThunks";
-import { selectSetupStep } from "./syncSelectors";
+import { selectPendingChanges, selectSetupStep } from "./syncSelectors";
 
 test("asks the second of two devices that create a phrase for the first one's", async () => {
   const phone = await createDevice();
@@ -45,6 +48,20 @@ test("registers a phrase on the second attempt after a lost response", async () 
   await phone.dispatch(registerPhrase(TEST_PHRASE));
 
   expect(phone.readState(selectSetupStep)).toBeNull();
+});
+
+test("queues a reading that is saved while the account is being linked", async () => {
+  const phone = await createDevice();
+  await phone.saveRecords(buildHousehold());
+  await phone.dispatch(signInWithProvider("google"));
+  runAfterNextWrite(phone.services.storage, () =>
+    phone.saveRecords({ readings: [buildMarchReading()] }),
+  );
+
+  await phone.dispatch(registerPhrase(TEST_PHRASE));
+
+  const pendingIds = phone.readState(selectPendingChanges).map(({ id }) => id);
+  expect(pendingIds).toContain("march");
 });
 
 test("writes nothing for a well-formed phrase that is not the account's", async () => {

@@ -67,7 +67,10 @@ function commitDownload({ signal }, planChanges) {
     const baseState = getState();
     const changes = await runTaskAsync(planChanges(baseState), { signal });
     return dispatch(
-      commitInBatches({ ...changes, baseState, origin: "remote" }, { signal }),
+      commitInBatches(
+        { ...changes, baseState, origin: "remote", isStamped: true },
+        { signal },
+      ),
     );
   };
 }

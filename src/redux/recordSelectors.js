@@ -14,9 +14,9 @@ function sortByField(records, field) {
   return records.sort(createRecordComparator(field));
 }
 
-function concatRecords(recordsByMeterId) {
+function concatRecords(recordLists) {
   // `flat()` takes 30 times as long.
-  return [].concat(...Object.values(recordsByMeterId));
+  return [].concat(...recordLists);
 }
 
 const selectPropertiesById = (state) => state.properties;
@@ -98,23 +98,22 @@ export const selectReminders = createSelector(
   (reminders) => sortByField(Object.values(reminders), "createdAt"),
 );
 
-/** An existing meter and every record that depends on it, shaped like `removals`. */
-export const selectMeterRecords = createSelector(
-  [
-    selectMeter,
-    selectReadings,
-    selectTariffs,
-    selectAdvancePayments,
-    (state) => selectReminders(state),
-  ],
-  (meter, readings, tariffs, advancePayments, reminders) => ({
-    meters: [meter],
-    readings,
-    tariffs,
-    advancePayments,
-    reminders: reminders.filter((reminder) => reminder.meterId === meter.id),
-  }),
-);
+/** `meters` and every record that depends on them, shaped like `removals`. Not memoised. */
+export function selectMeterRecords(state, meters) {
+  const meterIds = new Set(meters.map(({ id }) => id));
+  const collectRecords = (selectRecords) =>
+    concatRecords(meters.map(({ id }) => selectRecords(state, id)));
+
+  return {
+    meters,
+    readings: collectRecords(selectReadings),
+    tariffs: collectRecords(selectTariffs),
+    advancePayments: collectRecords(selectAdvancePayments),
+    reminders: selectReminders(state).filter(({ meterId }) =>
+      meterIds.has(meterId),
+    ),
+  };
+}
 
 /** Every record, those with `deletedAt` included, shaped like `removals`. */
 export const selectAllRecords = createSelector(
@@ -129,9 +128,9 @@ export const selectAllRecords = createSelector(
   (properties, meters, readings, tariffs, advancePayments, reminders) => ({
     properties: Object.values(properties),
     meters: Object.values(meters),
-    readings: concatRecords(readings),
-    tariffs: concatRecords(tariffs),
-    advancePayments: concatRecords(advancePayments),
+    readings: concatRecords(Object.values(readings)),
+    tariffs: concatRecords(Object.values(tariffs)),
+    advancePayments: concatRecords(Object.values(advancePayments)),
     reminders: Object.values(reminders),
   }),
 );

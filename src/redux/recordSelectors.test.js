@@ -111,7 +111,7 @@ test("excludes a reminder for all meters from one meter's records", () => {
     ],
   });
 
-  expect(getIds(selectMeterRecords(state, "meter-1").reminders)).toEqual([
+  expect(getIds(selectMeterRecords(state, [buildMeter()]).reminders)).toEqual([
     "own",
   ]);
 });

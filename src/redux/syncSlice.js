@@ -6,6 +6,7 @@ import {
   enqueueChanges,
 } from "../domain/sync/pendingChanges";
 import { getLatestTimestamp, toVersions } from "../domain/sync/versions";
+import { runTask, scaleProgress } from "../domain/tasks";
 import { recordsChanged } from "./recordActions";
 
 const INITIAL_STATE = {
@@ -51,24 +52,32 @@ function isLinkedAccountSignedIn({ account, link }) {
   return link !== null && account?.uid === link.uid;
 }
 
-function reduceRecordsChanged(state, { upserts, removals, origin }) {
+/** A task that returns the slice after the payload of `recordsChanged`. */
+export function* enqueueRecordChanges(state, { upserts, removals, origin }) {
   if (origin !== "local" || state.link === null) return state;
   const removedVersions = toVersions(removals);
   if (isLinkedAccountSignedIn(state)) {
     return {
       ...state,
-      pending: enqueueChanges(state.pending, { upserts, removals }),
+      pending: yield* enqueueChanges(state.pending, { upserts, removals }),
       latestTombstoneAt: getLatestTombstoneAt(state, removedVersions),
     };
   }
 
   // Emptying a signed-out device must not empty the account. A pull from
   // revision 0 returns the removed records after the next sign-in.
+  const remaining = yield* scaleProgress(
+    discardChanges(state.pending, removals),
+    0,
+    0.5,
+  );
   return {
     ...state,
-    pending: enqueueChanges(discardChanges(state.pending, removals), {
-      upserts,
-    }),
+    pending: yield* scaleProgress(
+      enqueueChanges(remaining, { upserts }),
+      0.5,
+      1,
+    ),
     revision: removedVersions.length > 0 ? 0 : state.revision,
   };
 }
@@ -102,7 +111,7 @@ function reducePushAcknowledged(state, { keyId, revision, sentById }) {
 export default function reduceSync(state = INITIAL_STATE, { type, payload }) {
   switch (type) {
     case recordsChanged.type:
-      return reduceRecordsChanged(state, payload);
+      return runTask(enqueueRecordChanges(state, payload));
     case signedIn.type:
       return {
         ...state,

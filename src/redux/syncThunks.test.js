@@ -2,6 +2,7 @@ import { setTimeout as yieldToTimers } from "node:timers/promises";
 
 import { createSampleHouse } from "../../dev/sampleData/createSampleHouse";
 import { buildReading } from "../../testing/builders";
+import { simulateSlowTasks } from "../../testing/simulateSlowTasks";
 import {
   buildMarchReading,
   createDevice,
@@ -141,10 +142,7 @@ test("sends an edit that was made between two time slices of a merge", async () 
   const { phone, tablet } = await createSyncedDevices();
   await tablet.editRecord("meters", "meter-1", { name: "Cellar" });
   await tablet.runSync();
-  let elapsedMs = 0;
-  const nowSpy = jest
-    .spyOn(performance, "now")
-    .mockImplementation(() => (elapsedMs += 1000));
+  simulateSlowTasks();
 
   const sync = phone.runSync();
   for (const reading of buildHourlyReadings(5)) {
@@ -152,7 +150,7 @@ test("sends an edit that was made between two time slices of a merge", async () 
     await phone.saveRecords({ readings: [reading] });
   }
   await sync;
-  nowSpy.mockRestore();
+  jest.restoreAllMocks();
   await tablet.runSync();
 
   expect(tablet.getIds("readings")).toHaveLength(7);

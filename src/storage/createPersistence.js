@@ -1,5 +1,6 @@
 import { persistReducer, persistStore } from "redux-persist";
 
+import { runTaskAsync } from "../utils/runTaskAsync";
 import { createStorageEngine } from "./createStorageEngine";
 
 // Android can mount the app again in the same JavaScript runtime while a request
@@ -34,11 +35,13 @@ export function createPersistence({ storage, reducer, sliceNames }) {
       );
   }
 
+  function pickPersistedSlices(state) {
+    return Object.fromEntries(sliceNames.map((name) => [name, state[name]]));
+  }
+
   function writeState(state) {
     assertActive();
-    engine.writeState(
-      Object.fromEntries(sliceNames.map((name) => [name, state[name]])),
-    );
+    engine.writeState(pickPersistedSlices(state));
   }
 
   const config = {
@@ -76,9 +79,9 @@ export function createPersistence({ storage, reducer, sliceNames }) {
     },
 
     /** Rehydrates the store and enables writes. If it rejects, storage is untouched. */
-    async loadState() {
+    async loadState(taskOptions) {
       activeEnginesByStorage.set(storage, engine);
-      storedState = engine.readState();
+      storedState = await runTaskAsync(engine.readState(), taskOptions);
       persistor.persist();
       await rehydration;
       storedState = undefined;
@@ -92,10 +95,13 @@ export function createPersistence({ storage, reducer, sliceNames }) {
       if (writeError) throw writeError;
     },
 
-    stageShard(group, name, value) {
-      assertLoaded();
+    /** A task that writes the changed shards of `state` ahead of their commit. */
+    *stageState(state) {
       assertActive();
-      engine.stageShard(group, name, value);
+      for (const progress of engine.stageState(pickPersistedSlices(state))) {
+        yield progress;
+        assertActive();
+      }
     },
 
     discardStagedShards() {

@@ -1,36 +1,23 @@
+import { mapItems } from "../domain/tasks";
+import { MANIFEST_KEY, readManifest } from "./manifest";
 import { getSchemaVersion, migrateState, MIGRATIONS } from "./migrations";
-import {
-  applyShardChanges,
-  findHighestRevision,
-  readJsonObject,
-  readShards,
-  writeChangedShards,
-} from "./shards";
-import { StorageLoadError } from "./StorageLoadError";
+import { readJsonObject } from "./readJsonObject";
+import { isSameShardValue, joinShards, splitState } from "./shards";
 
-const MANIFEST_KEY = "manifest";
+// The key of a shard is `<revision>/<name>`, or `<revision>.<serial number>/<name>` if it was staged.
 
-function readManifest(storage, supportedVersion) {
-  const manifest = readJsonObject(storage, MANIFEST_KEY);
-  const { schemaVersion, revision, slices, readings } = manifest;
-  if (schemaVersion > supportedVersion) {
-    throw new StorageLoadError(
-      "newerVersion",
-      `Stored schemaVersion ${schemaVersion} exceeds the supported ${supportedVersion}`,
+function getShardName(key) {
+  return key.slice(key.indexOf("/") + 1);
+}
+
+/** The highest revision among all shard keys, or 0 if there is no shard. */
+function findHighestRevision(storage) {
+  return storage
+    .getAllKeys()
+    .reduce(
+      (highest, key) => Math.max(highest, Number.parseInt(key, 10) || 0),
+      0,
     );
-  }
-  if (!(
-    schemaVersion >= 1 &&
-    revision >= 1 &&
-    Array.isArray(slices) &&
-    Array.isArray(readings)
-  )) {
-    throw new StorageLoadError(
-      "corrupt",
-      "The manifest lacks a required field",
-    );
-  }
-  return manifest;
 }
 
 function removeUnreferencedKeys(storage, shardKeys) {
@@ -38,6 +25,12 @@ function removeUnreferencedKeys(storage, shardKeys) {
   for (const key of storage.getAllKeys()) {
     if (!referencedKeys.has(key)) storage.remove(key);
   }
+}
+
+function indexByName(shards) {
+  const shardsByName = new Map();
+  shards.forEach((shard) => shardsByName.set(shard.name, shard));
+  return shardsByName;
 }
 
 /**
@@ -49,15 +42,14 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
   const schemaVersion = getSchemaVersion(migrations);
   // What the stored manifest refers to. While these are unset, a commit writes every shard.
   let committedRevision = null;
-  let sliceShards = new Map();
-  let readingShards = new Map();
+  let committedShardsByName = new Map();
   let isFirstCommit = true;
   // The shards that are written, but that no manifest refers to yet.
   const stagedKeysByValue = new Map();
   let stagedShardCount = 0;
 
-  /** Returns the migrated state, or undefined on a fresh install. Never writes. */
-  function readState() {
+  /** A task that returns the migrated state, or undefined on a fresh install. Never writes. */
+  function* readState() {
     // Only an interrupted revision 1 can leave shards without a manifest.
     if (!storage.contains(MANIFEST_KEY) && findHighestRevision(storage) <= 1) {
       committedRevision = 0;
@@ -65,16 +57,18 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
     }
 
     const manifest = readManifest(storage, schemaVersion);
-    const slices = readShards(storage, manifest.slices);
-    const readings = readShards(storage, manifest.readings);
-    const state = { ...slices.values, readings: readings.values };
+    const shards = yield* mapItems(manifest.keys, (key) => ({
+      key,
+      name: getShardName(key),
+      value: readJsonObject(storage, key),
+    }));
+    const state = joinShards(shards);
     if (manifest.schemaVersion < schemaVersion) {
       return migrateState(state, manifest.schemaVersion, migrations);
     }
 
     committedRevision = manifest.revision;
-    sliceShards = slices.shards;
-    readingShards = readings.shards;
+    committedShardsByName = indexByName(shards);
     return state;
   }
 
@@ -83,12 +77,28 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
     return committedRevision + 1;
   }
 
-  /** Writes a shard ahead of time, so that a commit of the identical `value` only has to list it. */
-  function stageShard(group, name, value) {
-    stagedShardCount += 1;
-    const key = `${getNextRevision()}.${stagedShardCount}/${group}/${name}`;
+  /** Returns the key that holds this shard already, if there is one. */
+  function findWrittenKey({ name, value }) {
+    const committed = committedShardsByName.get(name);
+    return committed && isSameShardValue(committed.value, value)
+      ? committed.key
+      : stagedKeysByValue.get(value);
+  }
+
+  function writeShard(keyPrefix, { name, value }) {
+    const key = `${keyPrefix}/${name}`;
     storage.set(key, JSON.stringify(value));
-    stagedKeysByValue.set(value, key);
+    return key;
+  }
+
+  /** A task that writes the changed shards of `state`, so that a later commit only has to list them. */
+  function stageState(state) {
+    return mapItems(splitState(state), (shard) => {
+      if (findWrittenKey(shard)) return;
+      stagedShardCount += 1;
+      const keyPrefix = `${getNextRevision()}.${stagedShardCount}`;
+      stagedKeysByValue.set(shard.value, writeShard(keyPrefix, shard));
+    });
   }
 
   function discardStagedShards() {
@@ -96,41 +106,36 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
     stagedKeysByValue.clear();
   }
 
-  function writeGroup(group, shards, values) {
-    return writeChangedShards(shards, values, (name, value) => {
-      if (stagedKeysByValue.has(value)) return stagedKeysByValue.get(value);
-      const key = `${getNextRevision()}/${group}/${name}`;
-      storage.set(key, JSON.stringify(value));
-      return key;
+  function replaceCommittedShards(shards) {
+    const shardsByName = indexByName(shards);
+    committedShardsByName.forEach(({ key, name }) => {
+      if (shardsByName.get(name)?.key !== key) storage.remove(key);
     });
+    stagedKeysByValue.forEach((key, value) => {
+      if (shardsByName.get(getShardName(key))?.key === key)
+        stagedKeysByValue.delete(value);
+    });
+    committedShardsByName = shardsByName;
   }
 
   /** Commits `state` synchronously. If it throws, storage still holds the previous state. */
-  function writeState({ readings: readingValues, ...sliceValues }) {
-    const slices = writeGroup("slices", sliceShards, sliceValues);
-    const readings = writeGroup("readings", readingShards, readingValues);
-    const manifest = {
-      schemaVersion,
-      revision: getNextRevision(),
-      slices: slices.keys,
-      readings: readings.keys,
-    };
-    storage.set(MANIFEST_KEY, JSON.stringify(manifest));
+  function writeState(state) {
+    const revision = getNextRevision();
+    const shards = splitState(state);
+    for (const shard of shards)
+      shard.key = findWrittenKey(shard) ?? writeShard(revision, shard);
+    const keys = shards.map(({ key }) => key);
+    storage.set(
+      MANIFEST_KEY,
+      JSON.stringify({ schemaVersion, revision, keys }),
+    );
 
-    committedRevision = manifest.revision;
-    for (const [, shard] of [...slices.changes, ...readings.changes])
-      stagedKeysByValue.delete(shard?.value);
-    applyShardChanges(storage, sliceShards, slices.changes);
-    applyShardChanges(storage, readingShards, readings.changes);
-    if (isFirstCommit) {
-      removeUnreferencedKeys(storage, [
-        ...slices.keys,
-        ...readings.keys,
-        ...stagedKeysByValue.values(),
-      ]);
-    }
+    committedRevision = revision;
+    replaceCommittedShards(shards);
+    if (isFirstCommit)
+      removeUnreferencedKeys(storage, [...keys, ...stagedKeysByValue.values()]);
     isFirstCommit = false;
   }
 
-  return { readState, writeState, stageShard, discardStagedShards };
+  return { readState, writeState, stageState, discardStagedShards };
 }

@@ -1,11 +1,15 @@
 import { createFakeStorage } from "../../dev/fakes/createFakeStorage";
+import { runTask } from "../domain/tasks";
 import { createStorageEngine } from "./createStorageEngine";
 
+const SYNC = { revision: 0, pending: [] };
 const FIRST_STATE = {
+  sync: SYNC,
   meters: { gas: { name: "Gas" } },
   readings: { gas: [{ value: "1" }], water: [{ value: "7" }] },
 };
 const SECOND_STATE = {
+  sync: SYNC,
   meters: { gas: { name: "Boiler" } },
   readings: { gas: [{ value: "1" }, { value: "2" }], water: [{ value: "8" }] },
 };
@@ -18,12 +22,24 @@ function createStorageWith(...states) {
 }
 
 function readState(storage, migrations) {
-  return createStorageEngine(storage, migrations).readState();
+  return runTask(createStorageEngine(storage, migrations).readState());
 }
 
 function createLoadedEngine(storage, migrations) {
   const engine = createStorageEngine(storage, migrations);
-  return { engine, state: engine.readState() };
+  return { engine, state: runTask(engine.readState()) };
+}
+
+/** Restarts on `storedState`, then commits the slices that `getChanges(state)` returns. */
+function listWrittenKeys(storedState, getChanges) {
+  const storage = createStorageWith(storedState);
+  const { engine, state } = createLoadedEngine(storage);
+  // redux-persist commits once after every load.
+  engine.writeState(state);
+  jest.spyOn(storage, "set");
+
+  engine.writeState({ ...state, ...getChanges(state) });
+  return storage.set.mock.calls.map(([key]) => key);
 }
 
 describe("a commit", () => {
@@ -34,19 +50,11 @@ describe("a commit", () => {
   });
 
   test("writes only the changed meter's readings, then the manifest", () => {
-    const storage = createStorageWith(FIRST_STATE);
-    const { engine, state } = createLoadedEngine(storage);
-    jest.spyOn(storage, "set");
-
-    engine.writeState({
-      ...state,
+    const keys = listWrittenKeys(FIRST_STATE, (state) => ({
       readings: { ...state.readings, gas: [{ value: "3" }] },
-    });
+    }));
 
-    expect(storage.set.mock.calls.map(([key]) => key)).toEqual([
-      "2/readings/gas",
-      "manifest",
-    ]);
+    expect(keys).toEqual(["3/readings/gas", "manifest"]);
   });
 
   test("removes the shards that it replaces or deletes", () => {
@@ -57,15 +65,85 @@ describe("a commit", () => {
 
     expect(storage.getAllKeys().sort()).toEqual([
       "1/slices/meters",
+      "1/slices/sync",
+      "1/sync/pending",
       "2/readings/gas",
       "manifest",
     ]);
   });
 });
 
+describe("an array of more than 4,000 items", () => {
+  const ITEMS = Array.from({ length: 9000 }, (_, index) => ({ index }));
+  const PAGED_STATE = {
+    readings: { gas: ITEMS },
+    sync: { revision: 0, pending: [...ITEMS].reverse() },
+  };
+
+  test("is read back in order", () => {
+    expect(readState(createStorageWith(PAGED_STATE))).toEqual(PAGED_STATE);
+  });
+
+  test("has only its last page written when an item is appended", () => {
+    const keys = listWrittenKeys(PAGED_STATE, ({ readings }) => ({
+      readings: { gas: [...readings.gas, { index: 9000 }] },
+    }));
+
+    expect(keys).toEqual(["3/readings/gas/2", "manifest"]);
+  });
+
+  test("has only the page of an edited item written", () => {
+    const keys = listWrittenKeys(PAGED_STATE, ({ readings }) => ({
+      readings: { gas: readings.gas.with(4000, { index: -1 }) },
+    }));
+
+    expect(keys).toEqual(["3/readings/gas/1", "manifest"]);
+  });
+
+  test("is not written when another field of the sync slice changes", () => {
+    const keys = listWrittenKeys(PAGED_STATE, ({ sync }) => ({
+      sync: { ...sync, revision: 1 },
+    }));
+
+    expect(keys).toEqual(["3/slices/sync", "manifest"]);
+  });
+
+  test.each([8000, 4001, 4000, 1])("can shrink to %i items", (length) => {
+    const gas = ITEMS.slice(0, length);
+    const storage = createStorageWith(PAGED_STATE, {
+      ...PAGED_STATE,
+      readings: { gas },
+    });
+
+    expect(readState(storage).readings).toEqual({ gas });
+  });
+});
+
+describe("a staged state", () => {
+  test("is not visible to the next start", () => {
+    const storage = createStorageWith(FIRST_STATE);
+    const { engine } = createLoadedEngine(storage);
+
+    runTask(engine.stageState(SECOND_STATE));
+
+    expect(readState(storage)).toEqual(FIRST_STATE);
+  });
+
+  test("can be committed after its shards were discarded", () => {
+    const storage = createStorageWith(FIRST_STATE);
+    const { engine } = createLoadedEngine(storage);
+    runTask(engine.stageState(SECOND_STATE));
+    engine.discardStagedShards();
+
+    engine.writeState(SECOND_STATE);
+
+    expect(readState(storage)).toEqual(SECOND_STATE);
+  });
+});
+
 describe("an interrupted commit", () => {
-  test.each([0, 1, 2, 3])(
-    "leaves the previous state after %i of 4 writes",
+  test.each([0, 1, 2, 3, 4])(
+    "leaves the previous state after %i of 5 writes",
     (afterWriteCount) => {
       const storage = createStorageWith(FIRST_STATE);
       const { engine } = createLoadedEngine(storage);

@@ -1,81 +1,66 @@
-import { StorageLoadError } from "./StorageLoadError";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 
-// A shard is one JSON value under the key `<revision>/<group>/<name>`. The
-// "slices" group has a shard per slice, the "readings" group a shard per meter.
-// A shard that is staged ahead of its commit has `<revision>.<serial number>`.
-
-/** The highest revision among all shard keys, or 0 if there is no shard. */
-export function findHighestRevision(storage) {
-  return storage
-    .getAllKeys()
-    .reduce(
-      (highest, key) => Math.max(highest, Number.parseInt(key, 10) || 0),
-      0,
-    );
-}
-
-/** Reads the JSON object or array under `key`; throws a "corrupt" `StorageLoadError` otherwise. */
-export function readJsonObject(storage, key) {
-  const text = storage.getString(key);
-  let value;
-  try {
-    value = JSON.parse(text);
-  } catch {
-    // The SyntaxError is dropped, because its message can quote stored data.
-    value = null;
-  }
-  if (value === null || typeof value !== "object") {
-    throw new StorageLoadError(
-      "corrupt",
-      `Key "${key}" is missing or not a JSON object`,
-    );
-  }
-  return value;
-}
-
-/** Returns the group's `values` by name, and its `shards`: a `Map` from name to `{ key, value }`. */
-export function readShards(storage, keys) {
-  const values = {};
-  const shards = new Map();
-  for (const key of keys) {
-    const name = key.replace(/^[\d.]+\/\w+\//, "");
-    values[name] = readJsonObject(storage, key);
-    shards.set(name, { key, value: values[name] });
-  }
-  return { values, shards };
-}
-
-/**
- * Calls `writeShard(name, value)`, which returns the key, for each of `values` that
- * is not identical to its entry in `shards`. Returns the group's `keys` for the
- * manifest, and `changes`: a `Map` from name to the new shard, or to null for a deleted one.
+/*
+ * A shard is the part of the state that is written as one JSON value. Its name is
+ * `slices/<slice name>`, `readings/<meterId>` or `sync/pending`. An array with more
+ * than PAGE_LENGTH items becomes one shard per page, named `<name>/<page index>`.
  */
-export function writeChangedShards(shards, values, writeShard) {
-  const keys = [];
-  const changes = new Map();
-  let retainedCount = 0;
-  for (const name of Object.keys(values)) {
-    let shard = shards.get(name);
-    if (shard) retainedCount += 1;
-    if (shard?.value !== values[name]) {
-      shard = { key: writeShard(name, values[name]), value: values[name] };
-      changes.set(name, shard);
+
+export const PAGE_LENGTH = 4000;
+
+// Both are memoised, because the engine recognises a written shard by its identity.
+const omitPending = weakMapMemoize(({ pending, ...sync }) => sync);
+const splitIntoPages = weakMapMemoize((items) =>
+  Array.from({ length: Math.ceil(items.length / PAGE_LENGTH) }, (_, index) =>
+    items.slice(index * PAGE_LENGTH, (index + 1) * PAGE_LENGTH),
+  ),
+);
+
+/** Returns the `{ name, value }` shards of the persisted slices. */
+export function splitState({ readings, sync, ...slices }) {
+  const shards = Object.entries({ ...slices, sync: omitPending(sync) }).map(
+    ([sliceName, value]) => ({ name: `slices/${sliceName}`, value }),
+  );
+
+  function addArray(name, items) {
+    if (items.length <= PAGE_LENGTH) {
+      shards.push({ name, value: items });
+      return;
     }
-    keys.push(shard.key);
+    for (const [index, page] of splitIntoPages(items).entries())
+      shards.push({ name: `${name}/${index}`, value: page });
   }
 
-  if (retainedCount < shards.size) {
-    for (const name of shards.keys())
-      if (!Object.hasOwn(values, name)) changes.set(name, null);
-  }
-  return { keys, changes };
+  for (const meterId of Object.keys(readings))
+    addArray(`readings/${meterId}`, readings[meterId]);
+  addArray("sync/pending", sync.pending);
+  return shards;
 }
 
-/** Applies committed `changes` to `shards`, and removes the keys that they replace. */
-export function applyShardChanges(storage, shards, changes) {
-  for (const [name, shard] of changes) {
-    if (shards.has(name)) storage.remove(shards.get(name).key);
-    if (shard) shards.set(name, shard);
-    else shards.delete(name);
+/** The inverse of `splitState`. The pages of an array must be in order. */
+export function joinShards(shards) {
+  const groups = { slices: {}, readings: {}, sync: {} };
+  for (const { name, value } of shards) {
+    const [groupName, field, pageIndex] = name.split("/");
+    const group = groups[groupName];
+    if (pageIndex === undefined) {
+      group[field] = value;
+    } else {
+      group[field] ??= [];
+      group[field].push(...value);
+    }
   }
+
+  const { slices, readings, sync } = groups;
+  return { ...slices, readings, sync: { ...slices.sync, ...sync } };
+}
+
+/** A changed array has new pages, so an array is compared by the identity of its items. */
+export function isSameShardValue(left, right) {
+  return (
+    left === right ||
+    (Array.isArray(left) &&
+      left.length === right.length &&
+      left.every((item, index) => item === right[index]))
+  );
 }

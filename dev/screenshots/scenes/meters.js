@@ -20,6 +20,13 @@ function moveMetersToBin({ store }) {
   });
 }
 
+async function emptyBinAfter({ evaluate, press, t }, prepareServices) {
+  await evaluate(moveMetersToBin);
+  await press(t("bin.purgeAll"));
+  await evaluate(prepareServices);
+  await press(t("bin.purgeConfirm"));
+}
+
 module.exports = [
   { name: "onboarding-welcome", ...NEW_USER },
   {
@@ -121,6 +128,22 @@ module.exports = [
       await evaluate(moveMetersToBin);
       await press(t("bin.purge"));
     },
+  },
+  {
+    name: "bin-progress",
+    sample: "household",
+    route: ["Bin"],
+    run: (driver) =>
+      emptyBinAfter(driver, ({ pauseTask, services }) => {
+        pauseTask(services.clock, "getNow");
+      }),
+  },
+  {
+    name: "bin-failed",
+    sample: "household",
+    route: ["Bin"],
+    run: (driver) =>
+      emptyBinAfter(driver, ({ services }) => services.storage.failWrites()),
   },
   { name: "bin-empty", route: ["Bin"] },
   {

@@ -3,6 +3,12 @@ const backup = require("../../../src/domain/backup/fixtures/version1.json");
 const corruptManifest = ({ services }) => services.storage.set("manifest", "{");
 
 module.exports = [
+  {
+    name: "recovery-slow-load",
+    beforeStart: ({ pauseTask, services }) => {
+      pauseTask(services.storage, "getString", 7);
+    },
+  },
   { name: "recovery-corrupt", beforeStart: corruptManifest },
   {
     name: "recovery-newer-version",

@@ -1,5 +1,5 @@
-import { forEachBatch, forEachItem } from "../tasks";
-import { getMeterId, indexById, toVersions } from "./versions";
+import { forEachItem, mapTasks, scaleProgress } from "../tasks";
+import { getMeterId, toVersion } from "./versions";
 
 /*
  * The offline queue is an array with one entry per changed record:
@@ -22,18 +22,39 @@ export function toPendingTombstone(version) {
   return { ...toPendingChange(version), isTombstone: true };
 }
 
-export function enqueueChanges(pending, { upserts = {}, removals = {} }) {
-  const changes = pending.concat(
-    toVersions(removals).map(toPendingTombstone),
-    toVersions(upserts).map(toPendingChange),
+/** A task that calls `processVersion` for each record of `{ [type]: records[] }`. */
+function forEachVersion(recordsByType, processVersion) {
+  return mapTasks(Object.entries(recordsByType), ([type, records = []]) =>
+    forEachItem(records, (record) => processVersion(toVersion(type, record))),
   );
-  return [...indexById(changes).values()];
 }
 
-/** Drops the changes of the removed records, without queueing tombstones. */
-export function discardChanges(pending, removals) {
-  const removedById = indexById(toVersions(removals));
-  return pending.filter(({ id }) => !removedById.has(id));
+/** A task that returns the new queue. A record that is queued already keeps its index. */
+export function* enqueueChanges(pending, { upserts = {}, removals = {} }) {
+  const changesById = new Map();
+  const removalTask = forEachVersion(removals, (version) =>
+    changesById.set(version.id, toPendingTombstone(version)),
+  );
+  yield* scaleProgress(removalTask, 0, 0.5);
+  const upsertTask = forEachVersion(upserts, (version) =>
+    changesById.set(version.id, toPendingChange(version)),
+  );
+  yield* scaleProgress(upsertTask, 0.5, 1);
+
+  const updatedQueue = pending.map((previousChange) => {
+    const change = changesById.get(previousChange.id);
+    if (!change) return previousChange;
+    changesById.delete(change.id);
+    return change;
+  });
+  return updatedQueue.concat([...changesById.values()]);
+}
+
+/** A task that drops the changes of the removed records, without queueing tombstones. */
+export function* discardChanges(pending, removals) {
+  const removedIds = new Set();
+  yield* forEachVersion(removals, ({ id }) => removedIds.add(id));
+  return pending.filter(({ id }) => !removedIds.has(id));
 }
 
 /** Removes the sent changes, except those that were edited again after sending. */
@@ -59,10 +80,9 @@ export function* getPendingVersions(pending, records) {
 
   const localById = new Map();
   for (const [type, recordList] of Object.entries(records)) {
-    yield* forEachBatch(recordList, (batch) => {
-      const changed = batch.filter(({ id }) => pendingIds.has(id));
-      for (const version of toVersions({ [type]: changed }))
-        localById.set(version.id, version);
+    yield* forEachItem(recordList, (record) => {
+      if (pendingIds.has(record.id))
+        localById.set(record.id, toVersion(type, record));
     });
   }
 

@@ -14,16 +14,20 @@ import { indexById } from "./versions";
 const METER = buildMeter({ updatedAt: "2025-01-01T00:00:00.000Z" });
 const EDITED_METER = buildMeter({ updatedAt: "2025-01-02T00:00:00.000Z" });
 
+function getQueueAfter(pending, changes) {
+  return runTask(enqueueChanges(pending, changes));
+}
+
 test("keeps one entry for a record that is edited twice", () => {
-  const pending = enqueueChanges([], { upserts: { meters: [METER] } });
+  const pending = getQueueAfter([], { upserts: { meters: [METER] } });
 
   expect(
-    enqueueChanges(pending, { upserts: { meters: [EDITED_METER] } }),
+    getQueueAfter(pending, { upserts: { meters: [EDITED_METER] } }),
   ).toMatchObject([{ id: "meter-1", updatedAt: "2025-01-02T00:00:00.000Z" }]);
 });
 
 test("keeps a record queued that was edited after it was sent", () => {
-  const pending = enqueueChanges([], { upserts: { meters: [EDITED_METER] } });
+  const pending = getQueueAfter([], { upserts: { meters: [EDITED_METER] } });
 
   expect(dequeueChanges(pending, indexById([METER]))).toHaveLength(1);
 });
@@ -34,7 +38,7 @@ test("pushes parents first and a property's tombstone last", () => {
     meters: [buildMeter({ id: "meter" })],
     properties: [buildProperty({ id: "new-property" })],
   };
-  const pending = enqueueChanges([], {
+  const pending = getQueueAfter([], {
     upserts,
     removals: { properties: [buildProperty({ id: "old-property" })] },
   });

@@ -1,4 +1,5 @@
 import { isDueForPurge } from "../meters/bin";
+import { forEachItem, mapTasks, runTask } from "../tasks";
 import { addMilliseconds, indexById, toVersions } from "./versions";
 
 /** An automatic deletion is 1 ms later than the version that it deletes, so any edit wins against it. */
@@ -6,17 +7,16 @@ export function getPurgeTimestamp({ updatedAt }) {
   return addMilliseconds(updatedAt, 1);
 }
 
-/** Stamps `{ [type]: records[] }` for an automatic deletion. */
-export function stampPurge(recordsByType) {
-  return Object.fromEntries(
-    Object.entries(recordsByType).map(([type, records]) => [
-      type,
-      records.map((record) => ({
-        ...record,
-        updatedAt: getPurgeTimestamp(record),
-      })),
-    ]),
-  );
+/** A task that stamps `{ [type]: records[] }` for an automatic deletion. */
+export function* stampPurge(recordsByType) {
+  const stamped = {};
+  yield* mapTasks(Object.entries(recordsByType), ([type, records]) => {
+    stamped[type] = [];
+    return forEachItem(records, (record) =>
+      stamped[type].push({ ...record, updatedAt: getPurgeTimestamp(record) }),
+    );
+  });
+  return stamped;
 }
 
 /** Returns the deleted properties that none of `meters` belongs to. */
@@ -45,7 +45,7 @@ export function createPurgeTombstones({
     ),
     properties: findUnusedDeletedProperties(properties, meters),
   };
-  return toVersions(stampPurge(expiredRecords))
+  return toVersions(runTask(stampPurge(expiredRecords)))
     .filter(({ id }) => !quarantineById.has(id))
     .map((version) => ({ ...version, data: null }));
 }

@@ -19,16 +19,14 @@ export function isTombstone(version) {
   return version.data === null;
 }
 
+export function toVersion(type, record) {
+  return { id: record.id, type, updatedAt: record.updatedAt, data: record };
+}
+
 /** Converts `{ [type]: records[] }` to versions. */
 export function toVersions(recordsByType) {
   const versionLists = Object.entries(recordsByType).map(
-    ([type, records = []]) =>
-      records.map((data) => ({
-        id: data.id,
-        type,
-        updatedAt: data.updatedAt,
-        data,
-      })),
+    ([type, records = []]) => records.map((record) => toVersion(type, record)),
   );
   // `flatMap` takes 30 times as long.
   return [].concat(...versionLists);

@@ -7,19 +7,19 @@ import Card from "../../../components/Card";
 import CardHeader from "../../../components/CardHeader";
 import IconCircle from "../../../components/IconCircle";
 import Notice from "../../../components/Notice";
+import TaskProgressSheet from "../../../components/TaskProgressSheet";
+import { useAsyncTask } from "../../hooks/useAsyncTask";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectNow } from "../../redux/appSlice";
 import { shareBackup } from "../../redux/backupThunks";
 import { selectRecordSummary } from "../../redux/fileSelectors";
 import { selectSettings } from "../../redux/settingsSlice";
-import TaskProgressSheet from "../files/TaskProgressSheet";
 import { useCountTexts } from "../files/useCountTexts";
-import { useFileTask } from "../files/useFileTask";
 
 export default function BackupCard() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const task = useFileTask();
+  const task = useAsyncTask();
   const { formatDateTime } = useFormatters();
   const { formatContents } = useCountTexts();
   const now = useSelector(selectNow);

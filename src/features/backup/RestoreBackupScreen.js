@@ -4,17 +4,17 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button";
 import EmptyState from "../../../components/EmptyState";
 import Screen from "../../../components/Screen";
+import TaskProgressSheet from "../../../components/TaskProgressSheet";
 import { useServices } from "../../context/ServicesContext";
+import { useAsyncTask } from "../../hooks/useAsyncTask";
 import { readBackupFile } from "../../utils/readBackupFile";
-import TaskProgressSheet from "../files/TaskProgressSheet";
-import { useFileTask } from "../files/useFileTask";
 import RestorePointList from "./RestorePointList";
 import RestoreReview from "./RestoreReview";
 
 export default function RestoreBackupScreen() {
   const { t } = useTranslation();
   const { files } = useServices();
-  const task = useFileTask();
+  const task = useAsyncTask();
   const [backup, setBackup] = useState(null);
   if (backup)
     return <RestoreReview backup={backup} onBack={() => setBackup(null)} />;

@@ -5,17 +5,17 @@ import { useDispatch, useSelector } from "react-redux";
 import Button from "../../../components/Button";
 import Notice from "../../../components/Notice";
 import Screen from "../../../components/Screen";
+import TaskProgressSheet from "../../../components/TaskProgressSheet";
 import { useConfirm } from "../../context/ConfirmContext";
 import { useServices } from "../../context/ServicesContext";
 import { useToast } from "../../context/ToastContext";
 import { useAndroidBack } from "../../hooks/useAndroidBack";
+import { useAsyncTask } from "../../hooks/useAsyncTask";
 import { restoreBackup } from "../../redux/backupThunks";
 import { selectRecordSummary } from "../../redux/fileSelectors";
 import { selectSettings } from "../../redux/settingsSlice";
 import { selectIsSignedIn } from "../../redux/syncSelectors";
-import TaskProgressSheet from "../files/TaskProgressSheet";
 import { useCountTexts } from "../files/useCountTexts";
-import { useFileTask } from "../files/useFileTask";
 import BackupSummary from "./BackupSummary";
 
 export default function RestoreReview({ backup, onBack }) {
@@ -24,7 +24,7 @@ export default function RestoreReview({ backup, onBack }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const task = useFileTask();
+  const task = useAsyncTask();
   const { haptics } = useServices();
   const { formatContents } = useCountTexts();
   const { isOnboarded } = useSelector(selectSettings);

@@ -1,14 +1,17 @@
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
 import CardList from "../../../components/CardList";
 import EmptyState from "../../../components/EmptyState";
+import Notice from "../../../components/Notice";
 import Screen from "../../../components/Screen";
+import TaskProgressSheet from "../../../components/TaskProgressSheet";
 import { useConfirm } from "../../context/ConfirmContext";
 import { useToast } from "../../context/ToastContext";
 import { BIN_RETENTION_DAYS } from "../../domain/meters/bin";
+import { useAsyncTask } from "../../hooks/useAsyncTask";
 import { useCommit } from "../../hooks/useCommit";
 import { purgeMeters, restoreMeter } from "../../redux/binThunks";
 import { selectBinnedMeters } from "../../redux/recordSelectors";
@@ -16,7 +19,9 @@ import BinnedMeterCard from "./BinnedMeterCard";
 
 export default function BinScreen({ navigation }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const commit = useCommit();
+  const purgeTask = useAsyncTask();
   const confirm = useConfirm();
   const showToast = useToast();
   const binnedMeters = useSelector(selectBinnedMeters);
@@ -36,7 +41,13 @@ export default function BinScreen({ navigation }) {
       confirmLabel: t("bin.purgeConfirm"),
       isDestructive: true,
     });
-    if (isConfirmed) await commit(purgeMeters(meters.map(({ id }) => id)));
+    if (!isConfirmed) return;
+
+    const meterIds = meters.map(({ id }) => id);
+    await purgeTask.run(
+      (taskOptions) => dispatch(purgeMeters(meterIds, taskOptions)),
+      "saveFailed",
+    );
   }
 
   if (binnedMeters.length === 0) {
@@ -57,20 +68,24 @@ export default function BinScreen({ navigation }) {
     );
   }
 
+  const canPurgeAll = binnedMeters.length > 1;
+  const footer = (canPurgeAll || purgeTask.error) && (
+    <>
+      {purgeTask.error && (
+        <Notice tone="error" message={t("common.errors.saveFailed")} />
+      )}
+      {canPurgeAll && (
+        <Button
+          variant="destructive"
+          label={t("bin.purgeAll")}
+          onPress={() => handlePurge(binnedMeters)}
+        />
+      )}
+    </>
+  );
+
   return (
-    <Screen
-      title={t("bin.title")}
-      isScrollable={false}
-      footer={
-        binnedMeters.length > 1 && (
-          <Button
-            variant="destructive"
-            label={t("bin.purgeAll")}
-            onPress={() => handlePurge(binnedMeters)}
-          />
-        )
-      }
-    >
+    <Screen title={t("bin.title")} isScrollable={false} footer={footer}>
       <CardList
         items={binnedMeters}
         getKey={({ id }) => id}
@@ -87,6 +102,7 @@ export default function BinScreen({ navigation }) {
           />
         )}
       />
+      <TaskProgressSheet task={purgeTask} title={t("bin.purgeProgress")} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { pauseTask } from "../../../dev/pauseTask";
 import { buildMeter, buildProperty } from "../../../testing/builders";
 import { renderApp } from "../../../testing/renderApp";
 import { pressControl } from "../../../testing/userActions";
@@ -49,4 +50,43 @@ test("deletes all meters at once", async () => {
   await pressControl("Delete for good");
 
   expect(store.getState().meters).toEqual({});
+});
+
+test("reports a deletion that cannot be stored", async () => {
+  const { services } = await openBin();
+  services.storage.failWrites();
+
+  await pressControl("Delete now");
+  await pressControl("Delete for good");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(
+    /nothing has changed/,
+  );
+});
+
+describe("a slow deletion", () => {
+  async function startSlowDeletion() {
+    const { services, store } = await openBin(["cellar"]);
+    await pressControl("Delete now");
+    const resumeDeletion = pauseTask(services.clock, "getNow");
+    await pressControl("Delete for good");
+    return { store, resumeDeletion };
+  }
+
+  test("shows its progress", async () => {
+    await startSlowDeletion();
+
+    expect(
+      screen.getByRole("progressbar", { name: "Deleting for good" }),
+    ).toBeOnTheScreen();
+  });
+
+  test("keeps the meter when it is cancelled", async () => {
+    const { store, resumeDeletion } = await startSlowDeletion();
+
+    await pressControl("Cancel");
+    await act(async () => resumeDeletion());
+
+    expect(store.getState().meters).toHaveProperty("cellar");
+  });
 });

@@ -8,10 +8,10 @@ import ListGroup from "../../../components/ListGroup";
 import Notice from "../../../components/Notice";
 import Screen from "../../../components/Screen";
 import SelectRow from "../../../components/SelectRow";
+import TaskProgressSheet from "../../../components/TaskProgressSheet";
+import { useAsyncTask } from "../../hooks/useAsyncTask";
 import { shareCsv } from "../../redux/csvExportThunks";
 import { selectExportableSeries } from "../../redux/fileSelectors";
-import TaskProgressSheet from "../files/TaskProgressSheet";
-import { useFileTask } from "../files/useFileTask";
 import ExportSummary from "./ExportSummary";
 
 const ALL_METERS = "";
@@ -19,7 +19,7 @@ const ALL_METERS = "";
 export default function CsvExportScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const task = useFileTask();
+  const task = useAsyncTask();
   const allSeries = useSelector(selectExportableSeries);
   const [meterId, setMeterId] = useState(route.params?.meterId ?? ALL_METERS);
   const series = allSeries.filter(

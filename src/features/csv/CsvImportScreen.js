@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import TaskProgressSheet from "../files/TaskProgressSheet";
+import TaskProgressSheet from "../../../components/TaskProgressSheet";
 import ColumnsStep from "./ColumnsStep";
 import DoneStep from "./DoneStep";
 import FileStep from "./FileStep";

@@ -6,13 +6,13 @@ import ListGroup from "../../../components/ListGroup";
 import ListRow from "../../../components/ListRow";
 import Notice from "../../../components/Notice";
 import Sheet from "../../../components/Sheet";
+import TaskProgressSheet from "../../../components/TaskProgressSheet";
 import { useServices } from "../../context/ServicesContext";
 import { buildFileName } from "../../domain/fileNames";
 import { forEachItem } from "../../domain/tasks";
+import { useAsyncTask } from "../../hooks/useAsyncTask";
 import { runTaskAsync } from "../../utils/runTaskAsync";
-import TaskProgressSheet from "../files/TaskProgressSheet";
 import { useCountTexts } from "../files/useCountTexts";
-import { useFileTask } from "../files/useFileTask";
 import { useCsvErrorText } from "./useCsvErrorText";
 
 const MAX_LISTED_ERRORS = 50;
@@ -22,7 +22,7 @@ export default function ErrorReportSheet({ errors, onClose }) {
   const { files } = useServices();
   const { formatCount } = useCountTexts();
   const formatError = useCsvErrorText();
-  const task = useFileTask();
+  const task = useAsyncTask();
   const title = t("csv.report.title");
 
   function formatLocation({ line, meterName }) {

@@ -3,19 +3,19 @@ import { useDispatch } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext";
 import { assignRole } from "../../domain/csv/mapping/columnRoles";
+import { useAsyncTask } from "../../hooks/useAsyncTask";
 import {
   changeCsvMapping,
   commitCsvImport,
   openCsvFile,
   planCsvImport,
 } from "../../redux/csvImportThunks";
-import { useFileTask } from "../files/useFileTask";
 
 /** The state of an import. `step` is "file", "columns", "review" or "done". */
 export function useCsvImport() {
   const dispatch = useDispatch();
   const { files, haptics } = useServices();
-  const task = useFileTask();
+  const task = useAsyncTask();
   const [{ step, draft }, setState] = useState({ step: "file", draft: null });
 
   /** Takes the operation's draft, and advances to `nextStep` unless it also reports an error. */

@@ -7,16 +7,22 @@ import ListGroup from "../../../components/ListGroup";
 import ListRow from "../../../components/ListRow";
 import Notice from "../../../components/Notice";
 import ScreenLayout from "../../../components/ScreenLayout";
+import TaskProgressSheet from "../../../components/TaskProgressSheet";
 import { selectLoadFailureReason } from "../../redux/loadSlice";
-import TaskProgressSheet from "../files/TaskProgressSheet";
 import { useRecovery } from "./useRecovery";
 
 /** Replaces the navigator while the stored state cannot be loaded. */
 export default function RecoveryScreen() {
   const { t } = useTranslation();
   const reason = useSelector(selectLoadFailureReason);
-  const { task, handleRetry, handleExport, handleRestore, handleReset } =
-    useRecovery();
+  const {
+    task,
+    progressTitle,
+    handleRetry,
+    handleExport,
+    handleRestore,
+    handleReset,
+  } = useRecovery();
   const { error, isRunning } = task;
 
   const footer = (
@@ -76,7 +82,7 @@ export default function RecoveryScreen() {
           />
         )}
       </ListGroup>
-      <TaskProgressSheet task={task} title={t("backup.restore.checking")} />
+      <TaskProgressSheet task={task} title={progressTitle} />
     </ScreenLayout>
   );
 }

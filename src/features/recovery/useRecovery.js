@@ -1,30 +1,33 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
 import { useConfirm } from "../../context/ConfirmContext";
 import { useServices } from "../../context/ServicesContext";
+import { useAsyncTask } from "../../hooks/useAsyncTask";
 import { useFormatters } from "../../hooks/useFormatters";
 import {
   exportRawData,
   loadStoredState,
   recoverFromBackup,
-  replaceStoredState,
+  resetStoredState,
 } from "../../redux/loadThunks";
 import { readBackupFile } from "../../utils/readBackupFile";
-import { useFileTask } from "../files/useFileTask";
 
 /** The recovery screen's handlers, and the `task` that holds their progress and error. */
 export function useRecovery() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const task = useFileTask();
+  const task = useAsyncTask();
   const { files } = useServices();
   const { formatDateTime } = useFormatters();
+  const [progressTitle, setProgressTitle] = useState("");
 
   function handleRetry() {
-    return task.run(async () => {
-      const isLoaded = await dispatch(loadStoredState());
+    setProgressTitle(t("recovery.loading"));
+    return task.run(async (taskOptions) => {
+      const isLoaded = await dispatch(loadStoredState(taskOptions));
       return isLoaded ? {} : { error: { code: "retryFailed" } };
     });
   }
@@ -34,6 +37,7 @@ export function useRecovery() {
   }
 
   async function handleRestore() {
+    setProgressTitle(t("backup.restore.checking"));
     const result = await task.run(async (taskOptions) => {
       const file = await files.pickFile();
       return file && readBackupFile(file, taskOptions);
@@ -50,8 +54,13 @@ export function useRecovery() {
       confirmLabel: t("recovery.confirmRestore.action"),
       isDestructive: true,
     });
-    if (isConfirmed)
-      await task.run(() => dispatch(recoverFromBackup(backup)), "commitFailed");
+    if (!isConfirmed) return;
+
+    setProgressTitle(t("backup.restore.progress"));
+    await task.run(
+      (taskOptions) => dispatch(recoverFromBackup(backup, taskOptions)),
+      "commitFailed",
+    );
   }
 
   async function handleReset() {
@@ -62,8 +71,15 @@ export function useRecovery() {
       isDestructive: true,
     });
     if (isConfirmed)
-      await task.run(() => dispatch(replaceStoredState([])), "commitFailed");
+      await task.run(() => dispatch(resetStoredState()), "commitFailed");
   }
 
-  return { task, handleRetry, handleExport, handleRestore, handleReset };
+  return {
+    task,
+    progressTitle,
+    handleRetry,
+    handleExport,
+    handleRestore,
+    handleReset,
+  };
 }

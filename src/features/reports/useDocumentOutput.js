@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext";
+import { useAsyncTask } from "../../hooks/useAsyncTask";
 import { selectRegionCode } from "../../redux/appSlice";
 import { runTaskAsync } from "../../utils/runTaskAsync";
-import { useFileTask } from "../files/useFileTask";
 import { createDocumentLocale } from "./documents/documentLocale";
 
 /**
@@ -14,7 +14,7 @@ import { createDocumentLocale } from "./documents/documentLocale";
 export function useDocumentOutput(createTask, language) {
   const { printer } = useServices();
   const regionCode = useSelector(selectRegionCode);
-  const { isRunning, progress, error, run, cancel } = useFileTask();
+  const { isRunning, progress, error, run, cancel } = useAsyncTask();
   const [latestAction, setLatestAction] = useState(null);
 
   async function outputDocument(action, taskOptions) {

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "../../../components/Button";
-import Figure from "../../../components/Figure";
-import ProgressBar from "../../../components/ProgressBar";
-import Sheet from "../../../components/Sheet";
-import { useFormatters } from "../../hooks/useFormatters";
+import { useFormatters } from "../src/hooks/useFormatters";
+import Button from "./Button";
+import Figure from "./Figure";
+import ProgressBar from "./ProgressBar";
+import Sheet from "./Sheet";
 
-/** Appears only once `task`, a result of `useFileTask`, has run long enough to report progress. */
+/** Appears only once `task`, a result of `useAsyncTask`, has run long enough to report progress. */
 export default function TaskProgressSheet({ task, title }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();

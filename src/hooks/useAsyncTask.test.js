@@ -1,9 +1,9 @@
 import { act, renderHook } from "@testing-library/react-native";
 
-import { createFakeCrashReporter } from "../../../dev/fakes/createFakeCrashReporter";
-import { ServicesContext } from "../../context/ServicesContext";
-import { TaskCancelledError } from "../../utils/runTaskAsync";
-import { useFileTask } from "./useFileTask";
+import { createFakeCrashReporter } from "../../dev/fakes/createFakeCrashReporter";
+import { ServicesContext } from "../context/ServicesContext";
+import { TaskCancelledError } from "../utils/runTaskAsync";
+import { useAsyncTask } from "./useAsyncTask";
 
 function waitUntilCancelled({ signal, onProgress }) {
   onProgress(0.4);
@@ -14,7 +14,7 @@ function waitUntilCancelled({ signal, onProgress }) {
 
 function renderRunningTask() {
   const services = { crashReporter: createFakeCrashReporter() };
-  const { result, unmount } = renderHook(useFileTask, {
+  const { result, unmount } = renderHook(useAsyncTask, {
     wrapper: ({ children }) => (
       <ServicesContext value={services}>{children}</ServicesContext>
     ),

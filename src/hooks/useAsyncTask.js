@@ -1,19 +1,19 @@
 import { useEffect, useRef, useState } from "react";
 
-import { useServices } from "../../context/ServicesContext";
-import { TaskCancelledError } from "../../utils/runTaskAsync";
+import { useServices } from "../context/ServicesContext";
+import { TaskCancelledError } from "../utils/runTaskAsync";
 
 const IDLE = { isRunning: false, progress: null, error: null };
 
 /**
- * Runs one file operation at a time, and cancels it on unmount.
+ * Runs one long operation at a time, and cancels it on unmount.
  *
  * `run(operation, failureCode)` calls `operation({ signal, onProgress })` and
  * resolves to its result. It resolves to null if the operation is cancelled,
  * another is running, or it fails. A failure is a result with `error`, or a
  * rejection, which sets `error` to `{ code: failureCode }`.
  */
-export function useFileTask() {
+export function useAsyncTask() {
   const { crashReporter } = useServices();
   const [status, setStatus] = useState(IDLE);
   const controllerRef = useRef(null);
