@@ -27,12 +27,6 @@ function removeUnreferencedKeys(storage, shardKeys) {
   }
 }
 
-function indexByName(shards) {
-  const shardsByName = new Map();
-  shards.forEach((shard) => shardsByName.set(shard.name, shard));
-  return shardsByName;
-}
-
 /**
  * Stores the persisted slices as shards and a manifest that lists their keys. A
  * commit writes the changed shards under new keys, then the manifest, and only
@@ -42,7 +36,7 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
   const schemaVersion = getSchemaVersion(migrations);
   // What the stored manifest refers to. While these are unset, a commit writes every shard.
   let committedRevision = null;
-  let committedShardsByName = new Map();
+  let committedShards = [];
   let isFirstCommit = true;
   // The shards that are written, but that no manifest refers to yet.
   const stagedKeysByValue = new Map();
@@ -68,7 +62,7 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
     }
 
     committedRevision = manifest.revision;
-    committedShardsByName = indexByName(shards);
+    committedShards = shards;
     return state;
   }
 
@@ -77,12 +71,30 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
     return committedRevision + 1;
   }
 
-  /** Returns the key that holds this shard already, if there is one. */
-  function findWrittenKey({ name, value }) {
-    const committed = committedShardsByName.get(name);
-    return committed && isSameShardValue(committed.value, value)
-      ? committed.key
-      : stagedKeysByValue.get(value);
+  function findStagedKey(name, value) {
+    const key = stagedKeysByValue.get(value);
+    return key && getShardName(key) === name ? key : undefined;
+  }
+
+  /** Returns the shards of `state`. Those that storage holds already have a `key`. */
+  function listShards(state) {
+    const shards = splitState(state);
+    // Nearly all shards keep their value and index, so only the others are looked up by name.
+    const replacedShardsByName = new Map(
+      committedShards
+        .filter(({ value }, index) => value !== shards[index]?.value)
+        .map((shard) => [shard.name, shard]),
+    );
+
+    return shards.map(({ name, value }, index) => {
+      if (value === committedShards[index]?.value)
+        return committedShards[index];
+      const replaced = replacedShardsByName.get(name);
+      const key = isSameShardValue(replaced?.value, value)
+        ? replaced.key
+        : findStagedKey(name, value);
+      return { name, value, key };
+    });
   }
 
   function writeShard(keyPrefix, { name, value }) {
@@ -93,8 +105,8 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
 
   /** A task that writes the changed shards of `state`, so that a later commit only has to list them. */
   function stageState(state) {
-    return mapItems(splitState(state), (shard) => {
-      if (findWrittenKey(shard)) return;
+    return mapItems(listShards(state), (shard) => {
+      if (shard.key) return;
       stagedShardCount += 1;
       const keyPrefix = `${getNextRevision()}.${stagedShardCount}`;
       stagedKeysByValue.set(shard.value, writeShard(keyPrefix, shard));
@@ -106,24 +118,19 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
     stagedKeysByValue.clear();
   }
 
-  function replaceCommittedShards(shards) {
-    const shardsByName = indexByName(shards);
-    committedShardsByName.forEach(({ key, name }) => {
-      if (shardsByName.get(name)?.key !== key) storage.remove(key);
-    });
-    stagedKeysByValue.forEach((key, value) => {
-      if (shardsByName.get(getShardName(key))?.key === key)
-        stagedKeysByValue.delete(value);
-    });
-    committedShardsByName = shardsByName;
+  function removeReplacedKeys(keys) {
+    const committedKeys = new Set(keys);
+    for (const { key } of committedShards)
+      if (!committedKeys.has(key)) storage.remove(key);
+    for (const [value, key] of stagedKeysByValue)
+      if (committedKeys.has(key)) stagedKeysByValue.delete(value);
   }
 
   /** Commits `state` synchronously. If it throws, storage still holds the previous state. */
   function writeState(state) {
     const revision = getNextRevision();
-    const shards = splitState(state);
-    for (const shard of shards)
-      shard.key = findWrittenKey(shard) ?? writeShard(revision, shard);
+    const shards = listShards(state);
+    for (const shard of shards) shard.key ??= writeShard(revision, shard);
     const keys = shards.map(({ key }) => key);
     storage.set(
       MANIFEST_KEY,
@@ -131,7 +138,8 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
     );
 
     committedRevision = revision;
-    replaceCommittedShards(shards);
+    removeReplacedKeys(keys);
+    committedShards = shards;
     if (isFirstCommit)
       removeUnreferencedKeys(storage, [...keys, ...stagedKeysByValue.values()]);
     isFirstCommit = false;

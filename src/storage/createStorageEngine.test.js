@@ -129,6 +129,18 @@ describe("a staged state", () => {
     expect(readState(storage)).toEqual(FIRST_STATE);
   });
 
+  test("keeps two slices that share one object", () => {
+    const storage = createStorageWith(FIRST_STATE);
+    const { engine } = createLoadedEngine(storage);
+    const sharedSlice = {};
+    const state = { ...FIRST_STATE, meters: sharedSlice, tariffs: sharedSlice };
+    runTask(engine.stageState(state));
+
+    engine.writeState(state);
+
+    expect(readState(storage)).toEqual(state);
+  });
+
   test("can be committed after its shards were discarded", () => {
     const storage = createStorageWith(FIRST_STATE);
     const { engine } = createLoadedEngine(storage);
