@@ -8,6 +8,7 @@ import RemindersScreen from "../features/reminders/RemindersScreen";
 import SettingsScreen from "../features/settings/SettingsScreen";
 import { selectDueReadings } from "../redux/reminderSelectors";
 import TabBar from "./TabBar";
+import TabStoreProvider from "./TabStoreProvider";
 
 const Tab = createBottomTabNavigator();
 
@@ -18,6 +19,7 @@ export default function TabNavigator() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={(layoutProps) => <TabStoreProvider {...layoutProps} />}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >
       <Tab.Screen

@@ -20,8 +20,11 @@ export function useBillTotals() {
 
   useFocusEffect(
     useCallback(() => {
-      const controller = new AbortController();
       const state = store.getState();
+      // A tab regains focus before it renders the changes made while it was hidden.
+      if (selectBillInputs(state) !== inputs) return undefined;
+
+      const controller = new AbortController();
       const task = mapItems(inputs.meters, ({ id }) => selectBill(state, id));
 
       runTaskAsync(task, { signal: controller.signal, onProgress: setProgress })
