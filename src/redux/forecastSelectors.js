@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { forecastBill } from "../domain/forecast/forecastBill";
+import { forecastBillFromModel } from "../domain/forecast/forecastBill";
 import { findProjectionError } from "../domain/forecast/projection";
 import { describeProjection } from "../domain/forecast/projectionBasis";
 import {
@@ -19,25 +19,8 @@ import {
 import { selectProjectionError, selectUsageModel } from "./usageSelectors";
 
 const selectForecast = createSelector(
-  [
-    selectMeter,
-    selectReadings,
-    selectTariffs,
-    selectAdvancePayments,
-    selectNow,
-    selectIsSouthernHemisphere,
-  ],
-  (meter, readings, tariffs, advancePayments, now, isSouthernHemisphere) =>
-    meter
-      ? forecastBill({
-          meter,
-          readings,
-          tariffs,
-          advancePayments,
-          now,
-          isSouthernHemisphere,
-        })
-      : null,
+  [selectUsageModel, selectTariffs, selectAdvancePayments, selectNow],
+  forecastBillFromModel,
 );
 
 function selectProForecast(state, meterId) {

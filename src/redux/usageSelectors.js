@@ -17,10 +17,7 @@ import {
 } from "../domain/forecast/projection";
 import { calculateTankStatus } from "../domain/forecast/tankStatus";
 import { isTank } from "../domain/readings/registers";
-import {
-  createHistoryModel,
-  createUsageModel,
-} from "../domain/usage/usageModel";
+import { createUsageModel, toHistoryModel } from "../domain/usage/usageModel";
 import { selectIsSouthernHemisphere, selectNow } from "./appSlice";
 import { selectMeter, selectReadings, selectTariffs } from "./recordSelectors";
 
@@ -34,9 +31,8 @@ export const selectUsageModel = createSelector(
 );
 
 const selectHistoryModel = createSelector(
-  [selectMeter, selectReadings, selectIsSouthernHemisphere],
-  (meter, readings, isSouthernHemisphere) =>
-    meter ? createHistoryModel(meter, readings, isSouthernHemisphere) : null,
+  [selectUsageModel, selectReadings],
+  toHistoryModel,
 );
 
 export const selectRecentMonths = createSelector(

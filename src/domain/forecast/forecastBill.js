@@ -94,17 +94,10 @@ function settleAdvances(meter, cost, advances) {
  * if usage cannot be projected. Without a price, the money fields are null and
  * `summary.costError` gives the reason. A positive `balance` is to be paid.
  */
-export function forecastBill({
-  meter,
-  readings,
-  tariffs,
-  advancePayments,
-  now,
-  isSouthernHemisphere = false,
-}) {
-  const model = createUsageModel(meter, readings, isSouthernHemisphere);
+export function forecastBillFromModel(model, tariffs, advancePayments, now) {
   if (findProjectionError(model)) return null;
 
+  const { meter } = model;
   const period = getBillingPeriod(meter.billingStart, now);
   const sortedTariffs = sortByValidFrom(tariffs);
   const summary = summarizeRange(model, sortedTariffs, period);
@@ -144,4 +137,17 @@ export function forecastBill({
     cost,
     ...settleAdvances(meter, cost, forecast.advances),
   };
+}
+
+/** Like `forecastBillFromModel`, for a caller that has no usage model yet. */
+export function forecastBill({
+  meter,
+  readings,
+  tariffs,
+  advancePayments,
+  now,
+  isSouthernHemisphere,
+}) {
+  const model = createUsageModel(meter, readings, isSouthernHemisphere);
+  return forecastBillFromModel(model, tariffs, advancePayments, now);
 }

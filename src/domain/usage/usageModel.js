@@ -30,14 +30,13 @@ export function createUsageModel(
 }
 
 /**
- * Returns the model of the monthly history. With under 365 days of data, a
- * linear estimate continues the latest interval instead of the average.
+ * Adapts the `model` of `readings` to the monthly history. With under 365 days
+ * of data, a linear estimate continues the latest interval instead of the average.
  */
-export function createHistoryModel(meter, readings, isSouthernHemisphere) {
-  const model = createUsageModel(meter, readings, isSouthernHemisphere);
+export function toHistoryModel(model, readings) {
   if (model?.estimator?.method !== "linear") return model;
 
-  const { timeline } = model;
+  const { meter, timeline } = model;
   const { startMs, endMs } = timeline.range;
   if (endMs - startMs >= FULL_WINDOW_MS) return model;
 
@@ -47,6 +46,11 @@ export function createHistoryModel(meter, readings, isSouthernHemisphere) {
 
   const estimator = createUsageEstimator({ meter, timeline, window });
   return { ...model, estimator: { ...estimator, method: "latestInterval" } };
+}
+
+export function createHistoryModel(meter, readings, isSouthernHemisphere) {
+  const model = createUsageModel(meter, readings, isSouthernHemisphere);
+  return toHistoryModel(model, readings);
 }
 
 /** Splits `range` at the first and the latest reading. An empty part is null. */
