@@ -2,16 +2,14 @@ import { useTranslation } from "react-i18next";
 
 import AppText from "../../../components/AppText";
 
-/** A screen calculates and draws this many meters at most; the document has all of them. */
-export const MAX_PREVIEW_COUNT = 8;
-
-export default function PreviewOverflow({ meterCount }) {
+/** `count` is the number of meters that the document has but its preview omits. */
+export default function PreviewOverflow({ count }) {
   const { t } = useTranslation();
-  if (meterCount <= MAX_PREVIEW_COUNT) return null;
+  if (count === 0) return null;
 
   return (
     <AppText variant="label" color="secondaryText" isCentered>
-      {t("reports.moreMeters", { count: meterCount - MAX_PREVIEW_COUNT })}
+      {t("reports.moreMeters", { count })}
     </AppText>
   );
 }

@@ -11,7 +11,9 @@ import SectionTitle from "../../../components/SectionTitle";
 import { useFormatters } from "../../hooks/useFormatters";
 import { selectMeterPeriod } from "../../redux/reportSelectors";
 import { formatBoundaryValues, formatMeterUsage } from "./documents/meterTexts";
-import PreviewOverflow, { MAX_PREVIEW_COUNT } from "./PreviewOverflow";
+import PreviewOverflow from "./PreviewOverflow";
+
+const MAX_PREVIEW_COUNT = 8;
 
 function describePeriod(meter, period, locale) {
   const { t, formatDate, formatDateRange } = locale;
@@ -68,7 +70,7 @@ export default function PropertyReportPreview({ property, meters, dates }) {
           />
         ))}
       </ListGroup>
-      <PreviewOverflow meterCount={meters.length} />
+      <PreviewOverflow count={meters.length - shownMeters.length} />
       {!isExact && (
         <Notice tone="neutral" message={t("reports.property.inexact")} />
       )}

@@ -9,8 +9,11 @@ import UnavailableMeterScreen from "../meters/UnavailableMeterScreen";
 import DocumentActions from "./DocumentActions";
 import { buildLabelSheet } from "./documents/buildLabelSheet";
 import NoMetersScreen from "./NoMetersScreen";
-import PreviewOverflow, { MAX_PREVIEW_COUNT } from "./PreviewOverflow";
+import PreviewOverflow from "./PreviewOverflow";
 import QrLabelPreview from "./QrLabelPreview";
+
+// Encoding one QR code takes 10 to 20 ms.
+const MAX_PREVIEW_COUNT = 4;
 
 /** Shows the label of `meterId`, or the labels of every meter of `propertyId`. */
 export default function QrLabelScreen({ route }) {
@@ -23,6 +26,7 @@ export default function QrLabelScreen({ route }) {
     selectPropertyMeters(state, propertyId),
   );
   const meters = singleMeter ? [singleMeter] : propertyMeters;
+  const shownMeters = meters.slice(0, MAX_PREVIEW_COUNT);
   const title = t("reports.label.title", { count: meters.length });
 
   if (meterId && (!singleMeter || singleMeter.deletedAt))
@@ -45,7 +49,7 @@ export default function QrLabelScreen({ route }) {
         />
       }
     >
-      {meters.slice(0, MAX_PREVIEW_COUNT).map((meter) => (
+      {shownMeters.map((meter) => (
         <QrLabelPreview
           key={meter.id}
           meter={meter}
@@ -53,7 +57,7 @@ export default function QrLabelScreen({ route }) {
           isLarge={meters.length === 1}
         />
       ))}
-      <PreviewOverflow meterCount={meters.length} />
+      <PreviewOverflow count={meters.length - shownMeters.length} />
       <Notice
         tone="neutral"
         icon="content-cut"
