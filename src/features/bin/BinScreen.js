@@ -46,7 +46,7 @@ export default function BinScreen({ navigation }) {
     const meterIds = meters.map(({ id }) => id);
     await purgeTask.run(
       (taskOptions) => dispatch(purgeMeters(meterIds, taskOptions)),
-      "saveFailed",
+      "purgeFailed",
     );
   }
 
@@ -72,7 +72,7 @@ export default function BinScreen({ navigation }) {
   const footer = (canPurgeAll || purgeTask.error) && (
     <>
       {purgeTask.error && (
-        <Notice tone="error" message={t("common.errors.saveFailed")} />
+        <Notice tone="error" message={t("bin.purgeFailed")} />
       )}
       {canPurgeAll && (
         <Button

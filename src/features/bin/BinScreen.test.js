@@ -60,7 +60,7 @@ test("reports a deletion that cannot be stored", async () => {
   await pressControl("Delete for good");
 
   expect(await screen.findByRole("alert")).toHaveTextContent(
-    /nothing has changed/,
+    /Nothing was deleted/,
   );
 });
 

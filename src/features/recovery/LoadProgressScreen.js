@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import EmptyState from "../../../components/EmptyState";
 import ProgressBar from "../../../components/ProgressBar";
 import ScreenLayout from "../../../components/ScreenLayout";
+import { spacing } from "../../theme/metrics";
 
 /** Replaces the splash screen while a large stored state loads. */
 export default function LoadProgressScreen({ progress }) {
@@ -12,8 +14,14 @@ export default function LoadProgressScreen({ progress }) {
   return (
     <ScreenLayout isScrollable={false}>
       <EmptyState icon="counter" title={title}>
-        <ProgressBar ratio={progress} trackColor="border" label={title} />
+        <View style={styles.progress}>
+          <ProgressBar ratio={progress} trackColor="border" label={title} />
+        </View>
       </EmptyState>
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: spacing.xl },
+});
