@@ -1,5 +1,6 @@
 import { toLocalDate } from "../domain/dates";
 import { buildFileName } from "../domain/fileNames";
+import { mapItems } from "../domain/tasks";
 import {
   runTaskAsync,
   scaleTaskOptions,
@@ -31,18 +32,21 @@ export function loadStoredState(taskOptions) {
 }
 
 /** Shares every stored key with its unparsed text, so that it works on corrupt data. */
-export function exportRawData() {
+export function exportRawData(taskOptions) {
   return async (dispatch, getState, { clock, files, storage }) => {
-    const entries = storage
-      .getAllKeys()
-      .map((key) => [key, storage.getString(key)]);
+    const toJsonMember = (key) =>
+      JSON.stringify({ [key]: storage.getString(key) }).slice(1, -1);
+    const jsonMembers = await runTaskAsync(
+      mapItems(storage.getAllKeys(), toJsonMember),
+      taskOptions,
+    );
     await files.shareTextFile({
       name: buildFileName(
         ["Meterblick", "raw data", toLocalDate(clock.getNow())],
         "json",
       ),
       mimeType: "application/json",
-      text: JSON.stringify(Object.fromEntries(entries)),
+      text: `{${jsonMembers.join(",")}}`,
     });
   };
 }

@@ -33,7 +33,11 @@ export function useRecovery() {
   }
 
   function handleExport() {
-    return task.run(() => dispatch(exportRawData()), "exportFailed");
+    setProgressTitle(t("recovery.export"));
+    return task.run(
+      (taskOptions) => dispatch(exportRawData(taskOptions)),
+      "exportFailed",
+    );
   }
 
   async function handleRestore() {
