@@ -62,7 +62,7 @@ describe("a slow load", () => {
     const resumeLoad = pauseTask(services.storage, "getString");
     render(<App services={services} />);
     await act(async () => {});
-    return resumeLoad;
+    return { services, resumeLoad };
   }
 
   test("shows its progress", async () => {
@@ -74,12 +74,23 @@ describe("a slow load", () => {
   });
 
   test("ends on Home", async () => {
-    const resumeLoad = await startSlowLoad();
+    const { resumeLoad } = await startSlowLoad();
 
     await act(async () => resumeLoad());
 
     expect(
       await screen.findByRole("heading", { name: "Meters" }),
+    ).toBeOnTheScreen();
+  });
+
+  test("ends on the screen of a link that arrived in the meantime", async () => {
+    const { services, resumeLoad } = await startSlowLoad();
+    await act(async () => services.links.receiveUrl("meterblick://settings"));
+
+    await act(async () => resumeLoad());
+
+    expect(
+      await screen.findByRole("heading", { name: "Settings" }),
     ).toBeOnTheScreen();
   });
 });

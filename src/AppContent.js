@@ -10,6 +10,7 @@ import RecoveryScreen from "./features/recovery/RecoveryScreen";
 import { useInitialLoad } from "./hooks/useInitialLoad";
 import { getI18n } from "./i18n/i18n";
 import RootNavigator from "./navigation/RootNavigator";
+import { usePendingUrl } from "./navigation/usePendingUrl";
 import { selectIsStarted } from "./redux/appSlice";
 import { selectLoadStatus } from "./redux/loadSlice";
 import { selectSettings } from "./redux/settingsSlice";
@@ -26,6 +27,7 @@ export default function AppContent({ children }) {
   const loadStatus = useSelector(selectLoadStatus);
   const isStarted = useSelector(selectIsStarted);
   const areFontsReady = useAppFonts();
+  const pendingUrl = usePendingUrl(areFontsReady && isStarted);
   const hasLoadFailed = loadStatus === "failed";
   const isReady =
     areFontsReady && (isStarted || hasLoadFailed || loadProgress !== null);
@@ -43,7 +45,8 @@ export default function AppContent({ children }) {
   }, [isReady, services]);
 
   function renderScreen() {
-    if (isStarted) return <RootNavigator>{children}</RootNavigator>;
+    if (isStarted)
+      return <RootNavigator pendingUrl={pendingUrl}>{children}</RootNavigator>;
     if (!hasLoadFailed) return <LoadProgressScreen progress={loadProgress} />;
     return (
       <OverlayProvider>

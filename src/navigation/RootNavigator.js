@@ -20,11 +20,11 @@ import { Stack } from "./stack";
 import TabNavigator from "./TabNavigator";
 import { useLinkingOptions } from "./useLinkingOptions";
 
-export default function RootNavigator({ children }) {
+export default function RootNavigator({ pendingUrl, children }) {
   const { dark } = useTheme();
   const { isOnboarded } = useSelector(selectSettings);
   const overlayRef = useRef(null);
-  const linking = useLinkingOptions(overlayRef);
+  const linking = useLinkingOptions(overlayRef, pendingUrl);
 
   return (
     <NavigationContainer

@@ -35,12 +35,14 @@ function createLinkAction(state, options) {
  * Returns the `linking` options. App links arrive from QR labels and widgets
  * (`links`) and from tapped notifications (`notifier`).
  */
-export function useLinkingOptions(overlayRef) {
+export function useLinkingOptions(overlayRef, pendingUrl) {
   const { links, notifier } = useServices();
 
   return useMemo(() => {
     async function getInitialURL() {
-      return (await notifier.getInitialUrl()) ?? links.getInitialUrl();
+      return (
+        (await notifier.getInitialUrl()) ?? pendingUrl ?? links.getInitialUrl()
+      );
     }
 
     function subscribe(listener) {
@@ -66,5 +68,5 @@ export function useLinkingOptions(overlayRef) {
       getInitialURL,
       subscribe,
     };
-  }, [links, notifier, overlayRef]);
+  }, [links, notifier, overlayRef, pendingUrl]);
 }

@@ -8,8 +8,9 @@ import { stampChanges } from "./stampRecords";
 import reduceSync, { enqueueRecordChanges } from "./syncSlice";
 
 /**
- * A task that reduces and stages the two slices that can be large. Returns the
- * actions to commit. The first has a `Map` from each of the two to its result.
+ * A task that reduces and stages `readings` and `sync`, the slices that can be
+ * large. Returns the actions to commit. In the first, `meta.preparedSlices` maps
+ * those two slices of `baseState` to their results, so they are not reduced again.
  */
 export function* prepareActions(
   { baseState, isStamped = false, extraActions = [], ...changes },
@@ -65,15 +66,15 @@ function hasSameRecords(state, baseState) {
  * or to false if its records are no longer current. After false, a cancellation
  * through `taskOptions.signal` or a failed write, nothing has changed.
  */
-export function commitInBatches(changes, taskOptions) {
+export function commitInBatches(request, taskOptions) {
   return async (dispatch, getState, services) => {
     try {
       const actions = await runTaskAsync(
-        prepareActions(changes, services),
+        prepareActions(request, services),
         taskOptions,
       );
       throwIfAborted(taskOptions?.signal);
-      if (!hasSameRecords(getState(), changes.baseState)) return false;
+      if (!hasSameRecords(getState(), request.baseState)) return false;
 
       await dispatch(commitActions(actions));
       return true;

@@ -2,17 +2,8 @@ import { SORT_FIELDS_BY_RECORD_TYPE } from "../domain/recordTypes";
 import { runTask } from "../domain/tasks";
 import { findLowerBound } from "../domain/usage/binarySearch";
 import { createRecordComparator } from "./createRecordComparator";
+import { groupByMeterId } from "./groupByMeterId";
 import { recordsChanged } from "./recordActions";
-
-function groupByMeterId(records = []) {
-  const groups = new Map();
-  for (const record of records) {
-    const group = groups.get(record.meterId);
-    if (group) group.push(record);
-    else groups.set(record.meterId, [record]);
-  }
-  return groups;
-}
 
 function mergeSortedRecords(records, insertions, compareRecords) {
   if (insertions.length === 0) return records;

@@ -51,13 +51,16 @@ export function exportRawData(taskOptions) {
   };
 }
 
-/** Replaces a stored state that failed to load with the initial state after `changes`. */
-function replaceStoredState(changes, taskOptions) {
+/** Replaces a stored state that failed to load with the initial state plus `upserts` and `extraActions`. */
+function replaceStoredState({ upserts, extraActions }, taskOptions) {
   return async (dispatch, getState, services) => {
     const baseState = getState();
     try {
       const actions = await runTaskAsync(
-        prepareActions({ ...changes, baseState, isStamped: true }, services),
+        prepareActions(
+          { baseState, upserts, extraActions, isStamped: true },
+          services,
+        ),
         scaleTaskOptions(taskOptions, 0, 0.5),
       );
       services.persistence.overwriteState(

@@ -1,7 +1,7 @@
 import { deriveKeys } from "../domain/sync/keys";
 import { enqueueChanges } from "../domain/sync/pendingChanges";
 import { SyncError } from "../domain/sync/SyncError";
-import { runTaskAsync } from "../utils/runTaskAsync";
+import { runTaskAsync, TaskCancelledError } from "../utils/runTaskAsync";
 import { commitInBatches } from "./batchedCommitThunks";
 import { commitActions } from "./commitThunks";
 import { pullReplacement } from "./pullThunks";
@@ -11,19 +11,35 @@ import { selectAccountId, selectAccountLink } from "./syncSelectors";
 import { accountLinked, setupStepChanged } from "./syncSlice";
 
 /** Starts the account's history on this device and queues every local record. */
-function linkAccount({ uid, keyId }, taskOptions) {
+function linkAccount({ uid, keyId }, signal) {
   return async (dispatch, getState) => {
     let isCommitted = false;
     while (!isCommitted) {
       const baseState = getState();
       const pending = await runTaskAsync(
         enqueueChanges([], { upserts: selectAllRecords(baseState) }),
-        taskOptions,
+        { signal },
       );
       const extraActions = [accountLinked({ link: { uid, keyId }, pending })];
       isCommitted = await dispatch(
-        commitInBatches({ baseState, extraActions }, taskOptions),
+        commitInBatches({ baseState, extraActions }, { signal }),
       );
+    }
+  };
+}
+
+/** Changes nothing if the user signs out or deletes the account before the link is committed. */
+function linkWhileSignedIn(keys) {
+  return async (dispatch, getState) => {
+    const signal = {
+      get aborted() {
+        return selectAccountId(getState()) !== keys.uid;
+      },
+    };
+    try {
+      await dispatch(linkAccount(keys, signal));
+    } catch (error) {
+      if (!(error instanceof TaskCancelledError)) throw error;
     }
   };
 }
@@ -49,7 +65,7 @@ export function adoptPhrase(phrase, keys, { isNewKey }) {
     } else if (needsDataChoice(getState(), { uid, isNewKey })) {
       await dispatch(commitActions([setupStepChanged("chooseData")]));
     } else {
-      await dispatch(linkAccount(keys));
+      await dispatch(linkWhileSignedIn(keys));
     }
   };
 }
@@ -85,7 +101,7 @@ export function unlockWithPhrase(phrase) {
 }
 
 export function mergeLocalData() {
-  return runExclusively(({ keys, signal }) => linkAccount(keys, { signal }));
+  return runExclusively(({ keys, signal }) => linkAccount(keys, signal));
 }
 
 export function replaceLocalData() {

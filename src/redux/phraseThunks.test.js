@@ -21,7 +21,12 @@ import {
   replaceLocalData,
   unlockWithPhrase,
 } from "./phraseThunks";
-import { selectPendingChanges, selectSetupStep } from "./syncSelectors";
+import {
+  selectAccountLink,
+  selectPendingChanges,
+  selectSetupStep,
+} from "./syncSelectors";
+import { accountUnlinked } from "./syncSlice";
 
 test("asks the second of two devices that create a phrase for the first one's", async () => {
   const phone = await createDevice();
@@ -62,6 +67,19 @@ test("queues a reading that is saved while the account is being linked", async (
 
   const pendingIds = phone.readState(selectPendingChanges).map(({ id }) => id);
   expect(pendingIds).toContain("march");
+});
+
+test("does not link an account that is deleted while it is being linked", async () => {
+  const phone = await createDevice();
+  await phone.saveRecords(buildHousehold());
+  await phone.dispatch(signInWithProvider("google"));
+  runAfterNextWrite(phone.services.storage, () =>
+    phone.dispatch(accountUnlinked()),
+  );
+
+  await phone.dispatch(registerPhrase(TEST_PHRASE));
+
+  expect(phone.readState(selectAccountLink)).toBeNull();
 });
 
 test("writes nothing for a well-formed phrase that is not the account's", async () => {

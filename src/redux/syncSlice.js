@@ -66,7 +66,7 @@ export function* enqueueRecordChanges(state, { upserts, removals, origin }) {
 
   // Emptying a signed-out device must not empty the account. A pull from
   // revision 0 returns the removed records after the next sign-in.
-  const remaining = yield* scaleProgress(
+  const remainingChanges = yield* scaleProgress(
     discardChanges(state.pending, removals),
     0,
     0.5,
@@ -74,7 +74,7 @@ export function* enqueueRecordChanges(state, { upserts, removals, origin }) {
   return {
     ...state,
     pending: yield* scaleProgress(
-      enqueueChanges(remaining, { upserts }),
+      enqueueChanges(remainingChanges, { upserts }),
       0.5,
       1,
     ),

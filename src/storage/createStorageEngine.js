@@ -20,13 +20,6 @@ function findHighestRevision(storage) {
     );
 }
 
-function removeUnreferencedKeys(storage, shardKeys) {
-  const referencedKeys = new Set([MANIFEST_KEY, ...shardKeys]);
-  for (const key of storage.getAllKeys()) {
-    if (!referencedKeys.has(key)) storage.remove(key);
-  }
-}
-
 /**
  * Stores the persisted slices as shards and a manifest that lists their keys. A
  * commit writes the changed shards under new keys, then the manifest, and only
@@ -79,7 +72,8 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
   /** Returns the shards of `state`. Those that storage holds already have a `key`. */
   function listShards(state) {
     const shards = splitState(state);
-    // Nearly all shards keep their value and index, so only the others are looked up by name.
+    // Nearly all shards keep their value and index, so only the others are looked up
+    // by name. A value never moves to another name, because its records hold their `meterId`.
     const replacedShardsByName = new Map(
       committedShards
         .filter(({ value }, index) => value !== shards[index]?.value)
@@ -89,9 +83,9 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
     return shards.map(({ name, value }, index) => {
       if (value === committedShards[index]?.value)
         return committedShards[index];
-      const replaced = replacedShardsByName.get(name);
-      const key = isSameShardValue(replaced?.value, value)
-        ? replaced.key
+      const replacedShard = replacedShardsByName.get(name);
+      const key = isSameShardValue(replacedShard?.value, value)
+        ? replacedShard.key
         : findStagedKey(name, value);
       return { name, value, key };
     });
@@ -106,28 +100,42 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
   /** A task that writes the changed shards of `state`, so that a later commit only has to list them. */
   function stageState(state) {
     return mapItems(listShards(state), (shard) => {
-      if (shard.key) return;
+      if (shard.key || stagedKeysByValue.has(shard.value)) return;
       stagedShardCount += 1;
       const keyPrefix = `${getNextRevision()}.${stagedShardCount}`;
       stagedKeysByValue.set(shard.value, writeShard(keyPrefix, shard));
     });
   }
 
+  /** This includes the shards of a concurrent `stageState`, whose commit then writes them again. */
   function discardStagedShards() {
     for (const key of stagedKeysByValue.values()) storage.remove(key);
     stagedKeysByValue.clear();
   }
 
-  function removeReplacedKeys(keys) {
-    const committedKeys = new Set(keys);
-    for (const { key } of committedShards)
-      if (!committedKeys.has(key)) storage.remove(key);
+  function unstageKeys(keys) {
     for (const [value, key] of stagedKeysByValue)
-      if (committedKeys.has(key)) stagedKeysByValue.delete(value);
+      if (keys.has(key)) stagedKeysByValue.delete(value);
   }
 
-  /** Commits `state` synchronously. If it throws, storage still holds the previous state. */
+  function removeUnreferencedKeys(candidateKeys, committedKeys) {
+    const stagedKeys = new Set(stagedKeysByValue.values());
+    for (const key of candidateKeys) {
+      if (
+        !committedKeys.has(key) &&
+        !stagedKeys.has(key) &&
+        key !== MANIFEST_KEY
+      )
+        storage.remove(key);
+    }
+  }
+
+  /** Commits `state` synchronously. If a write throws, storage still holds the previous state. */
   function writeState(state) {
+    // The first commit also removes what an interrupted commit of an earlier start left behind.
+    const previousKeys = isFirstCommit
+      ? storage.getAllKeys()
+      : committedShards.map(({ key }) => key);
     const revision = getNextRevision();
     const shards = listShards(state);
     for (const shard of shards) shard.key ??= writeShard(revision, shard);
@@ -137,12 +145,12 @@ export function createStorageEngine(storage, migrations = MIGRATIONS) {
       JSON.stringify({ schemaVersion, revision, keys }),
     );
 
+    const committedKeys = new Set(keys);
     committedRevision = revision;
-    removeReplacedKeys(keys);
     committedShards = shards;
-    if (isFirstCommit)
-      removeUnreferencedKeys(storage, [...keys, ...stagedKeysByValue.values()]);
     isFirstCommit = false;
+    unstageKeys(committedKeys);
+    removeUnreferencedKeys(previousKeys, committedKeys);
   }
 
   return { readState, writeState, stageState, discardStagedShards };

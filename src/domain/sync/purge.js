@@ -9,14 +9,17 @@ export function getPurgeTimestamp({ updatedAt }) {
 
 /** A task that stamps `{ [type]: records[] }` for an automatic deletion. */
 export function* stampPurge(recordsByType) {
-  const stamped = {};
+  const stampedByType = {};
   yield* mapTasks(Object.entries(recordsByType), ([type, records]) => {
-    stamped[type] = [];
+    stampedByType[type] = [];
     return forEachItem(records, (record) =>
-      stamped[type].push({ ...record, updatedAt: getPurgeTimestamp(record) }),
+      stampedByType[type].push({
+        ...record,
+        updatedAt: getPurgeTimestamp(record),
+      }),
     );
   });
-  return stamped;
+  return stampedByType;
 }
 
 /** Returns the deleted properties that none of `meters` belongs to. */

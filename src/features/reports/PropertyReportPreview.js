@@ -70,7 +70,7 @@ export default function PropertyReportPreview({ property, meters, dates }) {
           />
         ))}
       </ListGroup>
-      <PreviewOverflow count={meters.length - shownMeters.length} />
+      <PreviewOverflow omittedMeterCount={meters.length - shownMeters.length} />
       {!isExact && (
         <Notice tone="neutral" message={t("reports.property.inexact")} />
       )}

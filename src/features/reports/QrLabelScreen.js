@@ -57,7 +57,7 @@ export default function QrLabelScreen({ route }) {
           isLarge={meters.length === 1}
         />
       ))}
-      <PreviewOverflow count={meters.length - shownMeters.length} />
+      <PreviewOverflow omittedMeterCount={meters.length - shownMeters.length} />
       <Notice
         tone="neutral"
         icon="content-cut"
