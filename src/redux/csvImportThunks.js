@@ -26,13 +26,17 @@ export function openCsvFile(file, taskOptions) {
   return async (_dispatch, getState, { clock }) => {
     if (WORKBOOK_EXTENSION.test(file.name))
       return { error: { code: "workbook" } };
-    const { text, error } = await readTextFile(file, MAX_CSV_MEGABYTES);
+    const { text, error } = await readTextFile(
+      file,
+      MAX_CSV_MEGABYTES,
+      scaleTaskOptions(taskOptions, 0, 0.3),
+    );
     if (error) return { error };
 
     const { language } = selectSettings(getState());
     const analysis = await runTaskAsync(
       analyzeCsv(text, { language, now: clock.getNow() }),
-      taskOptions,
+      scaleTaskOptions(taskOptions, 0.3, 1),
     );
     return analysis.error
       ? analysis

@@ -10,6 +10,18 @@ test("decodes UTF-8 and drops the byte order mark", async () => {
   expect(await readTextFile(file, 1)).toEqual({ text: "Zähler" });
 });
 
+test("decodes characters that span two chunks", async () => {
+  const text = "€".repeat(50_000);
+
+  expect(await readTextFile(buildFile(Buffer.from(text)), 1)).toEqual({ text });
+});
+
+test("rejects a file that ends within a character", async () => {
+  const file = buildFile(Buffer.from("12 €").subarray(0, -1));
+
+  expect(await readTextFile(file, 1)).toEqual({ error: { code: "notUtf8" } });
+});
+
 test.each([
   ["latin1", "Zähler"],
   ["utf16le", "\uFEFFdate"],
