@@ -24,8 +24,8 @@ async function downloadFile({ name, uri }) {
   link.click();
 }
 
-async function downloadTextFile({ name, mimeType, text }) {
-  const uri = URL.createObjectURL(new Blob([text], { type: mimeType }));
+async function downloadTextFile({ name, mimeType, chunks }) {
+  const uri = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
   await downloadFile({ name, uri });
   URL.revokeObjectURL(uri);
 }

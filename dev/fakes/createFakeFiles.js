@@ -1,3 +1,5 @@
+import { concatBytes } from "@noble/hashes/utils.js";
+
 /** `content` is a string or a Uint8Array; `size` overrides its byte length. */
 function createReadableFile({ name, content = "", size }) {
   const bytes =
@@ -8,8 +10,11 @@ function createReadableFile({ name, content = "", size }) {
 export function createFakePrivateFiles() {
   const filesByName = new Map();
   return {
-    async writePrivateFile({ name, text }) {
-      filesByName.set(name, createReadableFile({ name, content: text }));
+    async writePrivateFile({ name, chunks }) {
+      filesByName.set(
+        name,
+        createReadableFile({ name, content: concatBytes(...chunks) }),
+      );
     },
     listPrivateFiles: () => [...filesByName.values()],
     deletePrivateFile(name) {
@@ -35,10 +40,15 @@ export function createFakeFiles() {
     sharedFiles.push(file);
   }
 
+  function recordSharedTextFile({ chunks, ...file }) {
+    const decoder = new TextDecoder("utf-8", { ignoreBOM: true });
+    recordSharedFile({ ...file, text: decoder.decode(concatBytes(...chunks)) });
+  }
+
   return {
     ...privateFiles,
     pickFile: simulateAccess(() => pickedFile),
-    shareTextFile: simulateAccess(recordSharedFile),
+    shareTextFile: simulateAccess(recordSharedTextFile),
     shareFile: simulateAccess(recordSharedFile),
     writePrivateFile: simulateAccess(privateFiles.writePrivateFile),
 

@@ -8,6 +8,7 @@ import {
 import { serializeBackup } from "../domain/backup/serializeBackup";
 import { toLocalDate } from "../domain/dates";
 import { buildFileName } from "../domain/fileNames";
+import { collectUtf8Chunks } from "../utils/collectUtf8Chunks";
 import { BYTES_PER_MEGABYTE } from "../utils/readTextFile";
 import { runTaskAsync, scaleTaskOptions } from "../utils/runTaskAsync";
 import { commitInBatches } from "./batchedCommitThunks";
@@ -16,36 +17,40 @@ import { selectAllRecords } from "./recordSelectors";
 import { selectSettings, settingsChanged } from "./settingsSlice";
 
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE;
-const MAX_BYTES_PER_CODE_UNIT = 3;
 
-/** Resolves to `{ text }`, or to `{ error }` if the backup would be too large to restore. */
+/** Resolves to `{ chunks }`, or to `{ error }` if the backup would be too large to restore. */
 async function serializeState(state, now, taskOptions) {
-  const task = serializeBackup({
+  const backup = {
     records: selectBackupRecords(state),
     settings: selectSettings(state),
     now,
-  });
-  const text = await runTaskAsync(task, taskOptions);
-  const isTooLarge =
-    text.length * MAX_BYTES_PER_CODE_UNIT > MAX_BACKUP_BYTES &&
-    new TextEncoder().encode(text).length > MAX_BACKUP_BYTES;
-  return isTooLarge
+  };
+  const chunks = await runTaskAsync(
+    collectUtf8Chunks((appendText) => serializeBackup(backup, appendText)),
+    taskOptions,
+  );
+  const byteCount = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  return byteCount > MAX_BACKUP_BYTES
     ? { error: { code: "tooMuchData", maxMegabytes: MAX_BACKUP_MEGABYTES } }
-    : { text };
+    : { chunks };
 }
 
 /** Opens the share sheet with a backup. Resolves to `{}` or `{ error }`. */
 export function shareBackup(taskOptions) {
   return async (dispatch, getState, { clock, files }) => {
     const now = clock.getNow();
-    const { text, error } = await serializeState(getState(), now, taskOptions);
+    const { chunks, error } = await serializeState(
+      getState(),
+      now,
+      taskOptions,
+    );
     if (error) return { error };
 
     const name = buildFileName(
       ["Meterblick", "Backup", toLocalDate(now)],
       "json",
     );
-    await files.shareTextFile({ name, mimeType: "application/json", text });
+    await files.shareTextFile({ name, mimeType: "application/json", chunks });
     dispatch(settingsChanged({ lastBackupAt: now.toISOString() }));
     return {};
   };
@@ -56,11 +61,11 @@ async function writeRestorePoint(state, { clock, files }, taskOptions) {
   if (selectAllRecords(state).properties.length === 0) return {};
 
   const now = clock.getNow();
-  const { text, error } = await serializeState(state, now, taskOptions);
+  const { chunks, error } = await serializeState(state, now, taskOptions);
   if (error) return { error };
 
   const name = buildRestorePointName(files.listPrivateFiles(), now);
-  await files.writePrivateFile({ name, text });
+  await files.writePrivateFile({ name, chunks });
   return { name };
 }
 

@@ -1,6 +1,7 @@
 import { serializeReadingsCsv } from "../domain/csv/serializeReadingsCsv";
 import { toLocalDate } from "../domain/dates";
 import { buildFileName } from "../domain/fileNames";
+import { collectUtf8Chunks } from "../utils/collectUtf8Chunks";
 import { runTaskAsync } from "../utils/runTaskAsync";
 import { selectSettings } from "./settingsSlice";
 
@@ -8,16 +9,16 @@ import { selectSettings } from "./settingsSlice";
 export function shareCsv(series, taskOptions) {
   return async (_dispatch, getState, { clock, files }) => {
     const { language } = selectSettings(getState());
-    const text = await runTaskAsync(
-      serializeReadingsCsv(series, { language }),
-      taskOptions,
+    const task = collectUtf8Chunks((appendText) =>
+      serializeReadingsCsv(series, { language }, appendText),
     );
+    const chunks = await runTaskAsync(task, taskOptions);
     const meterName = series.length === 1 ? series[0].meter.name : "";
     const name = buildFileName(
       ["Meterblick", meterName, toLocalDate(clock.getNow())],
       "csv",
     );
-    await files.shareTextFile({ name, mimeType: "text/csv", text });
+    await files.shareTextFile({ name, mimeType: "text/csv", chunks });
     return {};
   };
 }

@@ -1,6 +1,7 @@
 import { toLocalDate } from "../domain/dates";
 import { buildFileName } from "../domain/fileNames";
-import { mapItems } from "../domain/tasks";
+import { serializeRawData } from "../storage/serializeRawData";
+import { collectUtf8Chunks } from "../utils/collectUtf8Chunks";
 import {
   runTaskAsync,
   scaleTaskOptions,
@@ -31,13 +32,10 @@ export function loadStoredState(taskOptions) {
   };
 }
 
-/** Shares every stored key with its unparsed text, so that it works on corrupt data. */
 export function exportRawData(taskOptions) {
   return async (dispatch, getState, { clock, files, storage }) => {
-    const toJsonMember = (key) =>
-      JSON.stringify({ [key]: storage.getString(key) }).slice(1, -1);
-    const jsonMembers = await runTaskAsync(
-      mapItems(storage.getAllKeys(), toJsonMember),
+    const chunks = await runTaskAsync(
+      collectUtf8Chunks((appendText) => serializeRawData(storage, appendText)),
       taskOptions,
     );
     await files.shareTextFile({
@@ -46,7 +44,7 @@ export function exportRawData(taskOptions) {
         "json",
       ),
       mimeType: "application/json",
-      text: `{${jsonMembers.join(",")}}`,
+      chunks,
     });
   };
 }

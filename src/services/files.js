@@ -2,6 +2,9 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { mapItems } from "../domain/tasks";
+import { runTaskAsync } from "../utils/runTaskAsync";
+
 /**
  * Returns a cache file named `name`. The receiving app may read a shared file
  * after the share sheet closes, so it is deleted only by the next export.
@@ -11,6 +14,17 @@ function prepareExportFile(name) {
   if (exportDirectory.exists) exportDirectory.delete();
   exportDirectory.create();
   return new File(exportDirectory, name);
+}
+
+/** Writing is synchronous, so it runs in time slices. `chunks` is a result of `collectUtf8Chunks`. */
+async function writeChunks(file, chunks) {
+  file.create({ overwrite: true });
+  const handle = file.open();
+  try {
+    await runTaskAsync(mapItems(chunks, (chunk) => handle.writeBytes(chunk)));
+  } finally {
+    handle.close();
+  }
 }
 
 function toReadableFile(file, name = file.name) {
@@ -39,10 +53,9 @@ export function createFiles() {
     },
 
     /** Resolves when the share sheet closes. Neither platform reports whether the user chose a target. */
-    async shareTextFile({ name, mimeType, text }) {
+    async shareTextFile({ name, mimeType, chunks }) {
       const file = prepareExportFile(name);
-      file.create();
-      file.write(text);
+      await writeChunks(file, chunks);
       await shareAsync(file.uri, { mimeType });
     },
 
@@ -54,10 +67,9 @@ export function createFiles() {
     },
 
     /** Writes to the cache first, so that an interrupted write leaves no partial file. */
-    async writePrivateFile({ name, text }) {
+    async writePrivateFile({ name, chunks }) {
       const file = new File(Paths.cache, "private-file.tmp");
-      file.create({ overwrite: true });
-      file.write(text);
+      await writeChunks(file, chunks);
       await file.move(new File(openPrivateDirectory(), name));
     },
 

@@ -9,6 +9,10 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const files = createFiles();
 
+function toChunks(...texts) {
+  return texts.map((text) => new TextEncoder().encode(text));
+}
+
 function getLastSharedFile() {
   return new File(shareAsync.mock.lastCall[0]);
 }
@@ -32,15 +36,24 @@ test("returns null when the picker is cancelled", async () => {
 });
 
 test("shares the new text when a name is exported twice", async () => {
-  await files.shareTextFile({ name: "log.csv", text: "first" });
-  await files.shareTextFile({ name: "log.csv", text: "second" });
+  await files.shareTextFile({ name: "log.csv", chunks: toChunks("first") });
+  await files.shareTextFile({ name: "log.csv", chunks: toChunks("second") });
 
   expect(await getLastSharedFile().text()).toBe("second");
 });
 
+test("writes the chunks in order", async () => {
+  await files.shareTextFile({
+    name: "log.csv",
+    chunks: toChunks("Zäh", "ler"),
+  });
+
+  expect(await getLastSharedFile().text()).toBe("Zähler");
+});
+
 test("lists the private files that were written and not deleted", async () => {
-  await files.writePrivateFile({ name: "a.json", text: "1" });
-  await files.writePrivateFile({ name: "b.json", text: "22" });
+  await files.writePrivateFile({ name: "a.json", chunks: toChunks("1") });
+  await files.writePrivateFile({ name: "b.json", chunks: toChunks("22") });
 
   files.deletePrivateFile("a.json");
 

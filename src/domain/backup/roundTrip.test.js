@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { buildProperty } from "../../../testing/builders";
+import { collectText } from "../../../testing/collectText";
 import { seriesListArbitrary } from "../../../testing/seriesArbitrary";
 import { runTask } from "../tasks";
 import version1 from "./fixtures/version1.json";
@@ -12,7 +13,9 @@ const FIXTURE_TEXT = serializeRecords(version1);
 
 function serializeRecords(records) {
   const { settings } = version1;
-  return runTask(serializeBackup({ records, settings, now: new Date(0) }));
+  return collectText((appendText) =>
+    serializeBackup({ records, settings, now: new Date(0) }, appendText),
+  );
 }
 
 /** Returns the fixture's text with its n-th string, number or boolean replaced. */

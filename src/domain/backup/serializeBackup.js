@@ -8,8 +8,8 @@ import {
   READINGS_SUFFIX,
 } from "./backupFormat";
 
-/** A task that returns the JSON text of a backup of `records` and `settings`. */
-export function* serializeBackup({ records, settings, now }) {
+/** A task that passes the JSON text of a backup of `records` and `settings` to `appendText` in batches. */
+export function* serializeBackup({ records, settings, now }, appendText) {
   const { readings, ...otherRecords } = records;
   const jsonWithoutReadings = JSON.stringify({
     format: BACKUP_FORMAT,
@@ -20,10 +20,10 @@ export function* serializeBackup({ records, settings, now }) {
   });
 
   // Readings are nearly all of the file, so they are appended in batches.
-  const parts = [jsonWithoutReadings.slice(0, -1), READINGS_PREFIX];
+  appendText(jsonWithoutReadings.slice(0, -1) + READINGS_PREFIX);
   yield* forEachBatch(readings, (batch, start) => {
-    if (start > 0) parts.push(BATCH_SEPARATOR);
-    parts.push(JSON.stringify(batch).slice(1, -1));
+    if (start > 0) appendText(BATCH_SEPARATOR);
+    appendText(JSON.stringify(batch).slice(1, -1));
   });
-  return [...parts, READINGS_SUFFIX].join("");
+  appendText(READINGS_SUFFIX);
 }

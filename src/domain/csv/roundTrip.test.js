@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 
+import { collectText } from "../../../testing/collectText";
 import { importLines } from "../../../testing/csvImport";
 import { seriesListArbitrary } from "../../../testing/seriesArbitrary";
 import { isValidRecord } from "../backup/recordValidation";
 import { calculateIntervals } from "../readings/intervals";
-import { runTask } from "../tasks";
 import { serializeReadingsCsv } from "./serializeReadingsCsv";
 
 const RUN_OPTIONS = { seed: 4, numRuns: 150 };
@@ -17,7 +17,9 @@ const exportArbitrary = fc
   .tuple(seriesListArbitrary, fc.constantFrom("en", "de"))
   .map(([series, language]) => ({
     series,
-    text: runTask(serializeReadingsCsv(series, { language })),
+    text: collectText((appendText) =>
+      serializeReadingsCsv(series, { language }, appendText),
+    ),
   }));
 
 const editArbitrary = fc.record({

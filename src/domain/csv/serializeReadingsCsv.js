@@ -97,10 +97,10 @@ function createLineFormatter(meter, { meterColumns, readingColumns, dialect }) {
 }
 
 /**
- * A task that returns the CSV text of `series`, an array of
- * `{ meter, propertyName, readings }`.
+ * A task that passes the CSV text of `series`, an array of
+ * `{ meter, propertyName, readings }`, to `appendText` in batches.
  */
-export function* serializeReadingsCsv(series, { language }) {
+export function* serializeReadingsCsv(series, { language }, appendText) {
   const dialect = DIALECTS[language];
   const meters = series.map(({ meter, ...rest }) => ({ ...meter, ...rest }));
   const meterColumns = [
@@ -114,9 +114,8 @@ export function* serializeReadingsCsv(series, { language }) {
     ({ name }) => name,
   );
 
-  const chunks = [
-    [...BASE_COLUMN_NAMES, ...extraNames].join(dialect.delimiter),
-  ];
+  const header = [...BASE_COLUMN_NAMES, ...extraNames].join(dialect.delimiter);
+  appendText(BYTE_ORDER_MARK + header + LINE_END);
   yield* mapTasks(meters, (meter) => {
     const formatLine = createLineFormatter(meter, {
       meterColumns,
@@ -124,8 +123,7 @@ export function* serializeReadingsCsv(series, { language }) {
       dialect,
     });
     return forEachBatch(meter.readings, (batch) => {
-      chunks.push(batch.map(formatLine).join(LINE_END));
+      appendText(batch.map(formatLine).join(LINE_END) + LINE_END);
     });
   });
-  return BYTE_ORDER_MARK + chunks.join(LINE_END) + LINE_END;
 }

@@ -1,5 +1,5 @@
 import { buildMeter, buildReading } from "../../../testing/builders";
-import { runTask } from "../tasks";
+import { collectText } from "../../../testing/collectText";
 import { serializeReadingsCsv } from "./serializeReadingsCsv";
 
 function exportLines(readingFields, language = "en") {
@@ -11,7 +11,9 @@ function exportLines(readingFields, language = "en") {
     }),
   ];
   const series = [{ meter: buildMeter(), propertyName: "Flat", readings }];
-  return runTask(serializeReadingsCsv(series, { language })).split("\r\n");
+  return collectText((appendText) =>
+    serializeReadingsCsv(series, { language }, appendText),
+  ).split("\r\n");
 }
 
 test("writes a byte order mark and the five base columns first", () => {

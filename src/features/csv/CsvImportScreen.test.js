@@ -89,10 +89,10 @@ test("reports rejected rows by line", async () => {
   await pressControl("2 entries rejected");
   await pressControl("Share report");
 
-  expect(services.files.getSharedFiles()[0].text.split("\n")).toEqual([
-    "Line 3: “x” is not a number.",
-    "Line 4 · Gas: 90 does not fit the readings before and after it.",
-  ]);
+  expect(services.files.getSharedFiles()[0].text).toBe(
+    "Line 3: “x” is not a number.\n" +
+      "Line 4 · Gas: 90 does not fit the readings before and after it.\n",
+  );
 });
 
 test("imports into the meter that the user chooses", async () => {

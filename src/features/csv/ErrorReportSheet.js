@@ -9,8 +9,9 @@ import Sheet from "../../../components/Sheet";
 import TaskProgressSheet from "../../../components/TaskProgressSheet";
 import { useServices } from "../../context/ServicesContext";
 import { buildFileName } from "../../domain/fileNames";
-import { forEachItem } from "../../domain/tasks";
+import { forEachBatch } from "../../domain/tasks";
 import { useAsyncTask } from "../../hooks/useAsyncTask";
+import { collectUtf8Chunks } from "../../utils/collectUtf8Chunks";
 import { runTaskAsync } from "../../utils/runTaskAsync";
 import { useCountTexts } from "../files/useCountTexts";
 import { useCsvErrorText } from "./useCsvErrorText";
@@ -32,16 +33,16 @@ export default function ErrorReportSheet({ errors, onClose }) {
   }
 
   async function shareReport(taskOptions) {
-    const lines = [];
-    const addLine = (error) =>
-      lines.push(`${formatLocation(error)}: ${formatError(error)}`);
-    await runTaskAsync(forEachItem(errors, addLine), taskOptions);
+    const formatLine = (error) =>
+      `${formatLocation(error)}: ${formatError(error)}\n`;
+    const reportTask = collectUtf8Chunks((appendText) =>
+      forEachBatch(errors, (batch) =>
+        appendText(batch.map(formatLine).join("")),
+      ),
+    );
+    const chunks = await runTaskAsync(reportTask, taskOptions);
     const name = buildFileName([t("common.appName"), title], "txt");
-    await files.shareTextFile({
-      name,
-      mimeType: "text/plain",
-      text: lines.join("\n"),
-    });
+    await files.shareTextFile({ name, mimeType: "text/plain", chunks });
   }
 
   const footer = (
