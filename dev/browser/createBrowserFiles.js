@@ -1,4 +1,4 @@
-import { createFakePrivateFiles } from "../fakes/createFakeFiles";
+import { collectBytes, createFakePrivateFiles } from "../fakes/createFakeFiles";
 
 function pickFile() {
   return new Promise((resolve) => {
@@ -24,8 +24,9 @@ async function downloadFile({ name, uri }) {
   link.click();
 }
 
-async function downloadTextFile({ name, mimeType, chunks }) {
-  const uri = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
+async function downloadTextFile({ name, mimeType, writeContent }) {
+  const bytes = await collectBytes(writeContent);
+  const uri = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
   await downloadFile({ name, uri });
   URL.revokeObjectURL(uri);
 }

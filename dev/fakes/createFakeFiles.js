@@ -1,5 +1,11 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 
+export async function collectBytes(writeContent) {
+  const chunks = [];
+  await writeContent((bytes) => chunks.push(bytes));
+  return concatBytes(...chunks);
+}
+
 /** `content` is a string or a Uint8Array; `size` overrides its byte length. */
 function createReadableFile({ name, content = "", size }) {
   const bytes =
@@ -10,10 +16,10 @@ function createReadableFile({ name, content = "", size }) {
 export function createFakePrivateFiles() {
   const filesByName = new Map();
   return {
-    async writePrivateFile({ name, chunks }) {
+    async writePrivateFile({ name, writeContent }) {
       filesByName.set(
         name,
-        createReadableFile({ name, content: concatBytes(...chunks) }),
+        createReadableFile({ name, content: await collectBytes(writeContent) }),
       );
     },
     listPrivateFiles: () => [...filesByName.values()],
@@ -40,9 +46,12 @@ export function createFakeFiles() {
     sharedFiles.push(file);
   }
 
-  function recordSharedTextFile({ chunks, ...file }) {
+  async function recordSharedTextFile({ writeContent, ...file }) {
     const decoder = new TextDecoder("utf-8", { ignoreBOM: true });
-    recordSharedFile({ ...file, text: decoder.decode(concatBytes(...chunks)) });
+    recordSharedFile({
+      ...file,
+      text: decoder.decode(await collectBytes(writeContent)),
+    });
   }
 
   return {

@@ -8,7 +8,7 @@ import {
 import { serializeBackup } from "../domain/backup/serializeBackup";
 import { toLocalDate } from "../domain/dates";
 import { buildFileName } from "../domain/fileNames";
-import { collectUtf8Chunks } from "../utils/collectUtf8Chunks";
+import { createTextWriter, FileTooLargeError } from "../utils/createTextWriter";
 import { BYTES_PER_MEGABYTE } from "../utils/readTextFile";
 import { runTaskAsync, scaleTaskOptions } from "../utils/runTaskAsync";
 import { commitInBatches } from "./batchedCommitThunks";
@@ -18,39 +18,46 @@ import { selectSettings, settingsChanged } from "./settingsSlice";
 
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE;
 
-/** Resolves to `{ chunks }`, or to `{ error }` if the backup would be too large to restore. */
-async function serializeState(state, now, taskOptions) {
+/**
+ * Calls `writeFile(writeContent)` with a backup of `state`. Resolves to `{}`, or
+ * to `{ error }` if the backup would be too large to restore.
+ */
+async function writeBackup({ state, now, writeFile }, taskOptions) {
   const backup = {
     records: selectBackupRecords(state),
     settings: selectSettings(state),
     now,
   };
-  const chunks = await runTaskAsync(
-    collectUtf8Chunks((appendText) => serializeBackup(backup, appendText)),
-    taskOptions,
-  );
-  const byteCount = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
-  return byteCount > MAX_BACKUP_BYTES
-    ? { error: { code: "tooMuchData", maxMegabytes: MAX_BACKUP_MEGABYTES } }
-    : { chunks };
+  const createTask = (appendText) => serializeBackup(backup, appendText);
+  try {
+    await writeFile(
+      createTextWriter(createTask, taskOptions, MAX_BACKUP_BYTES),
+    );
+    return {};
+  } catch (error) {
+    if (!(error instanceof FileTooLargeError)) throw error;
+    return {
+      error: { code: "tooMuchData", maxMegabytes: MAX_BACKUP_MEGABYTES },
+    };
+  }
 }
 
 /** Opens the share sheet with a backup. Resolves to `{}` or `{ error }`. */
 export function shareBackup(taskOptions) {
   return async (dispatch, getState, { clock, files }) => {
     const now = clock.getNow();
-    const { chunks, error } = await serializeState(
-      getState(),
-      now,
-      taskOptions,
-    );
-    if (error) return { error };
-
     const name = buildFileName(
       ["Meterblick", "Backup", toLocalDate(now)],
       "json",
     );
-    await files.shareTextFile({ name, mimeType: "application/json", chunks });
+    const writeFile = (writeContent) =>
+      files.shareTextFile({ name, mimeType: "application/json", writeContent });
+    const { error } = await writeBackup(
+      { state: getState(), now, writeFile },
+      taskOptions,
+    );
+    if (error) return { error };
+
     dispatch(settingsChanged({ lastBackupAt: now.toISOString() }));
     return {};
   };
@@ -61,12 +68,11 @@ async function writeRestorePoint(state, { clock, files }, taskOptions) {
   if (selectAllRecords(state).properties.length === 0) return {};
 
   const now = clock.getNow();
-  const { chunks, error } = await serializeState(state, now, taskOptions);
-  if (error) return { error };
-
   const name = buildRestorePointName(files.listPrivateFiles(), now);
-  await files.writePrivateFile({ name, chunks });
-  return { name };
+  const writeFile = (writeContent) =>
+    files.writePrivateFile({ name, writeContent });
+  const { error } = await writeBackup({ state, now, writeFile }, taskOptions);
+  return error ? { error } : { name };
 }
 
 function deleteOldRestorePoints(files) {

@@ -13,17 +13,17 @@ import reduceSync, { enqueueRecordChanges } from "./syncSlice";
  * those two slices of `baseState` to their results, so they are not reduced again.
  */
 export function* prepareActions(
-  { baseState, isStamped = false, extraActions = [], ...changes },
+  { baseState, needsStamps = true, extraActions = [], ...changes },
   { clock, persistence },
 ) {
   const action = recordsChanged(
-    isStamped
-      ? changes
-      : yield* scaleProgress(
+    needsStamps
+      ? yield* scaleProgress(
           stampChanges(changes, baseState, clock.getNow()),
           0,
           0.3,
-        ),
+        )
+      : changes,
   );
   const readings = yield* scaleProgress(
     applyMeterRecordChanges("readings", baseState.readings, action.payload),
@@ -59,7 +59,7 @@ function hasSameRecords(state, baseState) {
 
 /**
  * Commits many `upserts` and `removals` without blocking the UI. It stamps them
- * unless `isStamped` is set, and writes their shards in time slices; only the
+ * unless `needsStamps` is false, and writes their shards in time slices; only the
  * last step changes the state and the manifest.
  *
  * `baseState` is the state that the changes were derived from. Resolves to true,

@@ -92,8 +92,8 @@ test("stamps local records", async () => {
   expect(getReadings(store)[1].updatedAt).toBe("2025-06-01T00:00:00.000Z");
 });
 
-test("leaves stamped records unchanged", async () => {
-  await commitNewReadings({ isStamped: true });
+test("leaves the records unchanged without needsStamps", async () => {
+  await commitNewReadings({ needsStamps: false });
 
   expect(getReadings(store)[1]).toBe(NEW_READINGS[0]);
 });

@@ -1,6 +1,5 @@
 import { isDueForPurge } from "../domain/meters/bin";
-import { findUnusedDeletedProperties, stampPurge } from "../domain/sync/purge";
-import { runTaskAsync } from "../utils/runTaskAsync";
+import { findUnusedDeletedProperties } from "../domain/sync/purge";
 import { commitInBatches } from "./batchedCommitThunks";
 import { commitRecords } from "./commitThunks";
 import {
@@ -56,7 +55,10 @@ export function purgeMeters(meterIds, taskOptions) {
   };
 }
 
-/** Removes the meters whose time in the bin is over, and deleted properties left without a meter. */
+/**
+ * Removes the meters whose time in the bin is over, and deleted properties left
+ * without a meter. It runs only while signed out, when no tombstone is queued.
+ */
 export function purgeExpiredRecords() {
   return async (dispatch, getState, { clock }) => {
     const baseState = getState();
@@ -76,13 +78,13 @@ export function purgeExpiredRecords() {
     );
     if (expiredMeters.length === 0 && properties.length === 0) return;
 
-    const removals = await runTaskAsync(
-      stampPurge({
-        ...selectMeterRecords(baseState, expiredMeters),
-        properties,
-      }),
-    );
+    const removals = {
+      ...selectMeterRecords(baseState, expiredMeters),
+      properties,
+    };
     // If the records change in the meantime, the next start purges instead.
-    await dispatch(commitInBatches({ baseState, removals, isStamped: true }));
+    await dispatch(
+      commitInBatches({ baseState, removals, needsStamps: false }),
+    );
   };
 }

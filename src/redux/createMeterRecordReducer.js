@@ -32,7 +32,9 @@ function applyMeterChanges(
   compareRecords,
 ) {
   upserts.sort(compareRecords);
-  if (records.length === 0) return upserts;
+  // Neither a new meter nor a purged one has records to merge with.
+  if (records.every((record, index) => record === removals[index]))
+    return upserts;
 
   const changedIds = new Set(upserts.concat(removals).map(({ id }) => id));
   return mergeSortedRecords(

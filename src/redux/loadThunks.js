@@ -1,7 +1,7 @@
 import { toLocalDate } from "../domain/dates";
 import { buildFileName } from "../domain/fileNames";
 import { serializeRawData } from "../storage/serializeRawData";
-import { collectUtf8Chunks } from "../utils/collectUtf8Chunks";
+import { createTextWriter } from "../utils/createTextWriter";
 import {
   runTaskAsync,
   scaleTaskOptions,
@@ -34,8 +34,8 @@ export function loadStoredState(taskOptions) {
 
 export function exportRawData(taskOptions) {
   return async (dispatch, getState, { clock, files, storage }) => {
-    const chunks = await runTaskAsync(
-      collectUtf8Chunks((appendText) => serializeRawData(storage, appendText)),
+    const writeContent = createTextWriter(
+      (appendText) => serializeRawData(storage, appendText),
       taskOptions,
     );
     await files.shareTextFile({
@@ -44,7 +44,7 @@ export function exportRawData(taskOptions) {
         "json",
       ),
       mimeType: "application/json",
-      chunks,
+      writeContent,
     });
   };
 }
@@ -56,7 +56,7 @@ function replaceStoredState({ upserts, extraActions }, taskOptions) {
     try {
       const actions = await runTaskAsync(
         prepareActions(
-          { baseState, upserts, extraActions, isStamped: true },
+          { baseState, upserts, extraActions, needsStamps: false },
           services,
         ),
         scaleTaskOptions(taskOptions, 0, 0.5),

@@ -68,7 +68,7 @@ function commitDownload({ signal }, planChanges) {
     const changes = await runTaskAsync(planChanges(baseState), { signal });
     return dispatch(
       commitInBatches(
-        { ...changes, baseState, origin: "remote", isStamped: true },
+        { ...changes, baseState, origin: "remote", needsStamps: false },
         { signal },
       ),
     );

@@ -2,9 +2,6 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { mapItems } from "../domain/tasks";
-import { runTaskAsync } from "../utils/runTaskAsync";
-
 /**
  * Returns a cache file named `name`. The receiving app may read a shared file
  * after the share sheet closes, so it is deleted only by the next export.
@@ -16,12 +13,15 @@ function prepareExportFile(name) {
   return new File(exportDirectory, name);
 }
 
-/** Writing is synchronous, so it runs in time slices. `chunks` is a result of `collectUtf8Chunks`. */
-async function writeChunks(file, chunks) {
+/** `writeContent` is a result of `createTextWriter`. If it rejects, no partial file remains. */
+async function writeFile(file, writeContent) {
   file.create({ overwrite: true });
   const handle = file.open();
   try {
-    await runTaskAsync(mapItems(chunks, (chunk) => handle.writeBytes(chunk)));
+    await writeContent((bytes) => handle.writeBytes(bytes));
+  } catch (error) {
+    file.delete();
+    throw error;
   } finally {
     handle.close();
   }
@@ -53,9 +53,9 @@ export function createFiles() {
     },
 
     /** Resolves when the share sheet closes. Neither platform reports whether the user chose a target. */
-    async shareTextFile({ name, mimeType, chunks }) {
+    async shareTextFile({ name, mimeType, writeContent }) {
       const file = prepareExportFile(name);
-      await writeChunks(file, chunks);
+      await writeFile(file, writeContent);
       await shareAsync(file.uri, { mimeType });
     },
 
@@ -67,9 +67,9 @@ export function createFiles() {
     },
 
     /** Writes to the cache first, so that an interrupted write leaves no partial file. */
-    async writePrivateFile({ name, chunks }) {
+    async writePrivateFile({ name, writeContent }) {
       const file = new File(Paths.cache, "private-file.tmp");
-      await writeChunks(file, chunks);
+      await writeFile(file, writeContent);
       await file.move(new File(openPrivateDirectory(), name));
     },
 

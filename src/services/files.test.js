@@ -1,7 +1,10 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { mapItems } from "../domain/tasks";
+import { createTextWriter } from "../utils/createTextWriter";
+import { TaskCancelledError } from "../utils/runTaskAsync";
 import { createFiles } from "./files";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -9,8 +12,8 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const files = createFiles();
 
-function toChunks(...texts) {
-  return texts.map((text) => new TextEncoder().encode(text));
+function createWriter(...texts) {
+  return createTextWriter((appendText) => mapItems(texts, appendText));
 }
 
 function getLastSharedFile() {
@@ -36,24 +39,49 @@ test("returns null when the picker is cancelled", async () => {
 });
 
 test("shares the new text when a name is exported twice", async () => {
-  await files.shareTextFile({ name: "log.csv", chunks: toChunks("first") });
-  await files.shareTextFile({ name: "log.csv", chunks: toChunks("second") });
+  await files.shareTextFile({
+    name: "log.csv",
+    writeContent: createWriter("first"),
+  });
+  await files.shareTextFile({
+    name: "log.csv",
+    writeContent: createWriter("second"),
+  });
 
   expect(await getLastSharedFile().text()).toBe("second");
 });
 
-test("writes the chunks in order", async () => {
+test("writes the appended texts in order", async () => {
   await files.shareTextFile({
     name: "log.csv",
-    chunks: toChunks("Zäh", "ler"),
+    writeContent: createWriter("Zäh", "ler"),
   });
 
   expect(await getLastSharedFile().text()).toBe("Zähler");
 });
 
+test("leaves no partial file when an export is cancelled", async () => {
+  async function writeContent(writeBytes) {
+    writeBytes(new Uint8Array([49]));
+    throw new TaskCancelledError();
+  }
+
+  await expect(
+    files.shareTextFile({ name: "log.csv", writeContent }),
+  ).rejects.toThrow(TaskCancelledError);
+
+  expect(new Directory(Paths.cache, "exports").list()).toEqual([]);
+});
+
 test("lists the private files that were written and not deleted", async () => {
-  await files.writePrivateFile({ name: "a.json", chunks: toChunks("1") });
-  await files.writePrivateFile({ name: "b.json", chunks: toChunks("22") });
+  await files.writePrivateFile({
+    name: "a.json",
+    writeContent: createWriter("1"),
+  });
+  await files.writePrivateFile({
+    name: "b.json",
+    writeContent: createWriter("22"),
+  });
 
   files.deletePrivateFile("a.json");
 

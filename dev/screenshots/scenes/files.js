@@ -121,7 +121,7 @@ module.exports = [
     beforeStart: ({ services }) =>
       services.files.writePrivateFile({
         name: "restore-point-1-1759084200000.json",
-        chunks: [],
+        writeContent: async () => {},
       }),
   },
   {

@@ -85,9 +85,14 @@ export function* mergeVersions({
   ]);
   yield 0.2;
   const accepted = remoteVersions.filter(({ id }) => !orphanIds.has(id));
+  const remote = new Map();
+  const indexTask = forEachItem(accepted, (version) =>
+    remote.set(version.id, version),
+  );
+  yield* scaleProgress(indexTask, 0.2, 0.4);
   const merge = {
     local,
-    remote: indexById(accepted),
+    remote,
     result: new Map(local),
     pending: indexById(dropConflictingTombstones(pending, accepted)),
   };

@@ -1,5 +1,4 @@
 import { isDueForPurge } from "../meters/bin";
-import { forEachItem, mapTasks, runTask } from "../tasks";
 import { addMilliseconds, indexById, toVersions } from "./versions";
 
 /** An automatic deletion is 1 ms later than the version that it deletes, so any edit wins against it. */
@@ -7,19 +6,17 @@ export function getPurgeTimestamp({ updatedAt }) {
   return addMilliseconds(updatedAt, 1);
 }
 
-/** A task that stamps `{ [type]: records[] }` for an automatic deletion. */
-export function* stampPurge(recordsByType) {
-  const stampedByType = {};
-  yield* mapTasks(Object.entries(recordsByType), ([type, records]) => {
-    stampedByType[type] = [];
-    return forEachItem(records, (record) =>
-      stampedByType[type].push({
+/** Stamps `{ [type]: records[] }` for an automatic deletion. */
+export function stampPurge(recordsByType) {
+  return Object.fromEntries(
+    Object.entries(recordsByType).map(([type, records]) => [
+      type,
+      records.map((record) => ({
         ...record,
         updatedAt: getPurgeTimestamp(record),
-      }),
-    );
-  });
-  return stampedByType;
+      })),
+    ]),
+  );
 }
 
 /** Returns the deleted properties that none of `meters` belongs to. */
@@ -48,7 +45,7 @@ export function createPurgeTombstones({
     ),
     properties: findUnusedDeletedProperties(properties, meters),
   };
-  return toVersions(runTask(stampPurge(expiredRecords)))
+  return toVersions(stampPurge(expiredRecords))
     .filter(({ id }) => !quarantineById.has(id))
     .map((version) => ({ ...version, data: null }));
 }

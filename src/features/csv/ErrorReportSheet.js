@@ -11,8 +11,7 @@ import { useServices } from "../../context/ServicesContext";
 import { buildFileName } from "../../domain/fileNames";
 import { forEachBatch } from "../../domain/tasks";
 import { useAsyncTask } from "../../hooks/useAsyncTask";
-import { collectUtf8Chunks } from "../../utils/collectUtf8Chunks";
-import { runTaskAsync } from "../../utils/runTaskAsync";
+import { createTextWriter } from "../../utils/createTextWriter";
 import { useCountTexts } from "../files/useCountTexts";
 import { useCsvErrorText } from "./useCsvErrorText";
 
@@ -35,14 +34,13 @@ export default function ErrorReportSheet({ errors, onClose }) {
   async function shareReport(taskOptions) {
     const formatLine = (error) =>
       `${formatLocation(error)}: ${formatError(error)}\n`;
-    const reportTask = collectUtf8Chunks((appendText) =>
+    const createTask = (appendText) =>
       forEachBatch(errors, (batch) =>
         appendText(batch.map(formatLine).join("")),
-      ),
-    );
-    const chunks = await runTaskAsync(reportTask, taskOptions);
+      );
+    const writeContent = createTextWriter(createTask, taskOptions);
     const name = buildFileName([t("common.appName"), title], "txt");
-    await files.shareTextFile({ name, mimeType: "text/plain", chunks });
+    await files.shareTextFile({ name, mimeType: "text/plain", writeContent });
   }
 
   const footer = (
