@@ -16,15 +16,27 @@ function yieldToEventLoop() {
  */
 export async function runTaskAsync(task, { signal, onProgress } = {}) {
   let sliceStartMs = performance.now();
+  let hasYielded = false;
+
+  async function startNextSlice() {
+    await yieldToEventLoop();
+    throwIfAborted(signal);
+    sliceStartMs = performance.now();
+    hasYielded = true;
+  }
+
   while (true) {
     throwIfAborted(signal);
     const { done, value } = task.next();
-    if (done) return value;
+    if (done) {
+      // After a long task, the caller's next step is usually long too.
+      if (hasYielded) await startNextSlice();
+      return value;
+    }
 
     if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
       onProgress?.(value);
-      await yieldToEventLoop();
-      sliceStartMs = performance.now();
+      await startNextSlice();
     }
   }
 }

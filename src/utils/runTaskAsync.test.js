@@ -46,3 +46,15 @@ test("starts no further batch after the signal is aborted", async () => {
   await expect(result).rejects.toThrow(TaskCancelledError);
   expect(processedCount).toBe(1000);
 });
+
+test("lets the event loop turn between a long task and its caller", async () => {
+  const handleTimeout = jest.fn();
+  function* countAndSetTimeout() {
+    yield* createCountingTask(50);
+    setTimeout(handleTimeout, 0);
+  }
+
+  await runTaskAsync(countAndSetTimeout());
+
+  expect(handleTimeout).toHaveBeenCalled();
+});
