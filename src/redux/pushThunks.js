@@ -1,6 +1,7 @@
 import { encryptVersion } from "../domain/sync/encryption";
 import { getPendingVersions } from "../domain/sync/pendingChanges";
 import { createPurgeTombstones } from "../domain/sync/purge";
+import { mapItems } from "../domain/tasks";
 import { runTaskAsync, throwIfAborted } from "../utils/runTaskAsync";
 import { commitActions } from "./commitThunks";
 import { selectAllRecords } from "./recordSelectors";
@@ -12,11 +13,15 @@ const MAX_PUSH_RECORD_COUNT = 200;
 const MAX_CIPHERTEXT_LENGTH = 8192;
 
 /** Resolves to `{ revision, sent }`. It omits an oversized version, which would block the others. */
-function pushBatch({ keys }, baseRevision, versions) {
+function pushBatch({ keys, signal }, baseRevision, versions) {
   return async (dispatch, getState, { backend, random }) => {
-    const records = versions
-      .map((version) => encryptVersion(version, keys, random.getRandomBytes))
-      .filter(({ ciphertext }) => ciphertext.length <= MAX_CIPHERTEXT_LENGTH);
+    const encryptionTask = mapItems(versions, (version) =>
+      encryptVersion(version, keys, random.getRandomBytes),
+    );
+    const envelopes = await runTaskAsync(encryptionTask, { signal });
+    const records = envelopes.filter(
+      ({ ciphertext }) => ciphertext.length <= MAX_CIPHERTEXT_LENGTH,
+    );
     const { revision } = await backend.syncPush({
       keyId: keys.keyId,
       baseRevision,
