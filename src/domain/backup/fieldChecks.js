@@ -8,6 +8,11 @@ const INSTANT =
   /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/;
 
+// The `in` operator would intern every id as a property key.
+const INHERITED_PROPERTY_NAMES = new Set(
+  Object.getOwnPropertyNames(Object.prototype),
+);
+
 export function isString(value) {
   return typeof value === "string";
 }
@@ -18,7 +23,9 @@ export function isBoolean(value) {
 
 /** An id is an object key in the state and a document id on the server. */
 export function isId(value) {
-  return isString(value) && ID.test(value) && !(value in Object.prototype);
+  return (
+    isString(value) && ID.test(value) && !INHERITED_PROPERTY_NAMES.has(value)
+  );
 }
 
 export function isDecimal(value) {
