@@ -18,7 +18,7 @@ import { startListeners } from "./redux/startListeners";
 import ThemeProvider from "./theme/ThemeProvider";
 import { useAppFonts } from "./theme/useAppFonts";
 
-/** Keeps the splash screen until the fonts and the stored state have loaded, or the load proves slow. */
+/** Keeps the splash screen until the fonts and the stored state have loaded, or the load reports progress. */
 export default function AppContent({ children }) {
   const services = useServices();
   const store = useStore();

@@ -7,7 +7,7 @@ export async function collectBytes(writeContent) {
 }
 
 /** `content` is a string or a Uint8Array; `size` overrides its byte length. */
-function createReadableFile({ name, content = "", size }) {
+export function createReadableFile({ name, content = "", size }) {
   const bytes =
     typeof content === "string" ? new TextEncoder().encode(content) : content;
   return { name, size: size ?? bytes.length, readBytes: async () => bytes };

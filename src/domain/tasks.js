@@ -19,6 +19,13 @@ export function forEachItem(items, processItem) {
   );
 }
 
+/** A task that returns a `Map` from `id` to item. */
+export function* indexItemsById(items) {
+  const itemsById = new Map();
+  yield* forEachItem(items, (item) => itemsById.set(item.id, item));
+  return itemsById;
+}
+
 /** Yields after each item, for a `mapItem` that is too slow for `forEachItem`. */
 export function* mapItems(items, mapItem) {
   const results = [];

@@ -6,7 +6,7 @@ import { weakMapMemoize } from "@reduxjs/toolkit";
  * than PAGE_LENGTH items becomes one shard per page, named `<name>/<page index>`.
  */
 
-export const PAGE_LENGTH = 4000;
+const PAGE_LENGTH = 4000;
 
 // Both are memoised, because the engine recognises a written shard by its identity.
 const omitPending = weakMapMemoize(({ pending, ...sync }) => sync);

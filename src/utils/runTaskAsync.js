@@ -18,25 +18,21 @@ export async function runTaskAsync(task, { signal, onProgress } = {}) {
   let sliceStartMs = performance.now();
   let hasYielded = false;
 
-  async function startNextSlice() {
-    await yieldToEventLoop();
-    throwIfAborted(signal);
-    sliceStartMs = performance.now();
-    hasYielded = true;
-  }
-
   while (true) {
     throwIfAborted(signal);
     const { done, value } = task.next();
-    if (done) {
+    if (done && hasYielded) {
       // After a long task, the caller's next step is usually long too.
-      if (hasYielded) await startNextSlice();
-      return value;
+      await yieldToEventLoop();
+      throwIfAborted(signal);
     }
+    if (done) return value;
 
     if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
       onProgress?.(value);
-      await startNextSlice();
+      await yieldToEventLoop();
+      sliceStartMs = performance.now();
+      hasYielded = true;
     }
   }
 }

@@ -1,14 +1,14 @@
 import { isStoredPerMeter, RECORD_TYPES } from "../recordTypes";
-import { forEachItem, mapTasks, scaleProgress } from "../tasks";
+import { forEachItem, indexItemsById, mapTasks, scaleProgress } from "../tasks";
 
 /** A task that returns the `storedRecords` that a restore of `restoredRecords` must remove. */
 export function* findAbsentRecords(storedRecords, restoredRecords) {
   function* compareRecords(recordType) {
-    const restoredById = new Map();
-    const indexTask = forEachItem(restoredRecords[recordType], (record) =>
-      restoredById.set(record.id, record),
+    const restoredById = yield* scaleProgress(
+      indexItemsById(restoredRecords[recordType]),
+      0,
+      0.5,
     );
-    yield* scaleProgress(indexTask, 0, 0.5);
 
     const absentRecords = [];
     const filterTask = forEachItem(storedRecords[recordType], (record) => {

@@ -1,4 +1,4 @@
-import { forEachItem, scaleProgress } from "../tasks";
+import { forEachItem, indexItemsById, scaleProgress } from "../tasks";
 import { dropConflictingTombstones } from "./conflictingTombstones";
 import { findOrphanIds } from "./orphans";
 import { toPendingChange } from "./pendingChanges";
@@ -85,11 +85,7 @@ export function* mergeVersions({
   ]);
   yield 0.2;
   const accepted = remoteVersions.filter(({ id }) => !orphanIds.has(id));
-  const remote = new Map();
-  const indexTask = forEachItem(accepted, (version) =>
-    remote.set(version.id, version),
-  );
-  yield* scaleProgress(indexTask, 0.2, 0.4);
+  const remote = yield* scaleProgress(indexItemsById(accepted), 0.2, 0.4);
   const merge = {
     local,
     remote,

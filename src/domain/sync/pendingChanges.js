@@ -22,22 +22,22 @@ export function toPendingTombstone(version) {
   return { ...toPendingChange(version), isTombstone: true };
 }
 
-/** A task that calls `processVersion` for each record of `{ [type]: records[] }`. */
-function forEachVersion(recordsByType, processVersion) {
+/** A task that calls `processRecord(record, type)` for each record of `{ [type]: records[] }`. */
+function forEachRecord(recordsByType, processRecord) {
   return mapTasks(Object.entries(recordsByType), ([type, records = []]) =>
-    forEachItem(records, (record) => processVersion(toVersion(type, record))),
+    forEachItem(records, (record) => processRecord(record, type)),
   );
 }
 
 /** A task that returns the new queue. A record that is queued already keeps its index. */
 export function* enqueueChanges(pending, { upserts = {}, removals = {} }) {
   const changesById = new Map();
-  const removalTask = forEachVersion(removals, (version) =>
-    changesById.set(version.id, toPendingTombstone(version)),
+  const removalTask = forEachRecord(removals, (record, type) =>
+    changesById.set(record.id, toPendingTombstone(toVersion(type, record))),
   );
   yield* scaleProgress(removalTask, 0, 0.5);
-  const upsertTask = forEachVersion(upserts, (version) =>
-    changesById.set(version.id, toPendingChange(version)),
+  const upsertTask = forEachRecord(upserts, (record, type) =>
+    changesById.set(record.id, toPendingChange(toVersion(type, record))),
   );
   yield* scaleProgress(upsertTask, 0.5, 1);
 
@@ -53,7 +53,7 @@ export function* enqueueChanges(pending, { upserts = {}, removals = {} }) {
 /** A task that drops the changes of the removed records, without queueing tombstones. */
 export function* discardChanges(pending, removals) {
   const removedIds = new Set();
-  yield* forEachVersion(removals, ({ id }) => removedIds.add(id));
+  yield* forEachRecord(removals, ({ id }) => removedIds.add(id));
   return pending.filter(({ id }) => !removedIds.has(id));
 }
 
@@ -79,12 +79,10 @@ export function* getPendingVersions(pending, records) {
   yield* forEachItem(pending, ({ id }) => pendingIds.add(id));
 
   const localById = new Map();
-  for (const [type, recordList] of Object.entries(records)) {
-    yield* forEachItem(recordList, (record) => {
-      if (pendingIds.has(record.id))
-        localById.set(record.id, toVersion(type, record));
-    });
-  }
+  yield* forEachRecord(records, (record, type) => {
+    if (pendingIds.has(record.id))
+      localById.set(record.id, toVersion(type, record));
+  });
 
   const versionsByRank = [[], [], [], []];
   yield* forEachItem(pending, (change) => {
